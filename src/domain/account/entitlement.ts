@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { DAY } from '@/domain/time';
+
+const OFFLINE_GRACE = 3 * DAY;
+
+export const entitlementSchema = z.object({
+  active: z.boolean(),
+  productId: z.string(),
+  expiresAt: z.int(),
+  /** False once cancelled: the subscription then ends at `expiresAt`. */
+  renews: z.boolean(),
+  source: z.literal('store'),
+  checkedAt: z.int(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** When a cached entitlement stops unlocking the app, unless the server is heard from first. */
+export function unlockedUntil(entitlement: Entitlement | null): number {
+  return entitlement?.active ? entitlement.expiresAt + OFFLINE_GRACE : 0;
+}
+
+export interface Plan {
+  productId: string;
+  period: 'month' | 'year';
+  /** As the store formats it. */
+  price: string;
+}
+
+export const LOCAL_STORE_PLANS: readonly Plan[] = [
+  { productId: 'monthly', period: 'month', price: '$4.99' },
+  { productId: 'yearly', period: 'year', price: '$39.99' },
+];

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import { type Level, levelSchema } from './levels';
+
+export const PARTS_OF_SPEECH = [
+  'noun',
+  'pronoun',
+  'number',
+  'counter',
+  'godan-verb',
+  'ichidan-verb',
+  'irregular-verb',
+  'suru-verb',
+  'transitive',
+  'intransitive',
+  'i-adjective',
+  'na-adjective',
+  'no-adjective',
+  'prenominal',
+  'adverb',
+  'conjunction',
+  'interjection',
+  'particle',
+  'prefix',
+  'suffix',
+  'expression',
+] as const;
+export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+const text = z.string().min(1).max(400);
+
+const taught = {
+  id: idSchema,
+  level: levelSchema,
+  meaning: text,
+  /** Tells apart two items that show the same front. */
+  hint: text.optional(),
+  exampleJa: text,
+  exampleRuby: text,
+  exampleEn: text,
+};
+
+export const vocabItemSchema = z.object({
+  ...taught,
+  kanji: text.optional(),
+  kana: text,
+  romaji: text,
+  partOfSpeech: z.array(z.enum(PARTS_OF_SPEECH)).min(1),
+  plainForm: text.optional(),
+  /** The verb's transitive or intransitive partner. */
+  pairId: idSchema.optional(),
+});
+
+export const grammarItemSchema = z.object({
+  ...taught,
+  pattern: text,
+  patternKana: text,
+  structure: text,
+});
+
+export const kanaItemSchema = z.object({
+  id: idSchema,
+  script: z.enum(['hiragana', 'katakana']),
+  char: text,
+  romaji: text,
+});
+
+export type VocabItem = z.infer<typeof vocabItemSchema>;
+export type GrammarItem = z.infer<typeof grammarItemSchema>;
+export type KanaItem = z.infer<typeof kanaItemSchema>;
+export type Item = VocabItem | GrammarItem | KanaItem;
+
+export const isVocab = (item: Item): item is VocabItem => 'kana' in item;
+export const isGrammar = (item: Item): item is GrammarItem => 'pattern' in item;
+export const isKana = (item: Item): item is KanaItem => 'char' in item;
+
+/** The item as it is written on the front of its card. */
+export function writtenForm(item: Item): string {
+  if (isVocab(item)) return item.kanji ?? item.kana;
+  return isGrammar(item) ? item.pattern : item.char;
+}
+
+/** The item in kana. A pattern's reading may have spaces between its words. */
+export function readingOf(item: Item): string {
+  if (isVocab(item)) return item.kana;
+  return isGrammar(item) ? item.patternKana : item.char;
+}
+
+/** What the learner is asked to recall: a kana's sound, or the English meaning. */
+export const meaningOf = (item: Item): string => (isKana(item) ? item.romaji : item.meaning);
+export const levelOf = (item: Item): Level => (isKana(item) ? 'KANA' : item.level);

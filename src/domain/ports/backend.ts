@@ -1,0 +1,50 @@
+import type { Bookmark } from '@/domain/account/bookmarks';
+import type { Entitlement } from '@/domain/account/entitlement';
+import type { Settings } from '@/domain/account/settings';
+import type { Deck } from '@/domain/content/decks';
+import type { ReviewLog } from '@/domain/scheduling/records';
+import type {
+  ChangesPage,
+  HistoryPage,
+  ReviewReceipt,
+  SessionReply,
+  SessionRequest,
+} from '@/domain/sync/api';
+
+/** `unreachable` covers no network, a timeout, a 429 and a 5xx: all worth another try. */
+export type BackendFailure = 'unreachable' | 'unauthorized' | 'refused';
+
+export class BackendError extends Error {
+  constructor(
+    readonly failure: BackendFailure,
+    message: string = failure,
+  ) {
+    super(message);
+  }
+}
+
+export const failedAs = (error: unknown, failure: BackendFailure): error is BackendError =>
+  error instanceof BackendError && error.failure === failure;
+
+/** The routes of one signed-in learner. Each rejects with a BackendError. */
+export interface AccountApi {
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  getEntitlement(): Promise<Entitlement | null>;
+  recordPurchase(productId: string): Promise<Entitlement | null>;
+  createManageLink(): Promise<string>;
+  listDecks(): Promise<Deck[]>;
+  getDeckItemIds(deck: Deck): Promise<string[]>;
+  /** The file's text, not yet validated. `onProgress` gets a share from 0 to 1. */
+  getDeckFile(deck: Deck, onProgress: (share: number) => void): Promise<string>;
+  putSettings(settings: Settings): Promise<Settings>;
+  putBookmarks(bookmarks: Bookmark[]): Promise<Bookmark[]>;
+  uploadReviews(logs: ReviewLog[]): Promise<ReviewReceipt>;
+  getChanges(since: string | null): Promise<ChangesPage>;
+  getHistory(since: string | null): Promise<HistoryPage>;
+}
+
+export interface Backend {
+  createSession(request: SessionRequest): Promise<SessionReply>;
+  as(token: string): AccountApi;
+}

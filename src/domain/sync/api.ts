@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { bookmarkSchema } from '@/domain/account/bookmarks';
+import { entitlementSchema } from '@/domain/account/entitlement';
+import { settingsSchema } from '@/domain/account/settings';
+import { userSchema } from '@/domain/account/user';
+import { deckSchema } from '@/domain/content/decks';
+import { idSchema } from '@/domain/content/items';
+import {
+  cardStateSchema,
+  reviewLogSchema,
+  studyDaySchema,
+  tuningSchema,
+} from '@/domain/scheduling/records';
+
+/** Most logs or bookmarks in one upload. */
+export const MAX_BATCH = 500;
+/** Most card states or logs in one reply. */
+export const PAGE_SIZE = 5000;
+
+export const APP_SCHEME = 'jlptflashcard';
+/** Where the hosted sign-in page sends the learner back to, under the scheme or the web origin. */
+export const SIGN_IN_RETURN_PATH = 'signed-in';
+
+export const errorReplySchema = z.object({ message: z.string() });
+
+export const sessionRequestSchema = z.object({
+  code: z.string().min(1).max(128),
+  /** The PKCE verifier whose S256 challenge opened the sign-in page. */
+  verifier: z.string().regex(/^[\w.~-]{43,128}$/),
+  timezone: z.string().regex(/^[\w+/:-]{1,64}$/),
+});
+export type SessionRequest = z.infer<typeof sessionRequestSchema>;
+
+export const sessionReplySchema = z.object({ token: z.string(), user: userSchema });
+export type SessionReply = z.infer<typeof sessionReplySchema>;
+
+export const entitlementReplySchema = z.object({ entitlement: entitlementSchema.nullable() });
+export const purchaseRequestSchema = z.object({ productId: idSchema });
+export const manageLinkReplySchema = z.object({ url: z.string() });
+
+export const deckListReplySchema = z.object({ decks: z.array(deckSchema) });
+export const deckItemIdsReplySchema = z.object({ itemIds: z.array(idSchema) });
+
+/** Each log is validated apart, so that a bad one does not block the rest. */
+export const reviewUploadSchema = z.object({ logs: z.array(z.unknown()).max(MAX_BATCH) });
+
+export const reviewReceiptSchema = z.object({
+  /** The stored copy of each accepted log, which replaces the device's. */
+  logs: z.array(reviewLogSchema),
+  cards: z.array(cardStateSchema),
+  days: z.array(studyDaySchema),
+  refused: z.array(z.object({ index: z.int(), reason: z.string() })),
+});
+export type ReviewReceipt = z.infer<typeof reviewReceiptSchema>;
+
+export const bookmarkBatchSchema = z.object({ bookmarks: z.array(bookmarkSchema).max(MAX_BATCH) });
+
+/** `cursor` is opaque, and is sent back as `since`. */
+const page = { cursor: z.string(), more: z.boolean() };
+
+export const changesPageSchema = z.object({
+  ...page,
+  settings: settingsSchema,
+  tuning: tuningSchema,
+  cards: z.array(cardStateSchema),
+  days: z.array(studyDaySchema),
+  bookmarks: z.array(bookmarkSchema),
+});
+export type ChangesPage = z.infer<typeof changesPageSchema>;
+
+export const historyPageSchema = z.object({ ...page, logs: z.array(reviewLogSchema) });
+export type HistoryPage = z.infer<typeof historyPageSchema>;

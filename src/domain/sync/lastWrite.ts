@@ -1,0 +1,23 @@
+import { MINUTE } from '@/domain/time';
+
+/** How far ahead of the server's clock a device's time is still believed. */
+export const CLOCK_TOLERANCE = 5 * MINUTE;
+
+interface Stamped {
+  updatedAt: number;
+}
+
+/** The record that the server keeps. It is `stored` itself when the upload loses or ties. */
+export function lastWrite<Value extends Stamped>(
+  stored: Value | undefined,
+  sent: Value,
+  now: number,
+): Value {
+  const updatedAt = sent.updatedAt > now + CLOCK_TOLERANCE ? now : sent.updatedAt;
+  return stored && stored.updatedAt >= updatedAt ? stored : { ...sent, updatedAt };
+}
+
+/** An edit always beats the value that it replaces, whatever the device's clock says. */
+export function editStamp(replaced: Stamped | undefined, now: number): number {
+  return Math.max(now, (replaced?.updatedAt ?? 0) + 1);
+}
