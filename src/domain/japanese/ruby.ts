@@ -1,0 +1,109 @@
+import { GAP, inHiragana, NEEDS_READING } from './script';
+
+export interface RubySegment {
+  text: string;
+  reading?: string;
+  /** Part of the studied word. */
+  marked: boolean;
+}
+
+const ANNOTATION = new RegExp(`(${NEEDS_READING})\\[([^\\]]+)\\]|[^]`, 'gu');
+const RUNS = new RegExp(`(${NEEDS_READING})`, 'u');
+
+const CLINGING_WORDS =
+  `は が を に へ で と も の や か ね よ な わ ぞ ぜ さ し ば ん から まで より
+  など だけ しか ほど こそ さえ すら ずつ ので のに けど って とか かな よね には では とは にも でも
+  です でした でしょう だ だった だろう じゃ なら`.split(/\s+/);
+const CLINGING = new RegExp(`^(?:${CLINGING_WORDS.join('|')})[、。！？!?」』）…]*$`);
+const ENDS_CLAUSE = /[、。！？!?]$/;
+/** A longer unit may not fit a narrow screen at a large text size. */
+const MAX_UNIT_LENGTH = 10;
+
+export const textOf = (segments: readonly RubySegment[]): string =>
+  segments.map(({ text }) => text).join('');
+
+export const kanaOf = (segments: readonly RubySegment[]): string =>
+  segments.map(({ text, reading }) => reading ?? text).join('');
+
+function append(segments: RubySegment[], segment: RubySegment): void {
+  const last = segments[segments.length - 1];
+  if (last && !last.reading && !segment.reading && last.marked === segment.marked) {
+    last.text += segment.text;
+  } else {
+    segments.push(segment);
+  }
+}
+
+/** An annotated sentence as its author spaced it: one array a word. */
+export function parseWords(exampleRuby: string): RubySegment[][] {
+  const words: RubySegment[][] = [];
+  let marked = false;
+  for (const word of exampleRuby.split(/\s+/)) {
+    const segments: RubySegment[] = [];
+    for (const [character, text, reading] of word.matchAll(ANNOTATION)) {
+      if (character === '*') marked = !marked;
+      else append(segments, text ? { text, reading, marked } : { text: character, marked });
+    }
+    if (segments.length) words.push(segments);
+  }
+  return words;
+}
+
+function clingsTo(before: string, word: string): boolean {
+  if (/[「『（]$/.test(before) || /^[、。！？!?」』）…]/.test(word)) return true;
+  // After a full stop or a comma, でも and な start something new.
+  if (ENDS_CLAUSE.test(before)) return false;
+  return CLINGING.test(word) && before.length + word.length <= MAX_UNIT_LENGTH;
+}
+
+/** One array for each unit that a line may break after. */
+export function parseSentence(exampleRuby: string): RubySegment[][] {
+  const units: RubySegment[][] = [];
+  for (const word of parseWords(exampleRuby)) {
+    const unit = units[units.length - 1];
+    if (unit && clingsTo(textOf(unit), textOf(word))) word.forEach((part) => append(unit, part));
+    else units.push(word);
+  }
+  return units;
+}
+
+export const plainSentence = (exampleRuby: string): string =>
+  exampleRuby.replace(/\[[^\]]*\]|[*\s]/g, '');
+
+const lettersOf = (text: string): string => inHiragana(text).replace(/[^ぁ-ゖー]/g, '');
+
+/** Every way to share `sounds` among `runs`, whose odd members are the ones that need a reading. */
+function shareOut(runs: readonly string[], sounds: string, index = 0, start = 0): number[][] {
+  const run = runs[index];
+  if (run === undefined) return start === sounds.length ? [[]] : [];
+  if (index % 2 === 0) {
+    const letters = lettersOf(run);
+    if (!sounds.startsWith(letters, start)) return [];
+    return shareOut(runs, sounds, index + 1, start + letters.length).map((way) => [start, ...way]);
+  }
+  if (/[んっーゃゅょ]/.test(sounds.charAt(start))) return [];
+  const ways: number[][] = [];
+  for (let end = start + 1; end <= sounds.length && ways.length < 2; end++) {
+    ways.push(...shareOut(runs, sounds, index + 1, end).map((way) => [start, ...way]));
+  }
+  return ways;
+}
+
+/** Puts each part of `reading` over its own kanji, or all of it over the word if that is unclear. */
+export function alignReading(written: string, reading: string): RubySegment[] {
+  const runs = written.split(RUNS);
+  if (runs.length === 1) return [{ text: written, marked: false }];
+
+  const kana = reading.replace(/[^ぁ-ゔァ-ヴー]/g, '');
+  const [starts, rival] = shareOut(runs, inHiragana(kana));
+  if (!starts || rival) {
+    const whole = reading.split(GAP).join('').replace(/\s/g, '');
+    return [{ text: written, reading: whole, marked: false }];
+  }
+  return runs
+    .map((text, index): RubySegment => {
+      if (index % 2 === 0) return { text, marked: false };
+      return { text, reading: kana.slice(starts[index], starts[index + 1]), marked: false };
+    })
+    .filter(({ text }) => text);
+}
