@@ -1,0 +1,156 @@
+import { isUtf8 } from 'node:buffer';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { CsvError, parse } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
+
+import { type Fault, faultAt, type Place } from './faults';
+
+export interface Columns {
+  required: readonly string[];
+  optional: readonly string[];
+}
+
+export interface Row extends Place {
+  row: number;
+  /** A column's tidied text; empty when the cell or the column is absent. */
+  cell: (column: string) => string;
+}
+
+/** A TSV or CSV file, with enough of its form to be saved again as it came. */
+export interface Sheet {
+  file: string;
+  rows: Row[];
+  records: string[][];
+  headerIndex: number;
+  delimiter: string;
+  newline: string;
+  bom: boolean;
+}
+
+const DELIMITERS = ['\t', ',', ';'];
+const NEWLINES = ['\r\n', '\n', '\r'];
+/** Editors keep remarks in columns whose names start this way. */
+const REMARKS = /^(note|comment)/;
+
+const tidy = (cell: string): string =>
+  cell
+    .normalize('NFC')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+const namesIn = (record: readonly string[]): string[] =>
+  record.map((cell) => tidy(cell).toLowerCase());
+
+/** The delimiter under which some line names most of the required columns. */
+function findDelimiter(text: string, { required }: Columns): string | undefined {
+  for (const line of text.split(/[\r\n]+/)) {
+    const found = DELIMITERS.find((delimiter) =>
+      isHeader(line.replace(/"/g, '').split(delimiter), required),
+    );
+    if (found) return found;
+  }
+  return undefined;
+}
+
+function isHeader(record: readonly string[], required: readonly string[]): boolean {
+  const names = namesIn(record);
+  return required.filter((column) => names.includes(column)).length > required.length / 2;
+}
+
+function* headerCauses(names: string[], { required, optional }: Columns): Generator<string> {
+  const known = [...required, ...optional];
+  for (const column of required) {
+    if (!names.includes(column)) yield `the header has no "${column}" column`;
+  }
+  for (const [index, name] of names.entries()) {
+    if (!name || REMARKS.test(name)) continue;
+    if (!known.includes(name)) yield `unknown column "${name}"; use ${known.join(', ')} or notes`;
+    else if (names.indexOf(name) < index) yield `two columns are named "${name}"`;
+  }
+}
+
+function shapeCause(record: string[], names: string[], delimiter: string): string | undefined {
+  const holdsRows = (cell: string): boolean =>
+    /[\r\n]/.test(cell.trim()) && cell.split(delimiter).length > 3;
+  if (record.some(holdsRows)) return 'a " opens a cell here and runs on into the next rows';
+  const stray = record.find((cell, index) => !names[index] && tidy(cell));
+  return stray && `"${tidy(stray)}" is under no column; quote a cell that holds the separator`;
+}
+
+/** Reads `file` under `folder`. There is no sheet when a fault leaves its columns in doubt. */
+export function readSheet(
+  folder: string,
+  file: string,
+  columns: Columns,
+): { sheet?: Sheet; faults: Fault[] } {
+  const refuse = (cause: string, row?: number): { faults: Fault[] } => ({
+    faults: [{ file, row, cause }],
+  });
+  const bytes = readFileSync(join(folder, file));
+  // UTF-16 without a byte-order mark can be valid UTF-8, but is full of zero bytes.
+  if (!isUtf8(bytes) || bytes.includes(0)) return refuse('not UTF-8; save it as "CSV UTF-8"');
+  const text = bytes.toString();
+
+  const noHeader = `no header row with the columns ${columns.required.join(', ')}, separated by tabs, commas or semicolons`;
+  const delimiter = findDelimiter(text, columns);
+  if (!delimiter) return refuse(noHeader);
+
+  let records: string[][];
+  try {
+    records = parse(text, {
+      delimiter,
+      record_delimiter: NEWLINES,
+      bom: true,
+      ltrim: delimiter !== '\t',
+      relax_column_count: true,
+      relax_quotes: true,
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    return refuse(`a " opens a cell and is never closed`, Number(error.records) + 1);
+  }
+
+  const headerIndex = records.findIndex((record) => isHeader(record, columns.required));
+  if (headerIndex < 0) return refuse(noHeader);
+  const names = namesIn(records[headerIndex] ?? []);
+  const faults = [...headerCauses(names, columns)].map((cause) =>
+    faultAt({ file, row: headerIndex + 1 }, cause),
+  );
+  if (faults.length) return { faults };
+
+  const rows: Row[] = [];
+  for (const [index, record] of records.entries()) {
+    const place = { file, row: index + 1 };
+    const cells = record.map(tidy);
+    const filled = cells.filter(Boolean).length;
+    if (index < headerIndex && filled >= columns.required.length) {
+      faults.push(faultAt(place, 'this looks like an entry, but is above the header'));
+    }
+    if (index <= headerIndex || !filled) continue;
+    const cause = shapeCause(record, names, delimiter);
+    if (cause) faults.push(faultAt(place, cause));
+    else rows.push({ ...place, cell: (column) => cells[names.indexOf(column)] ?? '' });
+  }
+
+  const newline = NEWLINES.find((candidate) => text.includes(candidate)) ?? '\n';
+  const bom = text.startsWith('\ufeff');
+  return { sheet: { file, rows, records, headerIndex, delimiter, newline, bom }, faults };
+}
+
+/** The sheet's text with `ids` filled in by row number, in a new first column if it has none. */
+export function textWithIds(sheet: Sheet, ids: ReadonlyMap<number, string>): string {
+  const { records, headerIndex, delimiter, newline, bom } = sheet;
+  const column = namesIn(records[headerIndex] ?? []).indexOf('id');
+  const filled = records.map((record, index) => {
+    const id = ids.get(index + 1);
+    if (column < 0 && index === headerIndex) return ['id', ...record];
+    if (!id) return record;
+    if (column < 0) return [id, ...record];
+    const length = Math.max(record.length, column + 1);
+    return Array.from({ length }, (_, at) => (at === column ? id : (record[at] ?? '')));
+  });
+  return stringify(filled, { delimiter, record_delimiter: newline, bom, quoted_match: /[\r\n]/ });
+}
