@@ -72,6 +72,8 @@ export function sentenceRomaji(exampleRuby: string): string {
   return parseWords(exampleRuby)
     .map(spell)
     .join(' ')
-    .replace(/([.,!?’”])(?=[a-z‘“])|([a-z])(?=[‘“])/g, '$& ')
-    .replace(/ (?=[.,!?’”])/g, '');
+    .replace(/‘/g, '“')
+    .replace(/’/g, '”')
+    .replace(/[.,!?”](?=[a-z“])|[a-z](?=“)/g, '$& ')
+    .replace(/ (?=[.,!?”])/g, '');
 }

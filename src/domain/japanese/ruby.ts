@@ -70,7 +70,8 @@ export function parseSentence(exampleRuby: string): RubySegment[][] {
 export const plainSentence = (exampleRuby: string): string =>
   exampleRuby.replace(/\[[^\]]*\]|[*\s]/g, '');
 
-const lettersOf = (text: string): string => inHiragana(text).replace(/[^ぁ-ゖー]/g, '');
+/** Kana, and the signs that a reading shares with its word. */
+const lettersOf = (text: string): string => inHiragana(text).replace(/[^ぁ-ゔー〜・]/g, '');
 
 /** Every way to share `sounds` among `runs`, whose odd members are the ones that need a reading. */
 function shareOut(runs: readonly string[], sounds: string, index = 0, start = 0): number[][] {
@@ -84,6 +85,7 @@ function shareOut(runs: readonly string[], sounds: string, index = 0, start = 0)
   if (/[んっーゃゅょ]/.test(sounds.charAt(start))) return [];
   const ways: number[][] = [];
   for (let end = start + 1; end <= sounds.length && ways.length < 2; end++) {
+    if (/[〜・]/.test(sounds.charAt(end - 1))) break;
     ways.push(...shareOut(runs, sounds, index + 1, end).map((way) => [start, ...way]));
   }
   return ways;
@@ -94,7 +96,7 @@ export function alignReading(written: string, reading: string): RubySegment[] {
   const runs = written.split(RUNS);
   if (runs.length === 1) return [{ text: written, marked: false }];
 
-  const kana = reading.replace(/[^ぁ-ゔァ-ヴー]/g, '');
+  const kana = reading.replace(/[^ぁ-ゔァ-ヴー〜・]/g, '');
   const [starts, rival] = shareOut(runs, inHiragana(kana));
   if (!starts || rival) {
     const whole = reading.split(GAP).join('').replace(/\s/g, '');

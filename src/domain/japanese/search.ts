@@ -23,6 +23,8 @@ const normalize = (query: string): string =>
     .replace(/[‘’]/g, "'")
     .replace(/[\s~〜]+/g, ' ')
     .trim()
+    // A Japanese keyboard shows the consonant of a kana that is still being typed.
+    .replace(/([ぁ-ヶー])[b-df-hj-np-tv-z]{1,2}$/, '$1')
     .slice(0, MAX_QUERY_LENGTH);
 
 function rankerFor(query: string): (item: Item) => number {

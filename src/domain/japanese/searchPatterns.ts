@@ -24,24 +24,30 @@ function spellingMatcher(exact: readonly string[], loose: readonly string[]): Ma
 }
 
 const LENGTHENERS: Record<string, string> = { a: 'あ', i: 'い', u: 'う', e: 'えい', o: 'おう' };
-/** Kana that sound alike, so that romaji cannot tell them apart. */
+/** Kana that sound alike, which learners type for each other. */
 const SAME_SOUND: Record<string, string> = { わ: 'は', え: 'へ', お: 'を', ず: 'づ', じ: 'ぢ' };
 
 const eitherScript = (kana: string): string => `[${kana}${inKatakana(kana)}]`;
 
-/** Matches Japanese text in either kana script, with a long vowel spelt either way. */
-export function japaneseMatcher(query: string, { bySound = false } = {}): Matcher {
+const isKana = (letter: string): boolean => /[ぁ-ゔー]/.test(letter);
+const lengthenersOf = (kana = ''): string => LENGTHENERS[toRomaji(kana).slice(-1)] ?? '';
+
+/**
+ * Matches Japanese text in either kana script, with a long vowel spelt either way. A query that
+ * came from romaji (`fromRomaji`) may also have left a long vowel short.
+ */
+export function japaneseMatcher(query: string, { fromRomaji = false } = {}): Matcher {
   const letters = [...inHiragana(query).replace(/\s/g, '')];
-  const isKana = (letter: string): boolean => /[ぁ-ゔー]/.test(letter);
   const exact = letters.map((letter) =>
     isKana(letter) ? eitherScript(letter) : escapeRegExp(letter),
   );
   const loose = letters.map((letter, index) => {
     if (!isKana(letter)) return escapeRegExp(letter);
-    const lengtheners = LENGTHENERS[toRomaji(letters[index - 1] ?? '').slice(-1)] ?? '';
+    const lengtheners = lengthenersOf(letters[index - 1]);
     if (letter === 'ー') return eitherScript(letter + lengtheners);
-    const alike = bySound ? (SAME_SOUND[letter] ?? '') : '';
-    return eitherScript(letter + alike + (lengtheners.includes(letter) ? 'ー' : ''));
+    const alike = letter + (SAME_SOUND[letter] ?? '') + (lengtheners.includes(letter) ? 'ー' : '');
+    const mayBeLong = fromRomaji && /^[うお]/.test(lengthenersOf(letter));
+    return eitherScript(alike) + (mayBeLong ? 'う?' : '');
   });
   return spellingMatcher(exact, loose);
 }
@@ -67,8 +73,15 @@ export function romajiMatcher(query: string): Matcher | undefined {
 
 /** Matches kana with romaji as a Japanese keyboard takes it: si, tuduku, konnichiha. */
 export function keyboardMatcher(query: string): Matcher | undefined {
-  const kana = toHiragana(query.replace(/ /g, ''));
-  return /^[ぁ-ゔー]+$/.test(kana) ? japaneseMatcher(kana, { bySound: true }) : undefined;
+  const keys = query
+    .normalize('NFD')
+    .replace(/[\u0304\u0302]/g, '-')
+    .replace(/ /g, '');
+  const [, kana, unfinished] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(keys)) ?? [];
+  if (!kana) return undefined;
+  const match = japaneseMatcher(kana, { fromRomaji: true });
+  // Half a syllable is weak evidence: the query may as well be English.
+  return unfinished ? (text) => Math.max(match(text), Match.inside) : match;
 }
 
 const ASIDE = '(?: ?\\([^)]*\\) ?)?';
