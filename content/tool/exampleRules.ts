@@ -4,6 +4,8 @@ import { kanaOf, parseWords, textOf } from '@/domain/japanese/ruby';
 import { GAP, inHiragana, NEEDS_READING } from '@/domain/japanese/script';
 
 const UNREAD = new RegExp(NEEDS_READING, 'u');
+/** A phrase that ends in a verb or an adjective may inflect without being labelled so. */
+const PHRASE_ENDING = /(する|くる|いい|ある|ない|ます|です|[うくぐすつぬぶむるいだ])$/;
 
 /** What is wrong with an annotated sentence, whatever it is an example of. */
 export function* annotationCauses(example: string): Generator<string> {
@@ -42,11 +44,8 @@ function stemsOf(item: VocabItem): { written: string; reading: string }[] {
   const written = kanji ?? kana;
   const forms = inflect(item);
   if (!forms.length) {
-    // A phrase that ends in a verb or an adjective may inflect without being labelled so.
-    const ending = partOfSpeech.includes('expression')
-      ? /(する|くる|いい|ある|ない|ます|です|[うくぐすつぬぶむるいだ])$/
-      : /$/;
-    const length = (ending.exec(written)?.[0] ?? '').length;
+    const length =
+      (partOfSpeech.includes('expression') && PHRASE_ENDING.exec(written)?.[0].length) || 0;
     const stem = (text: string): string => text.slice(0, text.length - length);
     return [{ written: stem(written), reading: stem(kana) }];
   }

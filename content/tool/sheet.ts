@@ -31,8 +31,6 @@ export interface Sheet {
 
 const DELIMITERS = ['\t', ',', ';'];
 const NEWLINES = ['\r\n', '\n', '\r'];
-/** Editors keep remarks in columns whose names start this way. */
-const REMARKS = /^(note|comment)/;
 
 const tidy = (cell: string): string =>
   cell
@@ -60,15 +58,15 @@ function isHeader(record: readonly string[], required: readonly string[]): boole
   return required.filter((column) => names.includes(column)).length > required.length / 2;
 }
 
+/** Editors may keep columns of their own, unless one looks like a slip for one of ours. */
 function* headerCauses(names: string[], { required, optional }: Columns): Generator<string> {
-  const known = [...required, ...optional];
-  for (const column of required) {
-    if (!names.includes(column)) yield `the header has no "${column}" column`;
-  }
-  for (const [index, name] of names.entries()) {
-    if (!name || REMARKS.test(name)) continue;
-    if (!known.includes(name)) yield `unknown column "${name}"; use ${known.join(', ')} or notes`;
-    else if (names.indexOf(name) < index) yield `two columns are named "${name}"`;
+  for (const column of [...required, ...optional]) {
+    if (names.indexOf(column) < names.lastIndexOf(column))
+      yield `two columns are named "${column}"`;
+    if (names.includes(column)) continue;
+    const lookalike = names.find((name) => name.startsWith(column.slice(0, 4)));
+    if (required.includes(column)) yield `the header has no "${column}" column`;
+    else if (lookalike) yield `rename the column "${lookalike}": it is too close to "${column}"`;
   }
 }
 

@@ -1,0 +1,85 @@
+import { join } from 'node:path';
+
+import { isKana, isVocab, type Item, type VocabItem, writtenForm } from '@/domain/content/items';
+import { inflect, isInflecting } from '@/domain/japanese/conjugation';
+import { sentenceRomaji, wordRomaji } from '@/domain/japanese/romaji';
+import { kanaOf, parseSentence, textOf } from '@/domain/japanese/ruby';
+import { spokenWord } from '@/domain/japanese/speech';
+
+import { checkDecks } from '../tool/check';
+import { compile } from '../tool/compile';
+import { readingFits } from '../tool/exampleRules';
+
+const CONTENT = join(__dirname, '..');
+const items = compile(CONTENT).decks.flatMap((deck): Item[] => deck.items);
+const taught = items.filter((item) => !isKana(item));
+const inflecting = items.filter(isVocab).filter((word) => word.partOfSpeech.some(isInflecting));
+
+/** The items that break a rule, by name, so that a failure lists them all. */
+const breaking = <Kind extends Item>(among: Kind[], holds: (item: Kind) => boolean) =>
+  among.filter((item) => !holds(item)).map(writtenForm);
+
+it('passes decks:check', () => {
+  expect(() => checkDecks(CONTENT)).not.toThrow();
+});
+
+describe('every inflecting word', () => {
+  it('has its plain form and other forms, all different', () => {
+    const hasForms = (word: VocabItem) => {
+      const forms = inflect(word).map(({ written }) => written);
+      return (
+        forms.length > 1 && forms[0] === word.plainForm && new Set(forms).size === forms.length
+      );
+    };
+    expect(inflecting.length).toBeGreaterThan(0);
+    expect(breaking(inflecting, hasForms)).toEqual([]);
+  });
+
+  it('has forms whose readings fit their spellings', () => {
+    const fits = (word: VocabItem) =>
+      inflect(word).every(({ written, reading }) => readingFits(written, reading));
+    expect(breaking(inflecting, fits)).toEqual([]);
+  });
+
+  // Examples are written apart from the rules, so they can catch a wrong rule or a wrong class.
+  it('is inflected in its example as the rules would do it', () => {
+    const agrees = (word: VocabItem) => {
+      const marked = parseSentence(word.exampleRuby)
+        .flat()
+        .filter((segment) => segment.marked);
+      const used = kanaOf(marked);
+      const uses = (candidate: VocabItem) =>
+        inflect(candidate).some(
+          ({ form, reading }) =>
+            form !== 'plain' && used.startsWith(reading.replace(/ます$/, 'ま')),
+        );
+      const asClass = (label: 'godan-verb' | 'ichidan-verb') =>
+        uses({ ...word, partOfSpeech: [label] });
+      return uses(word) || !(asClass('godan-verb') || asClass('ichidan-verb'));
+    };
+    expect(breaking(inflecting, agrees)).toEqual([]);
+  });
+});
+
+it('can show every example with furigana and in romaji', () => {
+  const shows = ({ exampleRuby, exampleJa }: (typeof taught)[number]) =>
+    textOf(parseSentence(exampleRuby).flat()) === exampleJa &&
+    !/[\u3000-\uffff]/.test(sentenceRomaji(exampleRuby));
+  expect(breaking(taught, shows)).toEqual([]);
+});
+
+it('speaks every item from kana', () => {
+  expect(breaking(items, (item) => /^[ぁ-ヿ、]+$/.test(spokenWord(item)))).toEqual([]);
+});
+
+it('teaches all hiragana and then the same katakana, spelt as words spell them', () => {
+  const kana = items.filter(isKana);
+  const sounds = (part: typeof kana) => part.map(({ script, romaji }) => [script, romaji]);
+  expect(sounds(kana.slice(104))).toEqual(
+    kana.slice(0, 104).map(({ romaji }) => ['katakana', romaji]),
+  );
+  // Alone, these four are taken for particles.
+  expect(breaking(kana, ({ char, romaji }) => wordRomaji(char) === romaji)).toEqual([
+    ...'はへをヲ',
+  ]);
+});
