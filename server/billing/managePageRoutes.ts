@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { writeAccount } from '../account/accountTransaction';
+import type { Routes } from '../context';
+import { HttpError } from '../http/HttpError';
+import { sendPage } from '../pages/layout';
+import { cancelSubscription, readEntitlement } from './localStore';
+import { holderOfManageToken, MANAGE_PATH } from './manageLinks';
+import { managePage } from './managePage';
+
+export const managePageRoutes: Routes = async (app, { context: { db, now } }) => {
+  const schema = { querystring: z.object({ token: z.string() }) };
+  const holderOf = async (token: string) => {
+    const holder = await holderOfManageToken(db, token, now());
+    if (holder) return holder;
+    throw new HttpError(410, "This link has expired. Open it again from the app's Settings.");
+  };
+
+  app.get(MANAGE_PATH, { schema }, async ({ query }, reply) => {
+    const holder = await holderOf(query.token);
+    const entitlement = await readEntitlement(db, holder.userId, now());
+    return sendPage(reply, 200, managePage(holder, entitlement));
+  });
+
+  app.post(MANAGE_PATH, { schema }, async ({ query }, reply) => {
+    const { userId } = await holderOf(query.token);
+    await writeAccount(db, userId, now(), (account) => cancelSubscription(account, now()));
+    return reply.redirect(`${MANAGE_PATH}?token=${query.token}`, 303);
+  });
+};

@@ -1,0 +1,2 @@
+/** A reason not to start that the operator can mend. It is printed without a stack. */
+export class StartupError extends Error {}

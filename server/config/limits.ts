@@ -1,0 +1,22 @@
+import { DAY, MINUTE } from '@/domain/time';
+
+const MEGABYTE = 1024 * 1024;
+
+export const API_BODY_BYTES = MEGABYTE;
+export const PUBLISH_BODY_BYTES = 32 * MEGABYTE;
+export const FORM_BODY_BYTES = 4096;
+
+export const SIGN_IN_CODE_LIFE = 10 * MINUTE;
+export const SIGN_IN_CODE_TRIES = 5;
+export const RETURN_CODE_LIFE = 2 * MINUTE;
+export const MANAGE_LINK_LIFE = 15 * MINUTE;
+/** Counted from the session's last use. */
+export const SESSION_LIFE = 180 * DAY;
+
+export const DEFAULT_RATE_LIMITS = {
+  codesPerEmailPerHour: 5,
+  codesPerIpPerHour: 100,
+  requestsPerUserPerMinute: 600,
+  requestsPerIpPerMinute: 3000,
+};
+export type RateLimits = typeof DEFAULT_RATE_LIMITS;

@@ -1,0 +1,64 @@
+import compress from '@fastify/compress';
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { accountRoutes } from '../account/accountRoutes';
+import { requireSession } from '../auth/requireSession';
+import { sessionRoutes } from '../auth/sessionRoutes';
+import { billingRoutes } from '../billing/billingRoutes';
+import type { Routes } from '../context';
+import { deckRoutes } from '../decks/deckRoutes';
+import { editorRoutes } from '../decks/editorRoutes';
+import { syncRoutes } from '../sync/syncRoutes';
+import { HttpError } from './HttpError';
+import { describeApi, replies } from './openApi';
+import { limitRequests } from './requestLimit';
+
+/** A round's receipt is just under this, and is not worth the processor's time. */
+const COMPRESS_FROM_BYTES = 16 * 1024;
+
+/** Whatever is registered here is closed to anyone without a session. */
+const learnerRoutes: Routes = async (app, { context }) => {
+  requireSession(app, context);
+  for (const routes of [accountRoutes, billingRoutes, deckRoutes, syncRoutes]) {
+    await app.register(routes, { context });
+  }
+};
+
+export const api: Routes = async (app, { context }) => {
+  const { config, db } = context;
+  await describeApi(app, config);
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  app.addHook('onRequest', limitRequests(app, config.rateLimits.requestsPerIpPerMinute));
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, 'There is no such route.');
+  });
+
+  app.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Whether the server can reach its database',
+        security: [],
+        response: replies(z.object({ status: z.literal('ok') })),
+      },
+    },
+    async ({ log }) => {
+      await db.execute(sql`select 1`).catch((err) => {
+        log.error({ err }, 'Health check failed');
+        throw new HttpError(503, 'The database cannot be reached.');
+      });
+      return { status: 'ok' as const };
+    },
+  );
+  await app.register(sessionRoutes, { context });
+  await app.register(learnerRoutes, { context });
+  await app.register(editorRoutes, { context });
+};

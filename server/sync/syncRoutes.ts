@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import { settingsSchema } from '@/domain/account/settings';
+import {
+  bookmarkBatchSchema,
+  changesPageSchema,
+  historyPageSchema,
+  reviewReceiptSchema,
+  reviewUploadSchema,
+} from '@/domain/sync/api';
+import { cursorSchema } from '@/domain/sync/cursor';
+import { takeReviews } from '@/domain/sync/reviewIntake';
+
+import { readAccount, writeAccount } from '../account/accountTransaction';
+import type { Routes } from '../context';
+import { replies } from '../http/openApi';
+import { changesPage, historyPage } from './pages';
+import { saveBookmarks, saveSettings } from './preferences';
+import { reviewLedgerOf } from './reviewLedger';
+
+const sinceSchema = z.object({ since: z.literal('').or(cursorSchema).optional() });
+
+export const syncRoutes: Routes = async (app, { context: { db, now } }) => {
+  app.get(
+    '/settings',
+    { schema: { summary: 'The current settings', response: replies(settingsSchema) } },
+    ({ userId }) => readAccount(db, userId, async ({ settings }) => settings),
+  );
+
+  app.put(
+    '/settings',
+    {
+      schema: {
+        summary: 'Store settings unless newer ones are stored; replies with the stored copy',
+        body: settingsSchema,
+        response: replies(settingsSchema),
+      },
+    },
+    ({ userId, body }) =>
+      writeAccount(db, userId, now(), (account) => saveSettings(account, body, now())),
+  );
+
+  app.put(
+    '/bookmarks',
+    {
+      schema: {
+        summary: 'Store bookmarks unless newer ones are stored; replies with the stored copies',
+        body: bookmarkBatchSchema,
+        response: replies(bookmarkBatchSchema),
+      },
+    },
+    ({ userId, body }) =>
+      writeAccount(db, userId, now(), async (account) => ({
+        bookmarks: await saveBookmarks(account, body.bookmarks, now()),
+      })),
+  );
+
+  app.post(
+    '/reviews',
+    {
+      schema: {
+        summary: 'Append review logs, each once, and reschedule their cards',
+        description: 'Logs have the shape of those in the reply. Each is judged on its own.',
+        body: reviewUploadSchema,
+        response: replies(reviewReceiptSchema),
+      },
+    },
+    ({ userId, body }) =>
+      writeAccount(db, userId, now(), (account) =>
+        takeReviews(reviewLedgerOf(account), body.logs, {
+          now: now(),
+          weights: account.tuning.weights,
+        }),
+      ),
+  );
+
+  app.get(
+    '/reviews',
+    {
+      schema: {
+        summary: 'A page of the logs stored since a cursor',
+        querystring: sinceSchema,
+        response: replies(historyPageSchema),
+      },
+    },
+    ({ userId, query }) => readAccount(db, userId, (account) => historyPage(account, query.since)),
+  );
+
+  app.get(
+    '/sync',
+    {
+      schema: {
+        summary: 'Settings, tuning, and a page of the records changed since a cursor',
+        querystring: sinceSchema,
+        response: replies(changesPageSchema),
+      },
+    },
+    ({ userId, query }) => readAccount(db, userId, (account) => changesPage(account, query.since)),
+  );
+};

@@ -1,0 +1,133 @@
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+
+import { settingsSchema } from '@/domain/account/settings';
+import {
+  type AccountApi,
+  type Backend,
+  BackendError,
+  type BackendFailure,
+} from '@/domain/ports/backend';
+import {
+  bookmarkBatchSchema,
+  changesPageSchema,
+  deckItemIdsReplySchema,
+  deckListReplySchema,
+  entitlementReplySchema,
+  errorReplySchema,
+  historyPageSchema,
+  manageLinkReplySchema,
+  reviewReceiptSchema,
+  sessionReplySchema,
+} from '@/domain/sync/api';
+import { SECOND } from '@/domain/time';
+
+const CALL_TIMEOUT = 15 * SECOND;
+/** For deck files, uploads and pages of records, which a weak signal takes a while to carry. */
+const TRANSFER_TIMEOUT = 120 * SECOND;
+
+function failureOf(status: number): BackendFailure {
+  if (status === 401) return 'unauthorized';
+  return status >= 500 || status === 408 || status === 429 ? 'unreachable' : 'refused';
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+async function send(http: AxiosInstance, request: AxiosRequestConfig): Promise<string> {
+  const { status, data } = await http.request<string>(request).catch((error: Error) => {
+    throw new BackendError('unreachable', error.message);
+  });
+  if (status >= 200 && status < 300) return data;
+
+  // Only the backend's own word counts as a refusal: a proxy's 401 must not sign the learner out.
+  const reply = errorReplySchema.safeParse(parseJson(data)).data;
+  if (!reply) throw new BackendError('unreachable', `Unexpected reply (${status})`);
+  throw new BackendError(failureOf(status), reply.message);
+}
+
+async function ask<Reply>(
+  http: AxiosInstance,
+  schema: z.ZodType<Reply>,
+  request: AxiosRequestConfig,
+): Promise<Reply> {
+  const reply = schema.safeParse(parseJson(await send(http, request)));
+  // Most likely a Wi-Fi network's login page, so it is worth another try.
+  if (!reply.success) throw new BackendError('unreachable', 'Unexpected reply');
+  return reply.data;
+}
+
+function accountApi(http: AxiosInstance): AccountApi {
+  const remove = async (url: string): Promise<void> => {
+    const body = await send(http, { method: 'DELETE', url });
+    if (body) throw new BackendError('unreachable', 'Unexpected reply');
+  };
+  const entitlement = async (request: AxiosRequestConfig) =>
+    (await ask(http, entitlementReplySchema, request)).entitlement;
+  const page = <Page>(schema: z.ZodType<Page>, url: string, since: string | null) =>
+    ask(http, schema, { url, params: { since }, timeout: TRANSFER_TIMEOUT });
+
+  return {
+    signOut: () => remove('/auth/session'),
+    deleteAccount: () => remove('/account'),
+    getEntitlement: () => entitlement({ url: '/entitlement' }),
+    recordPurchase: (productId) =>
+      entitlement({ method: 'POST', url: '/billing/purchase', data: { productId } }),
+    async createManageLink() {
+      const request = { method: 'POST', url: '/billing/manage-link', data: {} };
+      return (await ask(http, manageLinkReplySchema, request)).url;
+    },
+    listDecks: async () => (await ask(http, deckListReplySchema, { url: '/decks' })).decks,
+    async getDeckItemIds({ id, version }) {
+      const request = { url: `/decks/${id}/item-ids`, params: { version } };
+      return (await ask(http, deckItemIdsReplySchema, request)).itemIds;
+    },
+    async getDeckFile({ id, version, sizeBytes }, onProgress) {
+      let finished = false;
+      const text = await send(http, {
+        url: `/decks/${id}/file`,
+        params: { version },
+        timeout: TRANSFER_TIMEOUT,
+        // The reply's own length is of the compressed file. Axios may report after the end.
+        onDownloadProgress: ({ loaded }) => finished || onProgress(Math.min(loaded / sizeBytes, 1)),
+      }).finally(() => (finished = true));
+      onProgress(1);
+      return text;
+    },
+    putSettings: (data) => ask(http, settingsSchema, { method: 'PUT', url: '/settings', data }),
+    async putBookmarks(bookmarks) {
+      const request = { method: 'PUT', url: '/bookmarks', data: { bookmarks } };
+      return (await ask(http, bookmarkBatchSchema, request)).bookmarks;
+    },
+    uploadReviews: (logs) =>
+      ask(http, reviewReceiptSchema, {
+        method: 'POST',
+        url: '/reviews',
+        data: { logs },
+        timeout: TRANSFER_TIMEOUT,
+      }),
+    getChanges: (since) => page(changesPageSchema, '/sync', since),
+    getHistory: (since) => page(historyPageSchema, '/reviews', since),
+  };
+}
+
+export function createHttpBackend(origin: string): Backend {
+  const client = (headers: Record<string, string>): AxiosInstance =>
+    axios.create({
+      baseURL: `${origin.replace(/\/+$/, '')}/api`,
+      headers,
+      timeout: CALL_TIMEOUT,
+      responseType: 'text',
+      validateStatus: null,
+    });
+  return {
+    createSession: (data) =>
+      ask(client({}), sessionReplySchema, { method: 'POST', url: '/auth/session', data }),
+    as: (token) => accountApi(client({ Authorization: `Bearer ${token}` })),
+  };
+}
