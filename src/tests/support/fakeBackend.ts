@@ -1,0 +1,208 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import type { z } from 'zod';
+
+import { type Entitlement, LOCAL_STORE_PLANS } from '@/domain/account/entitlement';
+import { settingsSchema } from '@/domain/account/settings';
+import { afterCancelling, afterPurchase, entitlementOf } from '@/domain/account/subscription';
+import { type Deck, type DeckFile, deckFileSchema } from '@/domain/content/decks';
+import { type AccountApi, type Backend, BackendError } from '@/domain/ports/backend';
+import type { Weights } from '@/domain/scheduling/memoryModel';
+import type { CardState, ReviewLog, StudyDay } from '@/domain/scheduling/records';
+import {
+  bookmarkBatchSchema,
+  PAGE_SIZE,
+  reviewUploadSchema,
+  type SessionReply,
+  type SessionRequest,
+  sessionRequestSchema,
+} from '@/domain/sync/api';
+import { cursorSchema } from '@/domain/sync/cursor';
+import { lastWrite } from '@/domain/sync/lastWrite';
+import { takeReviews } from '@/domain/sync/reviewIntake';
+
+import { FakeAccount } from './fakeAccount';
+
+/** As if it had crossed the network. */
+const copy = <Value>(value: Value): Value => value && JSON.parse(JSON.stringify(value));
+const accountKey = (email: string): string => email.trim().toLowerCase();
+
+function refuse(message: string): never {
+  throw new BackendError('refused', message);
+}
+
+function valid<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const { success, data, error } = schema.safeParse(value);
+  return success ? data : refuse(error.message);
+}
+
+/** The backend's routes in memory, on the server's own rules. A contract suite runs on both. */
+export class FakeBackend implements Backend {
+  delayMs = 0;
+  offline = false;
+  /** Answers 401 to every token. */
+  unauthorized = false;
+  pageSize = PAGE_SIZE;
+
+  private readonly now: () => number;
+  private readonly accounts = new Map<string, FakeAccount>();
+  private readonly sessions = new Map<string, FakeAccount>();
+  private readonly returnCodes = new Map<string, { email: string; challenge?: string }>();
+  private readonly published: { deck: Deck; itemIds: string[]; json: string }[] = [];
+  private lastCall: Promise<unknown> = Promise.resolve();
+
+  constructor({
+    now = () => Date.now(),
+    decks = [],
+  }: { now?: () => number; decks?: DeckFile[] } = {}) {
+    this.now = now;
+    for (const file of decks) this.publish(file);
+  }
+
+  /** A session without the hosted page. The first one creates the account. */
+  signIn(email: string, timezone = 'UTC'): SessionReply {
+    const key = accountKey(email);
+    const account =
+      this.accounts.get(key) ??
+      new FakeAccount({ id: randomUUID(), email: key, createdAt: this.now(), timezone });
+    account.user.timezone = timezone;
+    const token = randomUUID();
+    this.accounts.set(key, account);
+    this.sessions.set(token, account);
+    return { token, user: copy(account.user) };
+  }
+
+  /** What the hosted page ends with. Without a challenge, any verifier redeems it. */
+  issueReturnCode(email: string, challenge?: string): string {
+    const code = randomUUID();
+    this.returnCodes.set(code, { email, challenge });
+    return code;
+  }
+
+  publish(file: DeckFile): void {
+    const { format, items, ...identity } = file;
+    // A test may publish a file that is not valid, to see the app refuse it.
+    const json = JSON.stringify(deckFileSchema.safeParse(file).data ?? file);
+    const deck = { ...identity, itemCount: items.length, sizeBytes: Buffer.byteLength(json) };
+    this.published.unshift({ deck, itemIds: items.map(({ id }) => id), json });
+  }
+
+  /** What the manage page's button does. */
+  cancelSubscription(email: string): void {
+    const account = this.accountOf(email);
+    account.subscription &&= afterCancelling(account.subscription, this.now());
+  }
+
+  /** What a fit does: every card is replayed with the weights. */
+  setWeights(email: string, weights: Weights | null): void {
+    this.accountOf(email).retune(weights, this.now());
+  }
+
+  /** Empty for an address with no account. */
+  recordsOf(email: string): { logs: ReviewLog[]; cards: CardState[]; days: StudyDay[] } {
+    const { logs, cards, days } = this.accounts.get(accountKey(email)) ?? {};
+    return copy({ logs: logs?.all() ?? [], cards: cards?.all() ?? [], days: days?.all() ?? [] });
+  }
+
+  createSession(request: SessionRequest): Promise<SessionReply> {
+    return this.serve(() => {
+      const { code, verifier, timezone } = valid(sessionRequestSchema, request);
+      const issued = this.returnCodes.get(code);
+      const challenge = createHash('sha256').update(verifier).digest('base64url');
+      if (!issued || (issued.challenge ?? challenge) !== challenge) refuse('Sign in again.');
+      this.returnCodes.delete(code);
+      return this.signIn(issued.email, timezone);
+    });
+  }
+
+  as(token: string): AccountApi {
+    const route = <Reply>(handle: (account: FakeAccount) => Reply | Promise<Reply>) =>
+      this.serve(() => {
+        const account = this.sessions.get(token);
+        if (!account || this.unauthorized) throw new BackendError('unauthorized');
+        return handle(account);
+      });
+    const cursor = (since: string | null) => since && valid(cursorSchema, since);
+
+    return {
+      signOut: () => route(() => void this.sessions.delete(token)),
+      deleteAccount: () => route((account) => this.deleteAccount(account)),
+      getEntitlement: () => route((account) => this.entitlementOf(account)),
+      recordPurchase: (productId) =>
+        route((account) => {
+          const plan = LOCAL_STORE_PLANS.find((each) => each.productId === productId);
+          if (!plan) refuse('There is no such plan.');
+          account.subscription = afterPurchase(account.subscription, plan, this.now());
+          return this.entitlementOf(account);
+        }),
+      createManageLink: () =>
+        route(() => `http://backend.test/billing/manage?token=${randomUUID()}`),
+      listDecks: () => route(() => this.latestDecks()),
+      getDeckItemIds: (deck) => route(() => this.versionOf(deck).itemIds),
+      getDeckFile: (deck, onProgress) =>
+        route((account) => {
+          if (!this.entitlementOf(account)?.active) refuse('A subscription is needed.');
+          const { json } = this.versionOf(deck);
+          onProgress(0.5);
+          onProgress(1);
+          return json;
+        }),
+      putSettings: (settings) =>
+        route((account) => {
+          const sent = valid(settingsSchema, settings);
+          return (account.settings = lastWrite(account.settings, sent, this.now()));
+        }),
+      putBookmarks: (bookmarks) =>
+        route((account) =>
+          account.saveBookmarks(valid(bookmarkBatchSchema, { bookmarks }).bookmarks, this.now()),
+        ),
+      uploadReviews: (logs) => {
+        const upload = copy({ logs });
+        return route((account) =>
+          takeReviews(account, valid(reviewUploadSchema, upload).logs, {
+            now: this.now(),
+            weights: account.tuning.weights,
+          }),
+        );
+      },
+      getChanges: (since) => route((account) => account.changesPage(cursor(since), this.pageSize)),
+      getHistory: (since) => route((account) => account.historyPage(cursor(since), this.pageSize)),
+    };
+  }
+
+  /** Calls take turns, as writers do on the server's account lock. */
+  private async serve<Reply>(handle: () => Reply | Promise<Reply>): Promise<Reply> {
+    if (this.delayMs) await new Promise((resolve) => setTimeout(resolve, this.delayMs));
+    if (this.offline) throw new BackendError('unreachable');
+    const reply = this.lastCall.then(handle).then(copy);
+    this.lastCall = reply.catch(() => {});
+    return reply;
+  }
+
+  private accountOf(email: string): FakeAccount {
+    const account = this.accounts.get(accountKey(email));
+    if (!account) throw new Error(`${email} has never signed in.`);
+    return account;
+  }
+
+  private deleteAccount(account: FakeAccount): void {
+    this.accounts.delete(account.user.email);
+    for (const [token, holder] of this.sessions)
+      if (holder === account) this.sessions.delete(token);
+  }
+
+  private entitlementOf({ subscription }: FakeAccount): Entitlement | null {
+    return subscription && entitlementOf(subscription, this.now());
+  }
+
+  /** In the order in which they were first published. */
+  private latestDecks(): Deck[] {
+    const oldestFirst = [...this.published].reverse();
+    return [...new Map(oldestFirst.map(({ deck }) => [deck.id, deck])).values()];
+  }
+
+  private versionOf({ id, version }: Deck): { itemIds: string[]; json: string } {
+    const found = this.published.find(({ deck }) => deck.id === id && deck.version === version);
+    return found ?? refuse('There is no such deck or version.');
+  }
+}
