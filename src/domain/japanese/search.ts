@@ -1,5 +1,10 @@
-import { groupBy } from '@/domain/collections';
-import { isGrammar, isVocab, type Item, levelOf } from '@/domain/content/items';
+import {
+  type GrammarItem,
+  type Item,
+  type KanaItem,
+  levelOf,
+  type VocabItem,
+} from '@/domain/content/items';
 import { LEVELS } from '@/domain/content/levels';
 
 import {
@@ -14,8 +19,6 @@ import {
 /** Longer than any word or meaning that is searched for; it bounds the patterns' size. */
 const MAX_QUERY_LENGTH = 60;
 
-const never: Matcher = () => Match.none;
-
 const normalize = (query: string): string =>
   query
     .normalize('NFKC')
@@ -27,42 +30,78 @@ const normalize = (query: string): string =>
     .replace(/([ぁ-ヶー])[b-df-hj-np-tv-z]{1,2}$/, '$1')
     .slice(0, MAX_QUERY_LENGTH);
 
-function rankerFor(query: string): (item: Item) => number {
-  const isLatin = !/[\u3000-\uffff]/.test(query);
-  const written = japaneseMatcher(query);
-  const reading = isLatin ? (keyboardMatcher(query) ?? never) : written;
-  const romaji = romajiMatcher(query) ?? never;
-  const meaning = isLatin ? meaningMatcher(query) : never;
-  return (item) => {
-    if (isVocab(item)) {
-      return Math.min(
-        item.kanji ? written(item.kanji) : Match.none,
-        item.plainForm ? written(item.plainForm) : Match.none,
-        reading(item.kana),
-        romaji(item.romaji),
-        meaning(item.meaning),
-      );
+/** Reading an absent field is quicker than asking each item for its kind. */
+type AnyItem = Partial<VocabItem & GrammarItem & KanaItem>;
+
+/** Calls `onMatch` for each item whose field the matcher finds. */
+type FieldSearch = (
+  matcher: Matcher | undefined,
+  onMatch: (index: number, rank: number) => void,
+) => void;
+
+/** One pass over the field's texts, joined when first needed, beats a call for each item. */
+function searchField(
+  items: readonly AnyItem[],
+  textOf: (item: AnyItem) => string | undefined,
+): FieldSearch {
+  let texts: (string | undefined)[] | undefined;
+  let joined = '';
+  return (matcher, onMatch) => {
+    if (!matcher) return;
+    if (!texts) {
+      texts = items.map(textOf);
+      joined = texts.join('\n');
     }
-    return isGrammar(item)
-      ? Math.min(written(item.pattern), reading(item.patternKana), meaning(item.meaning))
-      : Math.min(reading(item.char), romaji(item.romaji));
+    const { finder, rank } = matcher;
+    let index = -1;
+    let nextLine = 0;
+    finder.lastIndex = 0;
+    while (finder.test(joined)) {
+      for (const end = finder.lastIndex; nextLine < end;)
+        nextLine += (texts[++index]?.length ?? 0) + 1;
+      onMatch(index, rank(texts[index] ?? ''));
+      finder.lastIndex = nextLine;
+    }
   };
 }
 
 /**
- * Finds items by kanji, kana, romaji or English: best match first, then easiest level first. A
- * blank query gives every item. The query is turned into patterns that run over the items as they
- * are stored, so there is no index to wait for.
+ * Finds items by kanji, kana, romaji or English: best match first, then easiest level, then the
+ * given order. A blank query gives every item. The query is turned into patterns that run over the
+ * texts as they are stored, so there is no index to wait for.
  */
 export function createSearch(items: readonly Item[]): (query: string) => Item[] {
-  const byLevel = groupBy(items, levelOf);
-  const easiestFirst = LEVELS.map((level) => byLevel.get(level) ?? []);
+  const inWritten = searchField(items, (item) => item.kanji ?? item.pattern);
+  const inPlainForm = searchField(items, (item) => item.plainForm);
+  const inReading = searchField(items, (item) => item.kana ?? item.patternKana ?? item.char);
+  const inRomaji = searchField(items, (item) => item.romaji);
+  const inMeaning = searchField(items, (item) => item.meaning);
+
   return (typed) => {
     const query = normalize(typed);
     if (!query) return [...items];
-    const rank = rankerFor(query);
-    const ranks = Array.from({ length: Match.none }, (): Item[] => []);
-    for (const level of easiestFirst) for (const item of level) ranks[rank(item)]?.push(item);
-    return ([] as Item[]).concat(...ranks);
+
+    // Holes stand for items that do not match, and forEach passes over them.
+    const ranks = new Array<number>(items.length);
+    const keepBest = (index: number, rank: number): void => {
+      ranks[index] = Math.min(ranks[index] ?? rank, rank);
+    };
+    const japanese = japaneseMatcher(query);
+    inWritten(japanese, keepBest);
+    if (/[\u3000-\uffff]/.test(query)) {
+      inReading(japanese, keepBest);
+      if (/.(する?|だ)$/.test(query)) inPlainForm(japanese, keepBest);
+    } else {
+      inReading(keyboardMatcher(query), keepBest);
+      inRomaji(romajiMatcher(query), keepBest);
+      inMeaning(meaningMatcher(query), keepBest);
+    }
+
+    const groups = Array.from({ length: (Match.inside + 1) * LEVELS.length }, (): Item[] => []);
+    ranks.forEach((rank, index) => {
+      const item = items[index];
+      if (item) groups[rank * LEVELS.length + LEVELS.indexOf(levelOf(item))]?.push(item);
+    });
+    return ([] as Item[]).concat(...groups);
   };
 }

@@ -1,55 +1,66 @@
-import { toHiragana, toRomaji } from 'wanakana';
+import { toHiragana } from 'wanakana';
 
 import { escapeRegExp, GAP, inHiragana, inKatakana } from './script';
 
 /** How closely a text matches; lower is better. */
-export const Match = { exact: 0, close: 1, start: 2, wordStart: 3, inside: 4, none: 5 } as const;
-export type Matcher = (text: string) => number;
+export const Match = { exact: 0, close: 1, start: 2, wordStart: 3, inside: 4 } as const;
+
+export interface Matcher {
+  /** Finds every text that `rank` would accept, also among many joined by line breaks. */
+  finder: RegExp;
+  /** A `Match` for a text that `finder` has found. */
+  rank: (text: string) => number;
+}
 
 const FILLER = `[ ~'${GAP}]*`;
 
 /** Matches a spelling: `exact` to the letter, `loose` with the slips that learners make. */
 function spellingMatcher(exact: readonly string[], loose: readonly string[]): Matcher {
   const source = loose.join(FILLER);
-  const inside = new RegExp(source, 'i');
   const start = new RegExp(`^${FILLER}${source}`, 'i');
   const close = new RegExp(`^${FILLER}${source}${FILLER}$`, 'i');
   const whole = new RegExp(`^${exact.join(' ?')}$`, 'i');
-  return (text) => {
-    if (!inside.test(text)) return Match.none;
+  const rank = (text: string): number => {
     if (!start.test(text)) return Match.inside;
     if (whole.test(text)) return Match.exact;
     return close.test(text) ? Match.close : Match.start;
   };
+  return { finder: new RegExp(source, 'gi'), rank };
 }
 
-const LENGTHENERS: Record<string, string> = { a: 'あ', i: 'い', u: 'う', e: 'えい', o: 'おう' };
+/** Kana by their vowel, with the kana that make it long. */
+const VOWEL_ROWS = [
+  ['あかがさざただなはばぱまやらわぁゃ', 'あ'],
+  ['いきぎしじちぢにひびぴみりぃ', 'い'],
+  ['うくぐすずつづぬふぶぷむゆるゔぅゅ', 'う'],
+  ['えけげせぜてでねへべぺめれぇ', 'えい'],
+  ['おこごそぞとどのほぼぽもよろぉょ', 'おう'],
+] as const;
 /** Kana that sound alike, which learners type for each other. */
 const SAME_SOUND: Record<string, string> = { わ: 'は', え: 'へ', お: 'を', ず: 'づ', じ: 'ぢ' };
 
 const eitherScript = (kana: string): string => `[${kana}${inKatakana(kana)}]`;
 
 const isKana = (letter: string): boolean => /[ぁ-ゔー]/.test(letter);
-const lengthenersOf = (kana = ''): string => LENGTHENERS[toRomaji(kana).slice(-1)] ?? '';
+const lengthenersOf = (kana = '?'): string =>
+  VOWEL_ROWS.find(([row]) => row.includes(kana))?.[1] ?? '';
 
-/**
- * Matches Japanese text in either kana script, with a long vowel spelt either way. A query that
- * came from romaji (`fromRomaji`) may also have left a long vowel short.
- */
-export function japaneseMatcher(query: string, { fromRomaji = false } = {}): Matcher {
-  const letters = [...inHiragana(query).replace(/\s/g, '')];
-  const exact = letters.map((letter) =>
-    isKana(letter) ? eitherScript(letter) : escapeRegExp(letter),
-  );
-  const loose = letters.map((letter, index) => {
+const exactKana = (letters: readonly string[]): string[] =>
+  letters.map((letter) => (isKana(letter) ? eitherScript(letter) : escapeRegExp(letter)));
+
+const looseKana = (letters: readonly string[]): string[] =>
+  letters.map((letter, index) => {
     if (!isKana(letter)) return escapeRegExp(letter);
     const lengtheners = lengthenersOf(letters[index - 1]);
     if (letter === 'ー') return eitherScript(letter + lengtheners);
-    const alike = letter + (SAME_SOUND[letter] ?? '') + (lengtheners.includes(letter) ? 'ー' : '');
-    const mayBeLong = fromRomaji && /^[うお]/.test(lengthenersOf(letter));
-    return eitherScript(alike) + (mayBeLong ? 'う?' : '');
+    const mark = lengtheners.includes(letter) ? 'ー' : '';
+    return eitherScript(letter + (SAME_SOUND[letter] ?? '') + mark);
   });
-  return spellingMatcher(exact, loose);
+
+/** Matches Japanese text in either kana script, with a long vowel spelt either way. */
+export function japaneseMatcher(query: string): Matcher {
+  const letters = [...inHiragana(query).replace(/ /g, '')];
+  return spellingMatcher(exactKana(letters), looseKana(letters));
 }
 
 const LONG_VOWELS: Record<string, string> = { a: 'aa', i: 'ii', u: 'uu', e: 'e[ei]', o: 'o[ou]' };
@@ -71,33 +82,41 @@ export function romajiMatcher(query: string): Matcher | undefined {
   return spellingMatcher(exact, loose);
 }
 
-/** Matches kana with romaji as a Japanese keyboard takes it: si, tuduku, konnichiha. */
+/** Matches kana with romaji, also as a Japanese keyboard takes it: si, tuduku, konnichiha. */
 export function keyboardMatcher(query: string): Matcher | undefined {
+  // One letter is found through stored romaji, so the first keystroke skips wanakana's set-up.
+  if (query.length < 2) return undefined;
   const keys = query
     .normalize('NFD')
     .replace(/[\u0304\u0302]/g, '-')
     .replace(/ /g, '');
-  const [, kana, unfinished] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(keys)) ?? [];
+  const [, kana, consonants] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(keys)) ?? [];
   if (!kana) return undefined;
-  const match = japaneseMatcher(kana, { fromRomaji: true });
+  const letters = [...kana];
+  const loose = looseKana(letters).map((source, index) =>
+    lengthenersOf(letters[index]).includes('う') ? `${source}う?` : source,
+  );
+  if (!consonants) return spellingMatcher(exactKana(letters), loose);
+
+  const nextKana = [...'aiueo'].map((vowel) => toHiragana(consonants + vowel).charAt(0)).join('');
+  const { finder } = spellingMatcher([], [...loose, eitherScript(nextKana)]);
   // Half a syllable is weak evidence: the query may as well be English.
-  return unfinished ? (text) => Math.max(match(text), Match.inside) : match;
+  return { finder, rank: () => Match.inside };
 }
 
-const ASIDE = '(?: ?\\([^)]*\\) ?)?';
+const ASIDE = '(?: ?\\([^)\\n]*\\) ?)?';
 
 /** Matches English from the start of a word. "wake up" is all of "to wake (someone) up". */
 export function meaningMatcher(query: string): Matcher {
   const source = query.replace(/^to /, '').split(' ').map(escapeRegExp).join(`${ASIDE} `);
   const sense = `${ASIDE}(?:to (?:be )?|an? |the )?${source}[.!?]?${ASIDE}(?:$|[;,])`;
-  const wordStart = new RegExp(`\\b${source}`, 'i');
   const word = new RegExp(`\\b${source}\\b`, 'i');
   const firstSense = new RegExp(`^${sense}`, 'i');
   const laterSense = new RegExp(`[;,] ${sense}`, 'i');
-  return (meaning) => {
-    if (!wordStart.test(meaning)) return Match.none;
+  const rank = (meaning: string): number => {
     if (firstSense.test(meaning)) return Match.exact;
     if (laterSense.test(meaning)) return Match.close;
     return word.test(meaning) ? Match.start : Match.wordStart;
   };
+  return { finder: new RegExp(`\\b${source}`, 'gi'), rank };
 }

@@ -85,6 +85,10 @@ it('keeps its results while a keyboard is partway through a kana', () => {
   expect(found('たべｒ')).toContain('食べる');
 });
 
+it('narrows on a consonant that has no vowel yet', () => {
+  expect(found('kag')).toEqual(['鍵']);
+});
+
 it('gives every item for a blank query', () => expect(search(' ')).toEqual(ITEMS));
 
 it('finds any word by its kana, in either script, and by its romaji', () => {
