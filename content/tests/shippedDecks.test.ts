@@ -12,7 +12,7 @@ import { readingFits } from '../tool/exampleRules';
 
 const CONTENT = join(__dirname, '..');
 const items = compile(CONTENT).decks.flatMap((deck): Item[] => deck.items);
-const taught = items.filter((item) => !isKana(item));
+const taught = items.flatMap((item) => (isKana(item) ? [] : item));
 const inflecting = items.filter(isVocab).filter((word) => word.partOfSpeech.some(isInflecting));
 
 /** The items that break a rule, by name, so that a failure lists them all. */
