@@ -23,8 +23,3 @@ export const deckFileSchema = z.discriminatedUnion('kind', [
   z.object({ ...header, kind: z.literal('kana'), items: z.array(kanaItemSchema) }),
 ]);
 export type DeckFile = z.infer<typeof deckFileSchema>;
-
-/** A deck with its item ids in teaching order: enough to count and pick cards without its file. */
-export interface DeckOutline extends Deck {
-  itemIds: string[];
-}

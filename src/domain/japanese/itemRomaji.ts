@@ -3,4 +3,4 @@ import { isGrammar, type Item } from '@/domain/content/items';
 import { wordRomaji } from './romaji';
 
 export const itemRomaji = (item: Item): string =>
-  isGrammar(item) ? wordRomaji(item.patternKana) : item.romaji;
+  isGrammar(item) ? wordRomaji(item.patternKana, item.pattern) : item.romaji;

@@ -45,3 +45,6 @@ export function memoryAfter(
   if (rating === AGAIN) memory.stability = Math.min(memory.stability, card.stability);
   return memory;
 }
+
+/** With fewer tests of memory than this, a fit does worse than the defaults. */
+export const TESTS_NEEDED_TO_TUNE = 1000;

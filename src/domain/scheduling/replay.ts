@@ -11,7 +11,7 @@ import { AGAIN, type CardState, GOOD, type ReviewLog } from './records';
 
 export const RELEARN_DELAY = 10 * MINUTE;
 export const MAX_INTERVAL_DAYS = 365;
-const DUE_HOUR = 4;
+export const DUE_HOUR = 4;
 
 /** The part of a log that the schedule depends on. */
 export type Answer = Pick<ReviewLog, 'id' | 'itemId' | 'rating' | 'reviewedAt' | 'utcOffsetMin'>;
@@ -39,12 +39,14 @@ export function localDayNumber({
   return Math.floor((reviewedAt + utcOffsetMin * MINUTE) / DAY);
 }
 
-function dueAfter(model: MemoryModel, card: CardState, answer: Answer, stability: number): number {
+/** The weights play no part here: they shape stability, and the curve is fixed. */
+export function intervalDays(stability: number): number {
+  return Math.min(memoryModel().next_interval(stability, TARGET_RETENTION), MAX_INTERVAL_DAYS);
+}
+
+function dueAfter(card: CardState, answer: Answer, stability: number): number {
   if (answer.rating === AGAIN) return answer.reviewedAt + RELEARN_DELAY;
-  const days =
-    card.state === 'new' && answer.rating === GOOD
-      ? 1
-      : Math.min(model.next_interval(stability, TARGET_RETENTION), MAX_INTERVAL_DAYS);
+  const days = card.state === 'new' && answer.rating === GOOD ? 1 : intervalDays(stability);
   return (localDayNumber(answer) + days) * DAY + DUE_HOUR * HOUR - answer.utcOffsetMin * MINUTE;
 }
 
@@ -66,7 +68,7 @@ export function stepCard(
     state: rating === AGAIN ? 'relearning' : isFirst ? 'learning' : 'review',
     firstReview: isFirst ? reviewedAt : card.firstReview,
     lastReview: reviewedAt,
-    due: dueAfter(model, card, answer, stability),
+    due: dueAfter(card, answer, stability),
     updatedAt: reviewedAt,
   };
 }

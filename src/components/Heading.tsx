@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { strings } from '@/strings';
+
+import { Copy } from './Copy';
+import { GlyphButton } from './GlyphButton';
+
+interface Props {
+  title: string;
+  onBack?(): void;
+  /** Actions, at the end of the row. */
+  children?: ReactNode;
+}
+
+export function Heading({ title, onBack, children }: Props) {
+  return (
+    <View className="min-h-11 flex-row items-center gap-2">
+      {onBack && <GlyphButton glyph="back" label={strings.common.back} onPress={onBack} />}
+      <Copy variant={onBack ? 'section' : 'page'} role="heading" className="flex-1">
+        {title}
+      </Copy>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_CLASS } from '@/theme/classes';
+
+interface Props {
+  /** Stay in view, above and below what scrolls. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** The tab bar keeps clear of the home bar, so the screen need not. */
+  inTabs?: boolean;
+  /** For a list that scrolls by itself. */
+  fixed?: boolean;
+  /** Less air, for the round. */
+  dense?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, inTabs, fixed, dense, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-background"
+      style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom }}
+    >
+      {header && <View className={`${COLUMN_CLASS} gap-3 px-4 pt-2`}>{header}</View>}
+      {fixed ? (
+        <View className={`${COLUMN_CLASS} flex-1`}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={`${COLUMN_CLASS} grow px-4 ${dense ? 'gap-3 py-2' : 'gap-6 py-4'}`}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View className={`${COLUMN_CLASS} gap-2 px-4 pb-3 pt-2`}>{footer}</View>}
+    </View>
+  );
+}

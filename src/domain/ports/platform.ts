@@ -1,0 +1,48 @@
+import type { SessionReply } from '@/domain/sync/api';
+
+import type { AccountApi, Backend } from './backend';
+import type { BillingService } from './billing';
+import type { Notifier } from './notifier';
+import type { Speaker } from './speaker';
+import type { DeckFileStore, LearnerArchive } from './storage';
+import type { WidgetBoard } from './widgets';
+
+export interface Clock {
+  now(): number;
+  /** For durations: setting the device's clock does not move it. */
+  monotonic(): number;
+}
+
+export interface SessionVault {
+  read(): Promise<SessionReply | null>;
+  write(session: SessionReply | null): Promise<void>;
+}
+
+export interface SignInPage {
+  /** Shows the hosted page. Resolves with the return link's code, or null if it was closed. */
+  open(): Promise<string | null>;
+  /** The PKCE verifier of the last `open`, which outlives the app being closed meanwhile. */
+  takeVerifier(): Promise<string | null>;
+  /** True in the web build's pop-up, which hands its code to the window that opened it. */
+  handOverToOpener(): boolean;
+}
+
+export type DeviceEvent = 'reconnected' | 'foreground' | 'background';
+
+/** Everything outside the app, wired in by the root layout. */
+export interface AppPlatform {
+  backend: Backend;
+  billingFor(api: AccountApi): BillingService;
+  archiveFor(userId: string): LearnerArchive;
+  deckFiles: DeckFileStore;
+  vault: SessionVault;
+  signInPage: SignInPage;
+  notifier: Notifier;
+  widgets: WidgetBoard;
+  speaker: Speaker;
+  clock: Clock;
+  newId(): string;
+  deviceId(): Promise<string>;
+  /** Returns a function that stops listening. */
+  onDeviceEvent(listener: (event: DeviceEvent) => void): () => void;
+}

@@ -1,0 +1,24 @@
+import type { ReviewLog } from '@/domain/scheduling/records';
+import type { LearnerData } from '@/domain/study/learnerData';
+
+/** One account's data on the device. */
+export interface LearnerArchive {
+  load(): Promise<LearnerData>;
+  /** Writes what differs, in an order that is safe to cut off at any point. */
+  save(before: LearnerData, after: LearnerData): Promise<void>;
+  /** Adds logs that the server holds, each once. */
+  addHistory(logs: readonly ReviewLog[]): Promise<void>;
+  historyOf(itemId: string): Promise<ReviewLog[]>;
+  wipe(): Promise<void>;
+}
+
+export interface DeckFileStore {
+  read(path: string): Promise<string>;
+  write(path: string, text: string): Promise<void>;
+  remove(path: string): Promise<void>;
+}
+
+export class NewerFormatError extends Error {}
+
+/** Some stored logs were unreadable and have been dropped. The server still has them. */
+export class DamagedHistoryError extends Error {}

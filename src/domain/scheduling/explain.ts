@@ -1,0 +1,65 @@
+import { DAY, HOUR } from '@/domain/time';
+
+import { memoryModel, retrievability, type Weights } from './memoryModel';
+import type { CardState, Rating } from './records';
+import {
+  type Answer,
+  DUE_HOUR,
+  intervalDays,
+  MAX_INTERVAL_DAYS,
+  stepCard,
+  unseenCard,
+} from './replay';
+
+const POINTS_PER_FALL = 16;
+
+export type DueReason =
+  { kind: 'missed' | 'firstGood' | 'longest' } | { kind: 'fades'; days: number };
+
+/** Which rule set the card's next review. */
+export function dueReason(card: CardState): DueReason {
+  if (card.state === 'relearning') return { kind: 'missed' };
+  const days = intervalDays(card.stability);
+  // Sooner than the formula could make it, even for an answer given just before midnight.
+  if (card.state === 'learning' && card.due - card.lastReview <= (days - 1) * DAY + DUE_HOUR * HOUR)
+    return { kind: 'firstGood' };
+  return days === MAX_INTERVAL_DAYS ? { kind: 'longest' } : { kind: 'fades', days };
+}
+
+export interface CurvePoint {
+  time: number;
+  recall: number;
+}
+
+/** The fall in the chance of recall after each answer, in replay order. The last runs to `until`. */
+export function forgettingFalls(
+  answers: readonly Answer[],
+  until: number,
+  weights: Weights | null,
+): { rating: Rating; points: CurvePoint[] }[] {
+  const model = memoryModel(weights);
+  let card = unseenCard('');
+  return answers.map((answer, index) => {
+    const after = (card = stepCard(card, answer, model));
+    const span = (answers[index + 1]?.reviewedAt ?? until) - answer.reviewedAt;
+    const points = Array.from({ length: POINTS_PER_FALL + 1 }, (_, step) => {
+      const time = answer.reviewedAt + (span * step) / POINTS_PER_FALL;
+      return { time, recall: retrievability(after, time) };
+    });
+    return { rating: answer.rating, points };
+  });
+}
+
+/** The interval after three like answers, each on time: a yardstick for a set of weights. */
+export function thirdIntervalDays(rating: Rating, weights: Weights | null): number {
+  const model = memoryModel(weights);
+  let card = unseenCard('');
+  for (let count = 0; count < 3; count++) {
+    card = stepCard(
+      card,
+      { id: '', itemId: '', rating, reviewedAt: card.due, utcOffsetMin: 0 },
+      model,
+    );
+  }
+  return intervalDays(card.stability);
+}

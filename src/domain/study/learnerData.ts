@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import type { Bookmark } from '@/domain/account/bookmarks';
+import { entitlementSchema } from '@/domain/account/entitlement';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/account/settings';
+import type { Shelf } from '@/domain/content/shelf';
+import {
+  type CardState,
+  type ReviewLog,
+  type StudyDay,
+  tuningSchema,
+  UNTUNED,
+} from '@/domain/scheduling/records';
+
+export const profileSchema = z.object({
+  settings: settingsSchema,
+  settingsUnsent: z.boolean(),
+  tuning: tuningSchema,
+  entitlement: entitlementSchema.nullable(),
+  cursor: z.string().nullable(),
+  /** The account's settings, cards and days have arrived. No round is offered before. */
+  hasSchedule: z.boolean(),
+  historyCursor: z.string().nullable(),
+  /** Every log behind the stored cards is on the device, so they could be replayed. */
+  hasHistory: z.boolean(),
+  lastSyncAt: z.number().nullable(),
+  hasSeenGuide: z.boolean(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const NEW_PROFILE: Profile = {
+  settings: DEFAULT_SETTINGS,
+  settingsUnsent: false,
+  tuning: UNTUNED,
+  entitlement: null,
+  cursor: null,
+  hasSchedule: false,
+  historyCursor: null,
+  hasHistory: false,
+  lastSyncAt: null,
+  hasSeenGuide: false,
+};
+
+export interface LocalBookmark extends Bookmark {
+  unsent?: true;
+}
+
+/** One account on one device, apart from its history, which start-up never reads. */
+export interface LearnerData {
+  profile: Profile;
+  /** As the server last sent them. `scheduleOf` adds the unsynced answers. */
+  cards: ReadonlyMap<string, CardState>;
+  days: ReadonlyMap<string, StudyDay>;
+  /** Answers that the server has not acknowledged. */
+  unsynced: readonly ReviewLog[];
+  /** Answers that the server would not take. They are kept, but not sent again. */
+  refused: readonly ReviewLog[];
+  bookmarks: ReadonlyMap<string, LocalBookmark>;
+  shelf: Shelf;
+}

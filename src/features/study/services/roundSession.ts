@@ -1,0 +1,191 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Item } from '@/domain/content/items';
+import type { AppPlatform } from '@/domain/ports/platform';
+import {
+  attemptAt,
+  beginRound,
+  isFinished,
+  openAnswer,
+  type Pause,
+  type Round,
+  roundAfter,
+  type RoundAnswer,
+  type RoundEvent,
+} from '@/domain/round/round';
+import { rateSwipe } from '@/domain/scheduling/rating';
+import { AGAIN, type ReviewLog } from '@/domain/scheduling/records';
+import { serialQueue } from '@/domain/serialQueue';
+import { utcOffsetAt } from '@/domain/study/progress';
+import { cardOf } from '@/domain/study/schedule';
+import { pickRound, poolOf } from '@/domain/study/selection';
+import { MINUTE } from '@/domain/time';
+import type { ItemLibrary } from '@/features/decks/services/itemLibrary';
+import type { Learner } from '@/state/learner';
+
+const IDLE_RELEASE = 2 * MINUTE;
+
+export interface RoundState {
+  round: Round | null;
+  /** The round's cards, in its order. */
+  items: readonly Item[];
+  /** Tells one round from the next, which may hold the same cards. */
+  serial: number;
+  saveFailed: boolean;
+}
+
+interface RoundServices extends Pick<AppPlatform, 'clock' | 'newId'> {
+  learner: Learner;
+  library: ItemLibrary;
+  deviceId: string;
+  /** Held-back answers have become ready for upload. */
+  onRelease(): void;
+}
+
+/** Plays rounds: each answer is stored before the round moves on. */
+export class RoundSession {
+  readonly store = createStore<RoundState>(() => ({
+    round: null,
+    items: [],
+    serial: 0,
+    saveFailed: false,
+  }));
+  private readonly inTurn = serialQueue();
+  private idleTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly services: RoundServices) {}
+
+  /** Resolves false when there is nothing to study. */
+  start(): Promise<boolean> {
+    return this.inTurn(async () => {
+      const { learner, library, clock } = this.services;
+      this.releaseNow();
+      const items = learner.data.profile.hasSchedule
+        ? await library.find(pickRound(poolOf(learner.data), clock.now()))
+        : [];
+      const round = items.length ? beginRound(items.map(({ id }) => id)) : null;
+      this.store.setState(({ serial }) => ({
+        round,
+        items,
+        serial: serial + 1,
+        saveFailed: false,
+      }));
+      return round !== null;
+    });
+  }
+
+  flip(): void {
+    if (this.round && !isFinished(this.round)) this.apply({ type: 'flipped' });
+  }
+
+  setPaused(pause: Pause, isPaused: boolean): void {
+    this.apply({ type: isPaused ? 'paused' : 'resumed', pause });
+  }
+
+  /** Naming the item makes a second event for one swipe harmless. Resolves true if it was stored. */
+  answer(itemId: string, known: boolean): Promise<boolean> {
+    const { learner, clock, newId, deviceId } = this.services;
+    const isInHand = (round: Round | null): round is Round =>
+      round?.itemIds[round.answers.length] === itemId;
+    if (!isInHand(this.round)) return Promise.resolve(false);
+    const attempt = attemptAt(this.round, clock.monotonic());
+
+    return this.inTurn(() => {
+      if (!isInHand(this.round)) return false;
+      const reviewedAt = Math.max(clock.now(), cardOf(learner.data, itemId).lastReview + 1);
+      const rating = rateSwipe({ known, ...attempt });
+      const log = {
+        id: newId(),
+        itemId,
+        rating,
+        ...attempt,
+        reviewedAt,
+        utcOffsetMin: utcOffsetAt(reviewedAt),
+        deviceId,
+      };
+      learner.heldBack.add(log.id);
+      return this.save(
+        (logs) => [...logs, log],
+        () => ({ type: 'answered', answer: this.answerOf(log) }),
+      );
+    });
+  }
+
+  undo(): Promise<boolean> {
+    return this.withOpenAnswer(({ id }) =>
+      this.save(
+        (logs) => logs.filter((log) => log.id !== id),
+        () => ({ type: 'undone' }),
+      ),
+    );
+  }
+
+  /** "I was wrong": the last answer becomes Again. */
+  markWrong(): Promise<boolean> {
+    return this.withOpenAnswer((given) => {
+      const log: ReviewLog = { ...given, rating: AGAIN };
+      return this.save(
+        (logs) => logs.map((other) => (other.id === log.id ? log : other)),
+        () => ({ type: 'corrected', answer: this.answerOf(log) }),
+      );
+    });
+  }
+
+  /** Makes the answers so far final, and lets them be uploaded. */
+  release(): Promise<void> {
+    return this.inTurn(() => this.releaseNow());
+  }
+
+  leave(): Promise<void> {
+    return this.inTurn(() => {
+      this.releaseNow();
+      this.store.setState({ round: null, items: [] });
+    });
+  }
+
+  private get round(): Round | null {
+    return this.store.getState().round;
+  }
+
+  private answerOf(log: ReviewLog): RoundAnswer {
+    return { log, card: cardOf(this.services.learner.data, log.itemId) };
+  }
+
+  private withOpenAnswer(task: (log: ReviewLog) => Promise<boolean>): Promise<boolean> {
+    return this.inTurn(() => {
+      const answer = this.round && openAnswer(this.round);
+      return answer ? task(answer.log) : false;
+    });
+  }
+
+  private async save(
+    change: (logs: readonly ReviewLog[]) => ReviewLog[],
+    event: () => RoundEvent,
+  ): Promise<boolean> {
+    try {
+      await this.services.learner.update(({ unsynced }) => ({ unsynced: change(unsynced) }));
+    } catch {
+      this.store.setState({ saveFailed: true });
+      return false;
+    }
+    this.store.setState({ saveFailed: false });
+    this.apply(event());
+    return true;
+  }
+
+  private apply(event: RoundEvent): void {
+    if (!this.round) return;
+    this.store.setState({ round: roundAfter(this.round, event, this.services.clock.monotonic()) });
+    clearTimeout(this.idleTimer);
+    if (this.services.learner.heldBack.size)
+      this.idleTimer = setTimeout(() => this.release(), IDLE_RELEASE);
+  }
+
+  private releaseNow(): void {
+    const { learner, onRelease } = this.services;
+    if (!learner.heldBack.size) return;
+    learner.heldBack.clear();
+    this.apply({ type: 'released' });
+    onRelease();
+  }
+}

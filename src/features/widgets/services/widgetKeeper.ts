@@ -1,0 +1,49 @@
+import type { AppPlatform } from '@/domain/ports/platform';
+import { serialQueue } from '@/domain/serialQueue';
+import { SECOND } from '@/domain/time';
+import type { ItemLibrary } from '@/features/decks/services/itemLibrary';
+import type { Learner } from '@/state/learner';
+
+import { widgetSnapshot } from './widgetSnapshot';
+
+/** Long enough for a sync's changes to arrive together, and for start-up to finish first. */
+const SETTLE_DELAY = SECOND;
+
+/** Writes the widgets' snapshot whenever it would differ, but never in the middle of a round. */
+export class WidgetKeeper {
+  private readonly inTurn = serialQueue();
+  private timer?: ReturnType<typeof setTimeout>;
+  private published = '';
+  private isStopped = false;
+
+  constructor(
+    private readonly learner: Learner,
+    private readonly library: ItemLibrary,
+    private readonly platform: Pick<AppPlatform, 'widgets' | 'clock'>,
+  ) {}
+
+  refreshSoon(): void {
+    clearTimeout(this.timer);
+    if (!this.isStopped && !this.learner.heldBack.size)
+      this.timer = setTimeout(() => this.refresh(), SETTLE_DELAY);
+  }
+
+  /** A failure is tried again at the next call. */
+  refresh(): Promise<void> {
+    clearTimeout(this.timer);
+    const { widgets, clock } = this.platform;
+    return this.inTurn(async () => {
+      const snapshot = this.isStopped
+        ? null
+        : await widgetSnapshot(this.learner.data, this.library, clock.now());
+      const text = JSON.stringify(snapshot);
+      if (text !== this.published) await widgets.publish(snapshot);
+      this.published = text;
+    }).catch(() => undefined);
+  }
+
+  stop(): Promise<void> {
+    this.isStopped = true;
+    return this.refresh();
+  }
+}

@@ -1,0 +1,113 @@
+import {
+  CARD_PHASES,
+  type CardState,
+  type Rating,
+  RATINGS,
+  type ReviewLog,
+} from '@/domain/scheduling/records';
+
+/** Null when the text is missing, damaged, or not a list. */
+export function parseList<Row>(text: string | null | undefined): Row[] | null {
+  try {
+    const rows: unknown = JSON.parse(text ?? '');
+    return Array.isArray(rows) ? rows : null;
+  } catch {
+    return null;
+  }
+}
+
+type CardRow = [string, number, number, number, number, number, number, number, number];
+
+export function encodeCards(cards: readonly CardState[]): string {
+  return JSON.stringify(
+    cards.map((card): CardRow => [
+      card.itemId,
+      card.stability,
+      card.difficulty,
+      card.reps,
+      card.lapses,
+      CARD_PHASES.indexOf(card.state),
+      card.firstReview,
+      card.lastReview,
+      card.due,
+    ]),
+  );
+}
+
+/** Null when any card is damaged. Checked by hand, since start-up reads every card. */
+export function decodeCards(text: string | null | undefined): CardState[] | null {
+  const rows = parseList<CardRow>(text);
+  if (!rows) return null;
+  const cards: CardState[] = [];
+  for (const row of rows) {
+    if (!Array.isArray(row)) return null;
+    const {
+      0: itemId,
+      1: stability,
+      2: difficulty,
+      3: reps,
+      4: lapses,
+      6: firstReview,
+      7: lastReview,
+      8: due,
+    } = row;
+    const state = CARD_PHASES[row[5]];
+    if (
+      !state ||
+      !(
+        stability >= 0.1 &&
+        difficulty >= 1 &&
+        reps >= 1 &&
+        lapses >= 0 &&
+        due > lastReview &&
+        lastReview >= firstReview
+      )
+    )
+      return null;
+    cards.push({
+      itemId,
+      stability,
+      difficulty,
+      reps,
+      lapses,
+      state,
+      firstReview,
+      lastReview,
+      due,
+      updatedAt: lastReview,
+    });
+  }
+  return cards;
+}
+
+export function encodeLog(log: ReviewLog): string {
+  return [
+    log.id,
+    log.itemId,
+    log.rating,
+    log.responseMs,
+    Number(log.flipped),
+    log.reviewedAt,
+    log.utcOffsetMin,
+    log.deviceId,
+  ].join(' ');
+}
+
+/** Leaves out lines that are damaged. */
+export function decodeLogs(lines: readonly (string | null | undefined)[]): ReviewLog[] {
+  return lines.flatMap((line) => {
+    const [id, itemId, rating, responseMs, flipped, reviewedAt, utcOffsetMin, deviceId] =
+      line?.split(' ') ?? [];
+    if (!id || !itemId || !deviceId || !RATINGS.includes(Number(rating) as Rating)) return [];
+    return {
+      id,
+      itemId,
+      rating: Number(rating) as Rating,
+      responseMs: Number(responseMs),
+      flipped: flipped === '1',
+      reviewedAt: Number(reviewedAt),
+      utcOffsetMin: Number(utcOffsetMin),
+      deviceId,
+    };
+  });
+}

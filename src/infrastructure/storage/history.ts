@@ -1,0 +1,60 @@
+import { groupBy } from '@/domain/collections';
+import { DamagedHistoryError } from '@/domain/ports/storage';
+import type { ReviewLog } from '@/domain/scheduling/records';
+
+import { decodeLogs, encodeLog, parseList } from './encoding';
+import type { KeyValueStore } from './keyValueStore';
+import { HISTORY_SHARDS, historyKey, shardOf } from './layout';
+
+/** Each item's logs as lines of one string, so that adding to a shard decodes none of them. */
+type HistoryShard = Map<string, string>;
+
+/** Keeps each write, and so each pause of the screen, short. */
+const SHARDS_PER_WRITE = 16;
+
+/** A damaged shard is dropped as it is reported, so that it can be fetched afresh. */
+async function readShards(store: KeyValueStore, shards: number[]): Promise<HistoryShard[]> {
+  const keys = shards.map(historyKey);
+  const parsed = (await store.read(keys)).map((text) => parseList<[string, string]>(text ?? '[]'));
+  const damaged = keys.filter((_, index) => !parsed[index]?.every(Array.isArray));
+  if (!damaged.length) return parsed.map((entries) => new Map(entries));
+  await store.remove(damaged);
+  throw new DamagedHistoryError();
+}
+
+export async function addToHistory(
+  store: KeyValueStore,
+  logs: readonly ReviewLog[],
+): Promise<void> {
+  const groups = [...groupBy(logs, ({ itemId }) => shardOf(itemId, HISTORY_SHARDS))];
+  while (groups.length) {
+    const batch = groups.splice(0, SHARDS_PER_WRITE);
+    const shards = await readShards(
+      store,
+      batch.map(([shard]) => shard),
+    );
+    const changed = batch.flatMap(([number, added], index): [string, string][] => {
+      const shard = shards[index] as HistoryShard;
+      const unseen = added.filter(({ id, itemId }) => !shard.get(itemId)?.includes(id));
+      for (const log of unseen)
+        shard.set(log.itemId, `${shard.get(log.itemId) ?? ''}${encodeLog(log)}\n`);
+      return unseen.length ? [[historyKey(number), JSON.stringify([...shard])]] : [];
+    });
+    await store.write(changed);
+  }
+}
+
+export async function historyOfItem(store: KeyValueStore, itemId: string): Promise<ReviewLog[]> {
+  const [shard] = await readShards(store, [shardOf(itemId, HISTORY_SHARDS)]);
+  return decodeLogs(shard?.get(itemId)?.split('\n') ?? []);
+}
+
+/** The logs of every item in these shards, a list for each item. */
+export async function historiesInShards(
+  store: KeyValueStore,
+  shards: number[],
+): Promise<ReviewLog[][]> {
+  return (await readShards(store, shards)).flatMap((shard) =>
+    [...shard.values()].map((lines) => decodeLogs(lines.split('\n'))),
+  );
+}

@@ -1,0 +1,22 @@
+import type { LearnerArchive } from '@/domain/ports/storage';
+
+import { addToHistory, historyOfItem } from './history';
+import { type KeyValueStore, scopedStore } from './keyValueStore';
+import { loadLearner } from './loadLearner';
+import { upgradeFormat } from './migrations';
+import { saveLearner } from './saveLearner';
+
+/** Each account has keys of its own, so that unsynced answers never reach another. */
+export function openLearnerArchive(device: KeyValueStore, userId: string): LearnerArchive {
+  const store = scopedStore(device, `learner/${userId}/`);
+  return {
+    load: async () => {
+      await upgradeFormat(store);
+      return loadLearner(store);
+    },
+    save: (before, after) => saveLearner(store, before, after),
+    addHistory: (logs) => addToHistory(store, logs),
+    historyOf: (itemId) => historyOfItem(store, itemId),
+    wipe: async () => store.remove([...(await store.keys())]),
+  };
+}

@@ -1,0 +1,19 @@
+import { number, percent } from './format';
+
+export const common = {
+  appName: 'JLPT Flashcard',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Retry',
+  loading: 'Loading…',
+  saveFailed: 'That could not be saved. Free some space on this device and try again.',
+  unreachable: 'The server cannot be reached. Check your connection and try again.',
+  less: (what: string): string => `${what}: less`,
+  more: (what: string): string => `${what}: more`,
+  wholeNumber: (max: number): string => `Enter a whole number from 0 to ${max}.`,
+  level: (level: string): string => (level === 'KANA' ? 'Kana' : level),
+  ratings: { 1: 'Again', 2: 'Hard', 3: 'Good', 4: 'Easy' },
+  number,
+  percent,
+};

@@ -1,0 +1,54 @@
+import { count } from './format';
+
+export const settings = {
+  title: 'Settings',
+  study: 'Study',
+  levelsDetail: 'New cards come from these. Reviews go on in every level.',
+  dailyNew: 'New cards a day',
+  romaji: 'Show romaji',
+  romajiDetail: 'On cards and widgets',
+
+  tune: 'Tune to my memory',
+  tuneOff: 'Fits the schedule to your own answers, in place of the standard one.',
+  tuneNeeds: (answers: number): string =>
+    `Needs ${count(answers, 'more review')} of due cards. Until then the standard schedule applies.`,
+  tuneWaiting: 'Your schedule will be tuned shortly after the next sync.',
+  tuneRestoring: 'The standard schedule returns at the next sync.',
+  tuneKept: (date: string): string =>
+    `Checked on ${date}: tuning would not clearly beat the standard schedule, so that stays.`,
+  tuned: (date: string): string => `Last tuned on ${date}.`,
+  tunedGap: (flipped: boolean, days: number, standard: number): string =>
+    `A card known three times ${flipped ? 'after flipping' : 'without flipping'} returns in ${count(days, 'day')}${
+      days === standard ? ', as before' : ` instead of ${standard}`
+    }.`,
+
+  reminder: 'Reminder',
+  reminderSwitch: 'Daily reminder',
+  reminderDetail: 'Skipped on days when you have already studied',
+  reminderHour: 'Hour',
+  reminderAt: (hour: number): string => `At ${String(hour).padStart(2, '0')}:00`,
+  reminderDenied: 'Notifications are off for this app. Allow them in system settings.',
+  openSystemSettings: 'Open system settings',
+  reminderOnPhone: 'Reminders are in the phone app. What you choose here applies there.',
+
+  widgets: 'Widgets',
+  widgetsOnPhone: 'Widgets are in the phone app. What you choose here applies there.',
+  widgetSource: 'Words',
+  widgetSources: { all: 'Active levels', bookmarks: 'Bookmarks', due: 'Due today' },
+  widgetInterval: 'Change every',
+  widgetIntervals: { 15: '15 min', 60: '1 h', 360: '6 h', 1440: 'Day' },
+  androidInterval: 'Android updates widgets every 30 minutes at most, so 15 min means 30.',
+  widgetStyle: 'Lock Screen style',
+  widgetStyles: { meaning: 'With meaning', japaneseOnly: 'Japanese only' },
+
+  sync: 'Sync',
+  lastSync: (moment: string | null): string =>
+    moment ? `Last synced ${moment}` : 'Not synced yet',
+  waiting: (answers: number): string =>
+    answers ? `${count(answers, 'answer')} waiting` : 'No answers waiting',
+  syncFailing: 'The last try did not get through. It will try again by itself.',
+  refused: (answers: number): string =>
+    `The server would not take ${count(answers, 'answer')}, kept on this device.`,
+  syncNow: 'Sync now',
+  version: (version: string): string => `Version ${version}`,
+};

@@ -1,0 +1,30 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+const minutesUntil = (time: number, now: number): number => Math.ceil((time - now) / 60_000);
+const clock = (time: number): string => format(time, 'HH:mm');
+const date = (time: number): string => format(time, 'd MMM yyyy');
+
+export const when = {
+  clock,
+  date,
+  moment: (time: number): string => `${date(time)}, ${clock(time)}`,
+  weekday: (time: number): string => format(time, 'EEEE d MMMM'),
+  weekdayLetter: (time: number): string => format(time, 'EEEEE'),
+  dayOfMonth: (time: number): string => format(time, 'd'),
+
+  /** "in 25 min", "in 9 h" */
+  countdown(time: number, now: number): string {
+    const minutes = minutesUntil(time, now);
+    return minutes < 60 ? `in ${minutes} min` : `in ${Math.round(minutes / 60)} h`;
+  },
+
+  /** "now", "in 10 min", "at 04:00", "tomorrow", "in 6 days" */
+  due(time: number, now: number): string {
+    if (time <= now) return 'now';
+    if (minutesUntil(time, now) < 60) return when.countdown(time, now);
+    const days = differenceInCalendarDays(time, now);
+    if (days === 0) return `at ${clock(time)}`;
+    return days === 1 ? 'tomorrow' : `in ${days} days`;
+  },
+};

@@ -1,0 +1,27 @@
+import { account, paywall, welcome } from './en/account';
+import { browse, downloads } from './en/browse';
+import { common } from './en/common';
+import { item, memory } from './en/item';
+import { partsOfSpeech } from './en/partsOfSpeech';
+import { progress } from './en/progress';
+import { settings } from './en/settings';
+import { home, round, summary } from './en/study';
+import { when } from './en/when';
+
+export const strings = {
+  account,
+  browse,
+  common,
+  downloads,
+  home,
+  item,
+  memory,
+  partsOfSpeech,
+  paywall,
+  progress,
+  round,
+  settings,
+  summary,
+  welcome,
+  when,
+};

@@ -1,0 +1,31 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+
+import { type Palette, palettes } from './src/theme/palettes';
+import { fontSize, radius, spacing } from './src/theme/sizes';
+
+const variables = (palette: Palette): Record<string, string> =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color]));
+
+export default {
+  content: ['./src/{components,features,theme}/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
+    },
+    fontSize,
+    spacing,
+    borderRadius: radius,
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variables(palettes.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(palettes.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
