@@ -1,0 +1,166 @@
+// Generates both native projects in a temporary folder and checks what the config plugins wrote.
+// Nothing is compiled, so it needs neither Xcode nor the Android SDK.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, describe, it } from 'node:test';
+import { fileURLToPath } from 'node:url';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const APP_GROUP = /<string>group\.app\.jlptflashcard<\/string>/;
+const IOS_APP = 'ios/JLPTFlashcard';
+const IOS_WIDGET = 'ios/ExpoWidgetsTarget';
+const ANDROID_MAIN = 'android/app/src/main';
+const ANDROID_CODE = `${ANDROID_MAIN}/java/app/jlptflashcard`;
+const { version, devDependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+
+function run(cwd, [tool, ...args], serverUrl = '') {
+  const env = {
+    ...process.env,
+    CI: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+  };
+  const script = join(ROOT, 'node_modules/expo/bin', tool);
+  return execFileSync(process.execPath, [script, ...args], {
+    cwd,
+    env,
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+/** Prebuilds before the enclosing suite, and returns a reader of the generated files. */
+function prebuildFor(serverUrl) {
+  const folder = mkdtempSync(join(tmpdir(), 'jlpt-native-'));
+  before(() => {
+    for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+      cpSync(join(ROOT, name), join(folder, name), { recursive: true });
+    }
+    symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
+    const template = join(ROOT, 'node_modules/expo/template.tgz');
+    run(folder, ['cli', 'prebuild', '--no-install', '--template', template], serverUrl);
+  });
+  after(() => rmSync(folder, { recursive: true, force: true }));
+  return (path) => readFileSync(join(folder, path), 'utf8');
+}
+
+describe('a build for an https server', () => {
+  const read = prebuildFor('https://study.example');
+
+  it('has an iOS widget target for the Home and Lock Screens', () => {
+    const project = read(`${IOS_APP}.xcodeproj/project.pbxproj`);
+    assert.match(project, /com\.apple\.product-type\.app-extension/);
+    assert.match(project, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.jlptflashcard\.widgets/);
+    assert.match(read('ios/Podfile'), /target "ExpoWidgetsTarget"/);
+    assert.match(read(`${IOS_WIDGET}/WordWidget.swift`), /\.systemSmall.*\.accessoryRectangular/);
+  });
+
+  it('puts the app and its widget in one app group', () => {
+    assert.match(read(`${IOS_APP}/JLPTFlashcard.entitlements`), APP_GROUP);
+    assert.match(read(`${IOS_APP}/Info.plist`), APP_GROUP);
+    assert.match(read(`${IOS_WIDGET}/ExpoWidgetsTarget.entitlements`), APP_GROUP);
+    assert.match(read(`${IOS_WIDGET}/Info.plist`), APP_GROUP);
+  });
+
+  it('asks iOS for no push, background mode or private data', () => {
+    assert.doesNotMatch(read(`${IOS_APP}/JLPTFlashcard.entitlements`), /aps-environment/);
+    assert.doesNotMatch(
+      read(`${IOS_APP}/Info.plist`),
+      /UsageDescription|UIBackgroundModes|LiveActivities/,
+    );
+  });
+
+  it('has an Android widget receiver that wakes every half hour', () => {
+    assert.match(
+      read(`${ANDROID_MAIN}/AndroidManifest.xml`),
+      /<receiver android:name="\.widget\.WordWidget"/,
+    );
+    assert.match(read(`${ANDROID_CODE}/widget/WordWidget.java`), /extends RNWidgetProvider/);
+    assert.match(
+      read(`${ANDROID_MAIN}/res/xml/widgetprovider_wordwidget.xml`),
+      /updatePeriodMillis="1800000"/,
+    );
+  });
+
+  it('adds no Android permission but network and vibration', () => {
+    const permissions = read(`${ANDROID_MAIN}/AndroidManifest.xml`)
+      .match(/<uses-permission [^>]*>/g)
+      .filter((tag) => !tag.includes('tools:node="remove"'))
+      .map((tag) => tag.match(/permission\.(\w+)/)[1]);
+    assert.deepEqual(permissions.sort(), ['INTERNET', 'VIBRATE']);
+  });
+
+  it("raises Android's storage cap", () => {
+    assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=256$/m);
+  });
+
+  it('prefers Japanese glyphs on Android', () => {
+    const calls = (file) => read(`${ANDROID_CODE}/${file}`).match(/^ +preferJapaneseGlyphs\(\)$/gm);
+    assert.match(read(`${ANDROID_CODE}/MainApplication.kt`), /fun preferJapaneseGlyphs/);
+    assert.equal(calls('MainApplication.kt')?.length, 2);
+    assert.equal(calls('MainActivity.kt')?.length, 1);
+  });
+
+  it('has an icon, and a splash screen in light and dark', () => {
+    assert.match(read(`${IOS_APP}/Images.xcassets/AppIcon.appiconset/Contents.json`), /\.png/);
+    assert.match(
+      read(`${IOS_APP}/Images.xcassets/SplashScreenBackground.colorset/Contents.json`),
+      /"dark"/,
+    );
+    assert.match(read(`${ANDROID_MAIN}/res/mipmap-anydpi-v26/ic_launcher.xml`), /<monochrome/);
+    assert.match(read(`${ANDROID_MAIN}/res/values-night/colors.xml`), /splashscreen_background/);
+  });
+
+  it('takes its version from package.json', () => {
+    assert.ok(read(`${IOS_APP}/Info.plist`).includes(`<string>${version}</string>`));
+    assert.ok(read(`${IOS_WIDGET}/Info.plist`).includes(`<string>${version}</string>`));
+    assert.ok(read('android/app/build.gradle').includes(`versionName "${version}"`));
+    const reported = JSON.parse(run(ROOT, ['cli', 'config', '--type', 'public', '--json']));
+    assert.equal(reported.version, version);
+  });
+
+  it('refuses plain http', () => {
+    assert.doesNotMatch(read(`${ANDROID_MAIN}/AndroidManifest.xml`), /usesCleartextTraffic/);
+    assert.doesNotMatch(read(`${IOS_APP}/Info.plist`), /NSExceptionDomains/);
+  });
+});
+
+describe('a build for an http server', () => {
+  const read = prebuildFor('http://laptop.example:4280');
+
+  it('is let through on both platforms', () => {
+    assert.match(read(`${ANDROID_MAIN}/AndroidManifest.xml`), /usesCleartextTraffic="true"/);
+    assert.match(read(`${IOS_APP}/Info.plist`), /<key>laptop\.example<\/key>/);
+    assert.match(read(`${IOS_APP}/Info.plist`), /NSLocalNetworkUsageDescription/);
+  });
+});
+
+describe('autolinking, with the libraries in devDependencies', () => {
+  const autolink = (command, platform) =>
+    JSON.parse(run(ROOT, ['autolinking', command, '--platform', platform, '--json']));
+  const linkedOn = (platform) => [
+    ...autolink('resolve', platform === 'ios' ? 'apple' : platform).modules.map(
+      ({ packageName }) => packageName,
+    ),
+    ...Object.keys(autolink('react-native-config', platform).dependencies),
+  ];
+  const unlinkedOn = (platform) => {
+    const linked = linkedOn(platform);
+    // React Native is built by the template, and jest-expo's platform folders hold only presets.
+    return Object.keys(devDependencies)
+      .filter((name) => !['react-native', 'jest-expo', ...linked].includes(name))
+      .filter((name) => existsSync(join(ROOT, 'node_modules', name, platform)));
+  };
+
+  it('links every native library on iOS', () => {
+    assert.deepEqual(unlinkedOn('ios'), []);
+  });
+
+  it('links every native library on Android but the stub of expo-widgets', () => {
+    assert.deepEqual(unlinkedOn('android'), ['expo-widgets']);
+  });
+});
