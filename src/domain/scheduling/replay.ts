@@ -7,7 +7,7 @@ import {
   TARGET_RETENTION,
   type Weights,
 } from './memoryModel';
-import { AGAIN, type CardState, GOOD, type ReviewLog } from './records';
+import { AGAIN, type CardState, GOOD, type Rating, type ReviewLog } from './records';
 
 export const RELEARN_DELAY = 10 * MINUTE;
 export const MAX_INTERVAL_DAYS = 365;
@@ -50,6 +50,11 @@ function dueAfter(card: CardState, answer: Answer, stability: number): number {
   return (localDayNumber(answer) + days) * DAY + DUE_HOUR * HOUR - answer.utcOffsetMin * MINUTE;
 }
 
+export function phaseAfter(phase: CardState['state'], rating: Rating): CardState['state'] {
+  if (rating === AGAIN) return 'relearning';
+  return phase === 'new' ? 'learning' : 'review';
+}
+
 /** The card after one more answer, which must not be older than its last. */
 export function stepCard(
   card: CardState,
@@ -58,15 +63,14 @@ export function stepCard(
 ): CardState {
   const { rating, reviewedAt } = answer;
   const { stability, difficulty } = memoryAfter(model, card, rating, reviewedAt);
-  const isFirst = card.state === 'new';
   return {
     itemId: card.itemId,
     stability,
     difficulty,
     reps: card.reps + 1,
     lapses: card.lapses + (rating === AGAIN ? 1 : 0),
-    state: rating === AGAIN ? 'relearning' : isFirst ? 'learning' : 'review',
-    firstReview: isFirst ? reviewedAt : card.firstReview,
+    state: phaseAfter(card.state, rating),
+    firstReview: card.state === 'new' ? reviewedAt : card.firstReview,
     lastReview: reviewedAt,
     due: dueAfter(card, answer, stability),
     updatedAt: reviewedAt,

@@ -1,0 +1,100 @@
+import { groupBy, itemIdOf } from '@/domain/collections';
+
+import {
+  memoryAfter,
+  memoryModel,
+  RECALL_TEST_GAP,
+  retrievability,
+  type Weights,
+} from './memoryModel';
+import { AGAIN } from './records';
+import { type Answer, inReplayOrder, phaseAfter, unseenCard } from './replay';
+
+/** One item's answers, in replay order. */
+export type History = readonly Answer[];
+
+export interface RecallTest {
+  reviewedAt: number;
+  recalled: boolean;
+}
+
+/** Whole histories, and the tests of memory within them in the same order. */
+export interface RecallSample {
+  histories: readonly History[];
+  tests: readonly RecallTest[];
+}
+
+/** No answer is certain, or one slip of the thumb could outweigh a thousand answers. */
+const LEAST_CHANCE = 1e-4;
+
+function isRecallTest(answer: Answer, index: number, history: History): boolean {
+  return index > 0 && answer.reviewedAt - history[index - 1]!.reviewedAt >= RECALL_TEST_GAP;
+}
+
+/** Ordered by item, so that nothing depends on the order of `logs`. */
+export function historiesOf(logs: readonly Answer[]): History[] {
+  const byItem = groupBy(logs, itemIdOf);
+  return [...byItem.keys()].sort().map((itemId) => inReplayOrder(byItem.get(itemId)!));
+}
+
+export function countRecallTests(histories: readonly History[]): number {
+  return histories.reduce((count, history) => count + history.filter(isRecallTest).length, 0);
+}
+
+/**
+ * At most `maxAnswers`, from items spread evenly over the list. Choosing by anything that
+ * follows from the answers, such as the latest review, would favour the items often missed.
+ */
+export function thinned(histories: readonly History[], maxAnswers: number): History[] {
+  const tested = histories.filter((history) => history.some(isRecallTest));
+  const share = maxAnswers / tested.reduce((count, { length }) => count + length, 0);
+  const kept: History[] = [];
+  let passed = 0;
+  let taken = 0;
+  for (const history of tested) {
+    if (taken <= passed * share) {
+      const part = history.slice(0, maxAnswers - taken);
+      kept.push(part);
+      taken += part.length;
+    }
+    passed += history.length;
+  }
+  return kept;
+}
+
+export function sampleOf(histories: readonly History[]): RecallSample {
+  const tests = histories
+    .flatMap((history) => history.filter(isRecallTest))
+    .map(({ reviewedAt, rating }) => ({ reviewedAt, recalled: rating !== AGAIN }));
+  return { histories, tests };
+}
+
+/** The chance of recall that `weights` give each test, knowing only the answers before it. */
+export function predictRecall({ histories, tests }: RecallSample, weights: Weights): Float64Array {
+  const model = memoryModel(weights);
+  const chances = new Float64Array(tests.length);
+  let count = 0;
+  for (const history of histories) {
+    const card = unseenCard('');
+    history.forEach((answer, index) => {
+      const { rating, reviewedAt } = answer;
+      if (isRecallTest(answer, index, history)) {
+        chances[count++] = LEAST_CHANCE + (1 - 2 * LEAST_CHANCE) * retrievability(card, reviewedAt);
+      }
+      const { stability, difficulty } = memoryAfter(model, card, rating, reviewedAt);
+      card.stability = stability;
+      card.difficulty = difficulty;
+      card.state = phaseAfter(card.state, rating);
+      card.lastReview = reviewedAt;
+    });
+  }
+  return chances;
+}
+
+/** The log loss of each test. */
+export function surprises({ tests }: RecallSample, chances: Float64Array): number[] {
+  return tests.map(({ recalled }, index) => {
+    const chance = chances[index]!;
+    return -Math.log(recalled ? chance : 1 - chance);
+  });
+}
