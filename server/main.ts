@@ -26,12 +26,14 @@ function readFlags(): { help?: boolean; version?: boolean } {
 }
 
 async function main(): Promise<void> {
-  const packageRoot = findPackageRoot(path.dirname(fileURLToPath(import.meta.url)));
+  const { dir, ext } = path.parse(fileURLToPath(import.meta.url));
+  const packageRoot = findPackageRoot(dir);
+  const fitWorkerFile = path.join(dir, `tuning/fitWorker${ext}`);
   const flags = readFlags();
   if (flags.help) return console.log(USAGE);
   if (flags.version) return console.log(packageVersion(packageRoot));
 
-  const server = await startServer({ ...readEnvironment(process.env), packageRoot });
+  const server = await startServer({ ...readEnvironment(process.env), packageRoot, fitWorkerFile });
   // Ctrl-C under npm arrives twice, so the handler stays in place.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.close().catch(fail));
   console.log(`JLPT Flashcard is ready at ${server.url}`);

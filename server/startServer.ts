@@ -12,6 +12,7 @@ import { deleteExpired } from './database/deleteExpired';
 import { takeUpShippedDecks } from './decks/shippedDecks';
 import { createApp, registerRoutes } from './http/app';
 import { originOf } from './http/origins';
+import { startTuner } from './tuning/tuner';
 
 export type { ServerOptions };
 
@@ -46,16 +47,17 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
   const sweep = (): Promise<void> =>
     deleteExpired(db, config.now()).catch((err) => app.log.error({ err }, 'Sweep failed'));
   const sweeper = setInterval(sweep, HOUR).unref();
+  const tuner = startTuner(db, config, app.log);
   let closing: Promise<void> | undefined;
   const close = (): Promise<void> => {
     clearInterval(sweeper);
-    return (closing ??= app.close().then(closeDatabase));
+    return (closing ??= app.close().then(tuner.close).then(closeDatabase));
   };
 
   try {
     await sweep();
     await takeUpShippedDecks(db, config.decksDir, app.log);
-    await registerRoutes(app, { config, db, mailer: createMailer(config), now: config.now });
+    await registerRoutes(app, { config, db, mailer: createMailer(config), now: config.now, tuner });
     return { url: await listen(app, config), db, close };
   } catch (error) {
     await close();

@@ -23,6 +23,8 @@ export interface Config {
   dataDir: string;
   decksDir: string;
   webDir: string;
+  /** The entry point of the thread that fits weights, as source or as a bundle. */
+  fitWorkerFile: string;
   databaseUrl?: string;
   databasePoolSize: number;
   smtpUrl?: string;
@@ -67,6 +69,7 @@ export function resolveConfig(options: ServerOptions): Config {
     dataDir: defaultDataDir(),
     decksDir: path.join(packageRoot, 'dist/decks'),
     webDir: path.join(packageRoot, 'dist/web'),
+    fitWorkerFile: path.join(packageRoot, 'server/tuning/fitWorker.ts'),
     databasePoolSize: 10,
     mailFrom: `JLPT Flashcard <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
     localStorePurchases: !production,

@@ -112,6 +112,19 @@ export const bookmarks = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.itemId] })],
 );
 
+/** One for each account that has tuning on. */
+export const fitJobs = pgTable(
+  'fit_jobs',
+  {
+    userId: owner().primaryKey(),
+    testsNeeded: integer().notNull(),
+    /** From when a process may take the job; null until the history has grown enough. */
+    runAt: instant(),
+    claimToken: uuid(),
+  },
+  (table) => [index('fit_jobs_by_run_at').on(table.runAt)],
+);
+
 export const subscriptions = pgTable('subscriptions', {
   userId: owner().primaryKey(),
   productId: text().notNull(),

@@ -14,13 +14,16 @@ import { takeReviews } from '@/domain/sync/reviewIntake';
 import { readAccount, writeAccount } from '../account/accountTransaction';
 import type { Routes } from '../context';
 import { replies } from '../http/openApi';
+import { writeAndTune } from '../tuning/writeAndTune';
 import { changesPage, historyPage } from './pages';
 import { saveBookmarks, saveSettings } from './preferences';
 import { reviewLedgerOf } from './reviewLedger';
 
 const sinceSchema = z.object({ since: z.literal('').or(cursorSchema).optional() });
 
-export const syncRoutes: Routes = async (app, { context: { db, now } }) => {
+export const syncRoutes: Routes = async (app, { context }) => {
+  const { db, now } = context;
+
   app.get(
     '/settings',
     { schema: { summary: 'The current settings', response: replies(settingsSchema) } },
@@ -37,7 +40,12 @@ export const syncRoutes: Routes = async (app, { context: { db, now } }) => {
       },
     },
     ({ userId, body }) =>
-      writeAccount(db, userId, now(), (account) => saveSettings(account, body, now())),
+      writeAndTune(
+        context,
+        userId,
+        (account) => saveSettings(account, body, now()),
+        (stored) => stored,
+      ),
   );
 
   app.put(
@@ -66,7 +74,7 @@ export const syncRoutes: Routes = async (app, { context: { db, now } }) => {
       },
     },
     ({ userId, body }) =>
-      writeAccount(db, userId, now(), (account) =>
+      writeAndTune(context, userId, (account) =>
         takeReviews(reviewLedgerOf(account), body.logs, {
           now: now(),
           weights: account.tuning.weights,

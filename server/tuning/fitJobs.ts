@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+
+import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
+
+import { testsForNextFit } from '@/domain/scheduling/fitWeights';
+import { MINUTE } from '@/domain/time';
+
+import type { Account } from '../account/accountTransaction';
+import type { Database } from '../database/connection';
+import { fitJobs, studyDays } from '../database/schema';
+
+/** A job whose process died or failed is taken again after this long. */
+export const CLAIM_LIFE = 10 * MINUTE;
+
+export interface Claim {
+  userId: string;
+  token: string;
+}
+
+const isHeldBy = ({ userId, token }: Claim): SQL | undefined =>
+  and(eq(fitJobs.userId, userId), eq(fitJobs.claimToken, token));
+
+function selectRecallTests(db: Database, userId: string) {
+  return db
+    .select({ count: sql`coalesce(sum(${studyDays.recallTests}), 0)`.mapWith(Number) })
+    .from(studyDays)
+    .where(eq(studyDays.userId, userId));
+}
+
+export async function recallTestsOf(db: Database, userId: string): Promise<number> {
+  const [tests] = await selectRecallTests(db, userId);
+  return tests!.count;
+}
+
+export async function addJob({ tx, userId }: Account): Promise<void> {
+  await tx.insert(fitJobs).values({ userId, testsNeeded: testsForNextFit(0) });
+}
+
+/** Also voids the claim of a fit under way. */
+export async function removeJob({ tx, userId }: Account): Promise<void> {
+  await tx.delete(fitJobs).where(eq(fitJobs.userId, userId));
+}
+
+/** Queues the account's job if its history has grown enough, and says whether it did. */
+export async function queueIfDue({ tx, userId }: Account, now: number): Promise<boolean> {
+  const hasGrown = lte(fitJobs.testsNeeded, selectRecallTests(tx, userId));
+  const queued = await tx
+    .update(fitJobs)
+    .set({ runAt: now })
+    .where(and(eq(fitJobs.userId, userId), isNull(fitJobs.runAt), hasGrown))
+    .returning({ userId: fitJobs.userId });
+  return queued.length > 0;
+}
+
+/** Takes the job that has waited longest, which no other process then sees as waiting. */
+export async function claimJob(db: Database, now: number): Promise<Claim | undefined> {
+  const token = randomUUID();
+  const oldest = db
+    .select({ userId: fitJobs.userId })
+    .from(fitJobs)
+    .where(lte(fitJobs.runAt, now))
+    .orderBy(fitJobs.runAt)
+    .limit(1)
+    .for('update', { skipLocked: true });
+  const [job] = await db
+    .update(fitJobs)
+    .set({ runAt: now + CLAIM_LIFE, claimToken: token })
+    .where(eq(fitJobs.userId, oldest))
+    .returning({ userId: fitJobs.userId });
+  return job && { ...job, token };
+}
+
+export async function releaseJob(db: Database, claim: Claim, now: number): Promise<void> {
+  await db.update(fitJobs).set({ runAt: now, claimToken: null }).where(isHeldBy(claim));
+}
+
+/** False if the claim is void: tuning was turned off meanwhile, or another process took over. */
+export async function finishJob(tx: Database, claim: Claim, testsFitted: number): Promise<boolean> {
+  const finished = await tx
+    .update(fitJobs)
+    .set({ runAt: null, claimToken: null, testsNeeded: testsForNextFit(testsFitted) })
+    .where(isHeldBy(claim))
+    .returning({ userId: fitJobs.userId });
+  return finished.length > 0;
+}

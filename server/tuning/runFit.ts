@@ -1,0 +1,53 @@
+import { setImmediate as letRequestsThrough } from 'node:timers/promises';
+
+import { and, eq, gt } from 'drizzle-orm';
+
+import type { Answer } from '@/domain/scheduling/replay';
+
+import { readAccount, writeAccount } from '../account/accountTransaction';
+import type { Config } from '../config/config';
+import type { Database } from '../database/connection';
+import { reviewLogs } from '../database/schema';
+import { type Claim, finishJob, queueIfDue, recallTestsOf } from './fitJobs';
+import { fitInThread } from './fitThread';
+import { reschedule } from './reschedule';
+
+const ANSWERS_AT_A_TIME = 1000;
+
+async function* answerPages(db: Database, userId: string): AsyncGenerator<Answer[]> {
+  const { revision, id, itemId, rating, reviewedAt, utcOffsetMin } = reviewLogs;
+  for (let after = 0; ;) {
+    const page = await db
+      .select({ revision, id, itemId, rating, reviewedAt, utcOffsetMin })
+      .from(reviewLogs)
+      .where(and(eq(reviewLogs.userId, userId), gt(revision, after)))
+      .orderBy(revision)
+      .limit(ANSWERS_AT_A_TIME);
+    if (!page.length) return;
+    after = page.at(-1)!.revision;
+    yield page;
+    await letRequestsThrough();
+  }
+}
+
+/** The account stays unlocked until the result is stored, so its learner can go on uploading. */
+export async function runFit(
+  db: Database,
+  { fitWorkerFile, now }: Config,
+  claim: Claim,
+  signal: AbortSignal,
+): Promise<void> {
+  const { userId } = claim;
+  const { revision, tests } = await readAccount(db, userId, async (account) => ({
+    revision: account.revision,
+    tests: await recallTestsOf(account.tx, userId),
+  }));
+  const { weights, cards } = await fitInThread(fitWorkerFile, answerPages(db, userId), signal);
+
+  await writeAccount(db, userId, now(), async (account) => {
+    if (!(await finishJob(account.tx, claim, tests))) return;
+    const tuning = { weights: weights && [...weights], fittedAt: now() };
+    await reschedule(account, tuning, { cards, revision });
+    await queueIfDue(account, now());
+  });
+}
