@@ -15,6 +15,13 @@ const origin = url(/^https?$/, 'https://study.example.com')
   .transform((value) => new URL(value))
   .refine(({ pathname }) => pathname === '/', 'must have no path')
   .transform((address) => address.origin);
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+const proxies = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
+    'must look like 127.0.0.1 or 10.0.0.0/8,192.0.2.7',
+  );
 const rate = (what: string, standard: number): typeof count =>
   count.describe(`${what} (${standard})`);
 
@@ -33,7 +40,7 @@ const variables = {
   ),
   MAIL_FROM: z.string().describe("Sender of the sign-in mail (no-reply at PUBLIC_URL's host)"),
   PUBLIC_URL: origin.describe('Address at which learners reach the server'),
-  TRUST_PROXY: z.string().describe('Reverse proxies: addresses or ranges, with commas between'),
+  TRUST_PROXY: proxies.describe('Reverse proxies: addresses or ranges, with commas between'),
   EDITOR_TOKEN: z
     .string()
     .min(16, 'must have at least 16 characters')

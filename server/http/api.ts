@@ -37,7 +37,8 @@ export const api: Routes = async (app, { context }) => {
     reply.header('cache-control', 'no-store');
   });
   app.addHook('onRequest', limitRequests(app, config.rateLimits.requestsPerIpPerMinute));
-  app.setNotFoundHandler(() => {
+  // A not-found handler would lose to the web build's own wildcard.
+  app.all('/*', { schema: { hide: true } }, () => {
     throw new HttpError(404, 'There is no such route.');
   });
 

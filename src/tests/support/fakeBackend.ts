@@ -9,6 +9,7 @@ import { type Deck, type DeckFile, deckFileSchema } from '@/domain/content/decks
 import { type AccountApi, type Backend, BackendError } from '@/domain/ports/backend';
 import type { Weights } from '@/domain/scheduling/memoryModel';
 import type { CardState, ReviewLog, StudyDay } from '@/domain/scheduling/records';
+import { serialQueue } from '@/domain/serialQueue';
 import {
   bookmarkBatchSchema,
   PAGE_SIZE,
@@ -49,7 +50,7 @@ export class FakeBackend implements Backend {
   private readonly sessions = new Map<string, FakeAccount>();
   private readonly returnCodes = new Map<string, { email: string; challenge?: string }>();
   private readonly published: { deck: Deck; itemIds: string[]; json: string }[] = [];
-  private lastCall: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = serialQueue();
 
   constructor({
     now = () => Date.now(),
@@ -174,9 +175,7 @@ export class FakeBackend implements Backend {
   private async serve<Reply>(handle: () => Reply | Promise<Reply>): Promise<Reply> {
     if (this.delayMs) await new Promise((resolve) => setTimeout(resolve, this.delayMs));
     if (this.offline) throw new BackendError('unreachable');
-    const reply = this.lastCall.then(handle).then(copy);
-    this.lastCall = reply.catch(() => {});
-    return reply;
+    return this.inTurn(async () => copy(await handle()));
   }
 
   private accountOf(email: string): FakeAccount {

@@ -1,0 +1,79 @@
+import path from 'node:path';
+
+import { type RunningServer, type ServerOptions, startServer } from '../../startServer';
+import { START } from './fixtures';
+import { printedCode, type Reachable } from './signInFlow';
+import { createStorage, type DatabaseKind, type Storage } from './storage';
+
+// Jest cannot require this ES module. @fastify/static needs it only for attachments.
+jest.mock('content-disposition', () => ({}));
+
+export const EDITOR_TOKEN = 'an-editor-token-for-tests';
+const UNLIMITED = 1_000_000;
+
+/** The real server in this process, on a database of its own, with a clock that tests set. */
+export class TestServer implements Reachable {
+  now = START;
+  printed = '';
+  log = '';
+  storage!: Storage;
+  private running?: RunningServer;
+
+  get url() {
+    return this.running!.url;
+  }
+
+  get db() {
+    return this.running!.db;
+  }
+
+  codeFor(email: string): string {
+    return printedCode(this.printed, email);
+  }
+
+  /** Starts, or starts again on the same data. */
+  async start(options: ServerOptions = {}): Promise<void> {
+    await this.stop();
+    const { dataDir, databaseUrl } = this.storage;
+    this.running = await startServer({
+      dataDir,
+      databaseUrl,
+      port: 0,
+      decksDir: path.join(dataDir, 'decks'),
+      webDir: path.join(dataDir, 'web'),
+      editorToken: EDITOR_TOKEN,
+      now: () => this.now,
+      print: (line) => (this.printed += `${line}\n`),
+      logLevel: 'info',
+      logStream: { write: (line) => (this.log += line) },
+      ...options,
+      rateLimits: {
+        codesPerIpPerHour: UNLIMITED,
+        requestsPerIpPerMinute: UNLIMITED,
+        requestsPerUserPerMinute: UNLIMITED,
+        ...options.rateLimits,
+      },
+    });
+  }
+
+  async stop(): Promise<void> {
+    await this.running?.close();
+  }
+}
+
+/** One server for the enclosing `describe`. Each test begins with the clock at START. */
+export function useServer(kind: DatabaseKind, options?: ServerOptions): TestServer {
+  const server = new TestServer();
+  beforeAll(async () => {
+    server.storage = await createStorage(kind);
+    await server.start(options);
+  });
+  beforeEach(() => {
+    server.now = START;
+  });
+  afterAll(async () => {
+    await server.stop();
+    await server.storage.remove();
+  });
+  return server;
+}
