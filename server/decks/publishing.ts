@@ -10,7 +10,7 @@ import { deckVersions } from '../database/schema';
 import { latestDecks, latestPublished, type PublishedDeck } from './deckStore';
 import { decksToAdd } from './publishingRules';
 
-/** The highest levels save a tenth more and take twenty times as long, which a start would feel. */
+/** The highest levels save little more, and are slow enough to hold up a first start. */
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 export interface Candidate extends PublishedDeck {

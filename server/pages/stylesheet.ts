@@ -29,8 +29,9 @@ input {
   background: var(--surface); color: var(--text);
 }
 input[name="code"] { font-size: 1.5rem; font-weight: 700; letter-spacing: 0.3em; }
-input[aria-invalid] { border: 2px solid var(--danger); outline-color: var(--danger); }
 :focus-visible { outline: 2px solid var(--link); outline-offset: 2px; }
+input:focus-visible { outline-offset: -2px; }
+input[aria-invalid] { border: 2px solid var(--danger); outline-color: var(--danger); }
 button { border: 0; background: var(--primary); color: #FFFFFF; font-weight: 700; cursor: pointer; }
 button:active, a:active, [aria-busy] button { opacity: 0.7; }
 button.danger { border: 1px solid var(--danger); background: none; color: var(--danger); }
