@@ -1,14 +1,8 @@
 import { groupBy, itemIdOf } from '@/domain/collections';
 
-import {
-  memoryAfter,
-  memoryModel,
-  RECALL_TEST_GAP,
-  retrievability,
-  type Weights,
-} from './memoryModel';
+import { memoryModel, RECALL_TEST_GAP, retrievability, type Weights } from './memoryModel';
 import { AGAIN } from './records';
-import { type Answer, inReplayOrder, phaseAfter, unseenCard } from './replay';
+import { absorbAnswer, type Answer, inReplayOrder, unseenCard } from './replay';
 
 /** One item's answers, in replay order. */
 export type History = readonly Answer[];
@@ -77,15 +71,11 @@ export function predictRecall({ histories, tests }: RecallSample, weights: Weigh
   for (const history of histories) {
     const card = unseenCard('');
     history.forEach((answer, index) => {
-      const { rating, reviewedAt } = answer;
       if (isRecallTest(answer, index, history)) {
-        chances[count++] = LEAST_CHANCE + (1 - 2 * LEAST_CHANCE) * retrievability(card, reviewedAt);
+        const chance = retrievability(card, answer.reviewedAt);
+        chances[count++] = LEAST_CHANCE + (1 - 2 * LEAST_CHANCE) * chance;
       }
-      const { stability, difficulty } = memoryAfter(model, card, rating, reviewedAt);
-      card.stability = stability;
-      card.difficulty = difficulty;
-      card.state = phaseAfter(card.state, rating);
-      card.lastReview = reviewedAt;
+      absorbAnswer(card, answer, model);
     });
   }
   return chances;

@@ -7,7 +7,7 @@ import {
   TARGET_RETENTION,
   type Weights,
 } from './memoryModel';
-import { AGAIN, type CardState, GOOD, type Rating, type ReviewLog } from './records';
+import { AGAIN, type CardState, GOOD, type ReviewLog } from './records';
 
 export const RELEARN_DELAY = 10 * MINUTE;
 export const MAX_INTERVAL_DAYS = 365;
@@ -50,9 +50,18 @@ function dueAfter(card: CardState, answer: Answer, stability: number): number {
   return (localDayNumber(answer) + days) * DAY + DUE_HOUR * HOUR - answer.utcOffsetMin * MINUTE;
 }
 
-export function phaseAfter(phase: CardState['state'], rating: Rating): CardState['state'] {
-  if (rating === AGAIN) return 'relearning';
-  return phase === 'new' ? 'learning' : 'review';
+/** All that an answer changes but the due time, in place: for folds that own their card. */
+export function absorbAnswer(card: CardState, answer: Answer, model: MemoryModel): void {
+  const { rating, reviewedAt } = answer;
+  const { stability, difficulty } = memoryAfter(model, card, rating, reviewedAt);
+  const isFirst = card.state === 'new';
+  card.stability = stability;
+  card.difficulty = difficulty;
+  card.reps++;
+  if (rating === AGAIN) card.lapses++;
+  card.state = rating === AGAIN ? 'relearning' : isFirst ? 'learning' : 'review';
+  if (isFirst) card.firstReview = reviewedAt;
+  card.lastReview = card.updatedAt = reviewedAt;
 }
 
 /** The card after one more answer, which must not be older than its last. */
@@ -61,24 +70,28 @@ export function stepCard(
   answer: Answer,
   model: MemoryModel = memoryModel(),
 ): CardState {
-  const { rating, reviewedAt } = answer;
-  const { stability, difficulty } = memoryAfter(model, card, rating, reviewedAt);
-  return {
-    itemId: card.itemId,
-    stability,
-    difficulty,
-    reps: card.reps + 1,
-    lapses: card.lapses + (rating === AGAIN ? 1 : 0),
-    state: phaseAfter(card.state, rating),
-    firstReview: card.state === 'new' ? reviewedAt : card.firstReview,
-    lastReview: reviewedAt,
-    due: dueAfter(card, answer, stability),
-    updatedAt: reviewedAt,
-  };
+  const next = { ...card };
+  absorbAnswer(next, answer, model);
+  next.due = dueAfter(card, answer, next.stability);
+  return next;
+}
+
+function isInReplayOrder(logs: readonly Answer[]): boolean {
+  const ids = new Set<string>();
+  let latest = -Infinity;
+  for (let index = 0; index < logs.length; index++) {
+    const { id, reviewedAt } = logs[index]!;
+    if (reviewedAt <= latest) return false;
+    latest = reviewedAt;
+    ids.add(id);
+  }
+  return ids.size === logs.length;
 }
 
 /** By time, then id, each id once. */
 export function inReplayOrder<Log extends Answer>(logs: readonly Log[]): Log[] {
+  // Most histories come in order, and a phone's engine pays for every call of a comparison.
+  if (isInReplayOrder(logs)) return logs.slice();
   const seen = new Set<string>();
   return [...logs]
     .sort((a, b) => a.reviewedAt - b.reviewedAt || (a.id < b.id ? -1 : 1))
@@ -91,8 +104,13 @@ export function stepThrough(
   answers: readonly Answer[],
   weights?: Weights | null,
 ): CardState {
+  const last = answers.length - 1;
+  if (last < 0) return card;
+  // Only the last answer's due time survives, so the others' is not worked out.
   const model = memoryModel(weights);
-  return answers.reduce((before, answer) => stepCard(before, answer, model), card);
+  const draft = { ...card };
+  for (let index = 0; index < last; index++) absorbAnswer(draft, answers[index]!, model);
+  return stepCard(draft, answers[last]!, model);
 }
 
 /** One item's state from all of its logs, given in any order. */
