@@ -35,7 +35,7 @@ import { useServer } from './support/testServer';
 const LONG_AGO = Date.UTC(2020, 0, 1);
 
 /** Words flipped and known on one day, and tested on the next. */
-function wordsTested(from: number, to: number, ratingAt = (_word: number): Rating => HARD) {
+function wordsTested(from: number, to: number, ratingAt: (word: number) => Rating = () => HARD) {
   return Array.from({ length: to - from }, (_, index) => from + index).flatMap((word) => {
     const first = { itemId: `word-${word}`, reviewedAt: LONG_AGO + word * MINUTE };
     return [
