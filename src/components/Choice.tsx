@@ -32,10 +32,10 @@ export function Chip({ label, role, checked, onPress, quiet }: ChipProps) {
 interface Props<Value> {
   label: string;
   options: readonly Value[];
-  labelOf(option: Value): string;
+  labelOf(option: NoInfer<Value>): string;
   /** One value, or a list when several can be on. */
-  chosen: Value | readonly Value[];
-  onPress(option: Value): void;
+  chosen: NoInfer<Value | readonly Value[]>;
+  onPress(option: NoInfer<Value>): void;
 }
 
 export function Choice<Value extends string | number>({

@@ -17,7 +17,6 @@ export const glyphs = {
   known: 'check',
   notYet: 'x',
   flip: 'refresh-cw',
-  undo: 'rotate-ccw',
   speak: 'volume-2',
   bookmark: 'bookmark',
   search: 'search',

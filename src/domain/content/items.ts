@@ -90,3 +90,9 @@ export function readingOf(item: Item): string {
 /** What the learner is asked to recall: a kana's sound, or the English meaning. */
 export const meaningOf = (item: Item): string => (isKana(item) ? item.romaji : item.meaning);
 export const levelOf = (item: Item): Level => (isKana(item) ? 'KANA' : item.level);
+
+/** The reading to show beside the written form; empty when that is already kana. */
+export function kanaBeside(item: Item): string {
+  const reading = readingOf(item).replaceAll(' ', '');
+  return reading === writtenForm(item) ? '' : reading;
+}

@@ -31,22 +31,21 @@ export interface CurvePoint {
   recall: number;
 }
 
-/** The fall in the chance of recall after each answer, in replay order. The last runs to `until`. */
-export function forgettingFalls(
+/** The chance of recall from the first of `answers`, which are in replay order, to `until`. */
+export function recallOverTime(
   answers: readonly Answer[],
   until: number,
   weights: Weights | null,
-): { rating: Rating; points: CurvePoint[] }[] {
+): CurvePoint[] {
   const model = memoryModel(weights);
   let card = unseenCard('');
-  return answers.map((answer, index) => {
+  return answers.flatMap((answer, index) => {
     const after = (card = stepCard(card, answer, model));
     const span = (answers[index + 1]?.reviewedAt ?? until) - answer.reviewedAt;
-    const points = Array.from({ length: POINTS_PER_FALL + 1 }, (_, step) => {
+    return Array.from({ length: POINTS_PER_FALL + 1 }, (_, step) => {
       const time = answer.reviewedAt + (span * step) / POINTS_PER_FALL;
       return { time, recall: retrievability(after, time) };
     });
-    return { rating: answer.rating, points };
   });
 }
 

@@ -25,6 +25,7 @@ export const profileSchema = z.object({
   hasHistory: z.boolean(),
   lastSyncAt: z.number().nullable(),
   hasSeenGuide: z.boolean(),
+  showsFurigana: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -39,6 +40,7 @@ export const NEW_PROFILE: Profile = {
   hasHistory: false,
   lastSyncAt: null,
   hasSeenGuide: false,
+  showsFurigana: true,
 };
 
 export interface LocalBookmark extends Bookmark {

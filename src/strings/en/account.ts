@@ -2,6 +2,7 @@ import { count } from './format';
 
 export const welcome = {
   pitch: 'Open it, and study what is due.',
+  sampleMeaning: 'to learn by heart',
   content: 'Words, grammar and kana from N5 to N1, with an example for every word and pattern.',
   rounds: 'Short rounds: swipe away what you know.',
   schedule: 'Each card returns just before you would forget it, online or off.',

@@ -13,7 +13,7 @@ export const browse = {
   noBookmarks: 'No bookmarks yet',
   noBookmarksDetail: 'Open an item and tap the bookmark to keep it here.',
   removeBookmark: (word: string): string => `Remove bookmark: ${word}`,
-  bookmarksElsewhere: 'Some bookmarks are in levels that are not on this device.',
+  bookmarksElsewhere: 'Download this level to see its bookmarks',
 };
 
 export const downloads = {

@@ -1,13 +1,19 @@
 import { count } from './format';
 
 export const item = {
+  title: 'Item',
+  captions: {
+    word: (level: string): string => `${level} word`,
+    grammar: (level: string): string => `${level} grammar`,
+    hiragana: 'Hiragana',
+    katakana: 'Katakana',
+  },
   listen: 'Listen',
   listenTo: (text: string): string => `Listen: ${text}`,
   listenToExample: 'Listen to the example',
   noVoice: 'Install a Japanese voice in system settings',
   plainForm: 'Plain form',
   structure: 'Structure',
-  example: 'Example',
   hint: 'As in',
   addBookmark: 'Add bookmark',
   removeBookmark: 'Remove bookmark',
@@ -16,6 +22,7 @@ export const item = {
   explains: 'Explains this label',
   partner: (isTransitive: boolean): string =>
     isTransitive ? 'Transitive partner' : 'Intransitive partner',
+  partnerElsewhere: 'This level holds the verb’s transitive or intransitive partner',
   forms: 'Forms',
   formNames: {
     plain: 'Plain',
@@ -31,7 +38,7 @@ export const memory = {
   title: 'Your memory',
   unseen: 'You have not studied this yet. It will come up as a new card when its turn arrives.',
   recall: 'Chance of recalling it now',
-  nextReview: 'Next review',
+  nextReview: (date: string): string => `Next review, ${date}`,
   reasons: {
     missed: 'You missed it last time, so it returns after 10 minutes.',
     firstGood: 'You knew it at first sight, so it gets one check the next day.',

@@ -3,7 +3,7 @@ import { count, number, percent } from './format';
 export const progress = {
   title: 'Progress',
   streak: 'Day streak',
-  recall: 'Recall, last 30 days',
+  recall: (days: number): string => `Recall, last ${days} days`,
   noRecall: '–',
   recallDetail: (recalled: number, tests: number, target: number): string =>
     tests

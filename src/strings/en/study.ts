@@ -34,7 +34,6 @@ export const round = {
   flip: 'Flip',
   furigana: 'Furigana',
   romaji: 'Romaji',
-  prompts: { vocab: 'Word', grammar: 'Grammar', hiragana: 'Hiragana', katakana: 'Katakana' },
   undo: 'Undo',
   wasWrong: 'I was wrong',
   lastAnswer: 'Last answer',

@@ -143,12 +143,18 @@ export class Account {
     this.sync.request();
   }
 
-  /** Cancels the reminders and wipes the widgets. Stored answers stay for the next sign-in. */
-  async close(): Promise<void> {
+  /** Stops working, and leaves the reminders and widgets as they are. */
+  async suspend(): Promise<void> {
     this.sync.stop();
-    for (const unsubscribe of this.subscriptions) unsubscribe();
+    for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     await this.rounds.leave();
-    await Promise.all([this.reminder.stop(), this.widgets.stop(), this.learner.close()]);
+    await this.widgets.refresh();
+    await this.learner.close();
+  }
+
+  /** Also cancels the reminders and wipes the widgets. Stored answers stay for the next sign-in. */
+  async close(): Promise<void> {
+    await Promise.all([this.reminder.stop(), this.widgets.stop(), this.suspend()]);
   }
 
   private async handle(event: DeviceEvent): Promise<void> {

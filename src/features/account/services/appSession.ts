@@ -33,6 +33,11 @@ export class AppSession {
     });
   }
 
+  /** Stops all background work when the app's root goes away. The learner stays signed in. */
+  suspend(): Promise<void> {
+    return this.inTurn(() => this.account?.suspend());
+  }
+
   async signIn(): Promise<void> {
     try {
       const code = await this.platform.signInPage.open();

@@ -5,7 +5,6 @@ import type { AppPlatform } from '@/domain/ports/platform';
 import {
   attemptAt,
   beginRound,
-  isFinished,
   openAnswer,
   type Pause,
   type Round,
@@ -74,8 +73,12 @@ export class RoundSession {
     });
   }
 
+  get itemInHand(): string | undefined {
+    return this.round?.itemIds[this.round.answers.length];
+  }
+
   flip(): void {
-    if (this.round && !isFinished(this.round)) this.apply({ type: 'flipped' });
+    if (this.itemInHand) this.apply({ type: 'flipped' });
   }
 
   setPaused(pause: Pause, isPaused: boolean): void {
@@ -85,13 +88,11 @@ export class RoundSession {
   /** Naming the item makes a second event for one swipe harmless. Resolves true if it was stored. */
   answer(itemId: string, known: boolean): Promise<boolean> {
     const { learner, clock, newId, deviceId } = this.services;
-    const isInHand = (round: Round | null): round is Round =>
-      round?.itemIds[round.answers.length] === itemId;
-    if (!isInHand(this.round)) return Promise.resolve(false);
+    if (!this.round || this.itemInHand !== itemId) return Promise.resolve(false);
     const attempt = attemptAt(this.round, clock.monotonic());
 
     return this.inTurn(() => {
-      if (!isInHand(this.round)) return false;
+      if (this.itemInHand !== itemId) return false;
       const reviewedAt = Math.max(clock.now(), cardOf(learner.data, itemId).lastReview + 1);
       const rating = rateSwipe({ known, ...attempt });
       const log = {

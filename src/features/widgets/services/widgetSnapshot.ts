@@ -1,6 +1,8 @@
+import { endOfDay } from 'date-fns/endOfDay';
+
 import { bookmarkedIds } from '@/domain/account/bookmarks';
 import { unlockedUntil } from '@/domain/account/entitlement';
-import { type Item, meaningOf, readingOf, writtenForm } from '@/domain/content/items';
+import { isKana, type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
 import { deckByItem } from '@/domain/content/shelf';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import type { WidgetSnapshot, WidgetWord } from '@/domain/ports/widgets';
@@ -8,7 +10,6 @@ import type { LearnerData } from '@/domain/study/learnerData';
 import { dayNumberAt } from '@/domain/study/progress';
 import { scheduleOf } from '@/domain/study/schedule';
 import type { ItemLibrary } from '@/features/decks/services/itemLibrary';
-import { endOfDay } from 'date-fns/endOfDay';
 
 const SNAPSHOT_SIZE = 50;
 
@@ -37,16 +38,8 @@ function sample(ids: string[], day: number): string[] {
 }
 
 function widgetWord(item: Item, showsRomaji: boolean): WidgetWord {
-  const word = writtenForm(item);
-  const reading = readingOf(item).replaceAll(' ', '');
-  const meaning = meaningOf(item);
-  const romaji = showsRomaji ? itemRomaji(item) : '';
-  return {
-    word,
-    reading: reading === word ? '' : reading,
-    romaji: romaji === meaning ? '' : romaji,
-    meaning,
-  };
+  const romaji = showsRomaji && !isKana(item) ? itemRomaji(item) : '';
+  return { word: writtenForm(item), reading: kanaBeside(item), romaji, meaning: meaningOf(item) };
 }
 
 export async function widgetSnapshot(

@@ -1,0 +1,14 @@
+import { Heading } from '@/components/Heading';
+import { Screen } from '@/components/Screen';
+import { AccountPanel } from '@/features/account/components/AccountPanel';
+import { goBack } from '@/features/shell/navigation';
+import { strings } from '@/strings';
+
+/** The part of Settings that needs no subscription. */
+export function AccountScreen() {
+  return (
+    <Screen header={<Heading title={strings.account.title} onBack={goBack} />}>
+      <AccountPanel />
+    </Screen>
+  );
+}

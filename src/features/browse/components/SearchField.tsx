@@ -1,0 +1,33 @@
+import { TextInput, View } from 'react-native';
+
+import { GlyphButton } from '@/components/GlyphButton';
+import { Icon } from '@/components/Icon';
+import { strings } from '@/strings';
+import { usePalette } from '@/theme/usePalette';
+
+const { browse } = strings;
+
+export function SearchField({ query, onChange }: { query: string; onChange(query: string): void }) {
+  const { muted } = usePalette();
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl border border-border bg-surface pl-3">
+      <Icon glyph="search" tone="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={browse.search}
+        placeholder={browse.searchHint}
+        placeholderTextColor={muted}
+        value={query}
+        onChangeText={onChange}
+        maxLength={100}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        className="min-h-12 min-w-0 flex-1 text-[1rem] text-text web:outline-none"
+      />
+      {query !== '' && (
+        <GlyphButton glyph="close" label={browse.clearSearch} onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}

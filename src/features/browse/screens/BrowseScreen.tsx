@@ -1,0 +1,127 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Choice } from '@/components/Choice';
+import { Copy } from '@/components/Copy';
+import { Heading } from '@/components/Heading';
+import { Notice, Waiting } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { DECK_KINDS, type DeckKind } from '@/domain/content/decks';
+import { isGrammar, isKana, isVocab, type Item, levelOf } from '@/domain/content/items';
+import { type Level, LEVELS } from '@/domain/content/levels';
+import { createSearch } from '@/domain/japanese/search';
+import { ItemList } from '@/features/browse/components/ItemList';
+import { SearchField } from '@/features/browse/components/SearchField';
+import { MissingLevels } from '@/features/decks/components/MissingLevels';
+import { useItems } from '@/features/decks/hooks/useItems';
+import { ItemRow } from '@/features/items/components/ItemRow';
+import { useLearner } from '@/features/shell/hooks/useSession';
+import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
+import { strings } from '@/strings';
+
+const { browse, common } = strings;
+const IS_OF_KIND: Record<DeckKind, (item: Item) => boolean> = {
+  vocab: isVocab,
+  grammar: isGrammar,
+  kana: isKana,
+};
+const JLPT_LEVELS = LEVELS.filter((level) => level !== 'KANA');
+const LEVEL_FILTERS = ['all', ...JLPT_LEVELS] as const;
+const KANA_LEVELS = ['KANA'] as const;
+
+function renderRow({ item }: { item: Item }) {
+  return (
+    <View className="border-b border-border">
+      <ItemRow item={item}>
+        <Copy variant="caption" tone="muted">
+          {isKana(item) ? strings.item.captions[item.script] : item.level}
+        </Copy>
+      </ItemRow>
+    </View>
+  );
+}
+
+export function BrowseScreen() {
+  const [kind, setKind] = useState<DeckKind>('vocab');
+  const [filter, setFilter] = useState<(typeof LEVEL_FILTERS)[number]>('all');
+  const [query, setQuery] = useState('');
+  const hasShelf = useLearner(({ shelf }) => shelf.length > 0);
+  const items = useItems();
+
+  const levels = useMemo<readonly Level[]>(
+    () => (kind === 'kana' ? KANA_LEVELS : filter === 'all' ? JLPT_LEVELS : [filter]),
+    [kind, filter],
+  );
+  const listed = useMemo(
+    () => (items ?? []).filter((item) => IS_OF_KIND[kind](item) && levels.includes(levelOf(item))),
+    [items, kind, levels],
+  );
+  const search = useMemo(() => createSearch(listed), [listed]);
+  const isSearching = query.trim() !== '';
+  const shown = useMemo(
+    () => (isSearching ? search(query) : listed),
+    [isSearching, search, query, listed],
+  );
+
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [query, kind, filter],
+  );
+
+  const downloads = hasShelf ? <MissingLevels levels={levels} /> : <AwaitingSchedule />;
+  return (
+    <Screen
+      inTabs
+      fixed
+      header={
+        <View className="gap-2 py-2">
+          <Heading title={browse.title}>
+            <Button
+              compact
+              look="tinted"
+              glyph="bookmark"
+              label={browse.bookmarks}
+              onPress={() => router.push('/bookmarks')}
+            />
+          </Heading>
+          <SearchField query={query} onChange={setQuery} />
+          <Choice
+            label={browse.kind}
+            options={DECK_KINDS}
+            labelOf={(option) => browse.kinds[option]}
+            chosen={kind}
+            onPress={setKind}
+          />
+          {kind !== 'kana' && (
+            <Choice
+              label={browse.level}
+              options={LEVEL_FILTERS}
+              labelOf={(option) => (option === 'all' ? browse.allLevels : option)}
+              chosen={filter}
+              onPress={setFilter}
+            />
+          )}
+        </View>
+      }
+    >
+      <ItemList
+        ref={list}
+        data={shown}
+        renderItem={renderRow}
+        ListHeaderComponent={isSearching ? null : downloads}
+        ListEmptyComponent={
+          !items ? (
+            <Waiting />
+          ) : isSearching ? (
+            <Notice glyph="search" title={browse.noMatches} detail={browse.noMatchesDetail} />
+          ) : null
+        }
+        ListFooterComponent={isSearching ? <View className="pt-3">{downloads}</View> : null}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import type { Item } from '@/domain/content/items';
+import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+
+/** The named items that are on the device, or all of them. Undefined while files are being read. */
+export function useItems(itemIds?: readonly string[]): Item[] | undefined {
+  const { library } = useAccount();
+  const files = useLearner(({ shelf }) =>
+    shelf.map(({ installed }) => installed?.localPath).join(),
+  );
+  return useQuery({
+    queryKey: ['items', files, itemIds],
+    queryFn: () => (itemIds ? library.find(itemIds) : library.all()),
+    staleTime: Infinity,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+    // Comparing thousands of items would cost more than rendering the few in view.
+    structuralSharing: false,
+  }).data;
+}

@@ -1,0 +1,102 @@
+import { View } from 'react-native';
+import Svg, { Circle, Line, Polyline } from 'react-native-svg';
+
+import { ChartText } from '@/components/ChartText';
+import { type CurvePoint, recallOverTime } from '@/domain/scheduling/explain';
+import { retrievability, TARGET_RETENTION, type Weights } from '@/domain/scheduling/memoryModel';
+import type { CardState, ReviewLog } from '@/domain/scheduling/records';
+import { DAY } from '@/domain/time';
+import { strings } from '@/strings';
+import { usePalette } from '@/theme/usePalette';
+
+import { RATING_ACCENT } from './RatingPill';
+
+const BOX = { width: 324, height: 150, left: 40, right: 316, top: 22, bottom: 126 };
+
+interface Props {
+  card: CardState;
+  /** All of the card's answers, oldest first. */
+  answers: readonly ReviewLog[];
+  weights: Weights | null;
+  now: number;
+}
+
+export function ForgettingCurve({ card, answers, weights, now }: Props) {
+  const palette = usePalette();
+  const start = card.firstReview;
+  const end = Math.max(card.due, now, card.lastReview + DAY);
+  const points = recallOverTime(answers, end, weights);
+  const floor = Math.min(
+    0.8,
+    Math.floor(points.reduce((least, { recall }) => Math.min(least, recall), 1) * 10) / 10,
+  );
+  const x = (time: number): number =>
+    BOX.left + ((BOX.right - BOX.left) * Math.max(0, time - start)) / (end - start);
+  const y = (recall: number): number =>
+    BOX.top + ((BOX.bottom - BOX.top) * (1 - recall)) / (1 - floor);
+  const at = ({ time, recall }: CurvePoint): string => `${x(time)},${y(recall)}`;
+  const { percent } = strings.common;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={strings.memory.curve(answers.length, percent(retrievability(card, now)))}
+      style={{ aspectRatio: BOX.width / BOX.height }}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
+        {[1, TARGET_RETENTION, floor].map((recall) => (
+          <Line
+            key={recall}
+            x1={BOX.left}
+            x2={BOX.right}
+            y1={y(recall)}
+            y2={y(recall)}
+            stroke={palette.border}
+            strokeDasharray={recall === TARGET_RETENTION ? '4 4' : undefined}
+          />
+        ))}
+        {[1, TARGET_RETENTION, floor].map((recall) => (
+          <ChartText key={recall} x={BOX.left - 8} y={y(recall) + 4} anchor="end">
+            {percent(recall)}
+          </ChartText>
+        ))}
+        <Line
+          x1={x(now)}
+          x2={x(now)}
+          y1={BOX.top - 6}
+          y2={BOX.bottom}
+          stroke={palette.muted}
+          strokeDasharray="2 3"
+        />
+        <ChartText x={Math.min(x(now), BOX.right - 6)} y={11}>
+          {strings.memory.today}
+        </ChartText>
+        <Polyline
+          points={points.map(at).join(' ')}
+          fill="none"
+          stroke={palette.primary}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+        {answers.map(({ id, rating, reviewedAt }) => (
+          <Circle
+            key={id}
+            cx={x(reviewedAt)}
+            cy={y(1)}
+            r={5}
+            fill={palette[RATING_ACCENT[rating]]}
+            stroke={palette.surface}
+            strokeWidth={1.5}
+          />
+        ))}
+        <ChartText x={BOX.left} y={BOX.height - 6} anchor="start">
+          {strings.when.date(start)}
+        </ChartText>
+        <ChartText x={BOX.right} y={BOX.height - 6} anchor="end">
+          {strings.when.date(end)}
+        </ChartText>
+      </Svg>
+    </View>
+  );
+}

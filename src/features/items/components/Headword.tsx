@@ -1,0 +1,33 @@
+import { useWindowDimensions } from 'react-native';
+
+import { Ruby } from '@/components/Ruby';
+import { isKana, type Item, readingOf, writtenForm } from '@/domain/content/items';
+import { alignReading } from '@/domain/japanese/ruby';
+import { COLUMN_WIDTH, GUTTER } from '@/theme/sizes';
+
+const SMALLEST = 26;
+/** The screen's gutters and a panel's padding, with room for a reading wider than its kanji. */
+const MARGINS = 5 * GUTTER;
+
+interface Props {
+  item: Item;
+  /** The size of a word that fits. A longer one shrinks, and the longest wrap. */
+  largest: number;
+  hidesReading?: boolean;
+}
+
+export function Headword({ item, largest, hidesReading }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const written = writtenForm(item);
+  const fitting = (Math.min(width, COLUMN_WIDTH) - MARGINS) / written.length;
+  const size = Math.floor(
+    Math.max(SMALLEST * fontScale, Math.min(largest * (isKana(item) ? 1.75 : fontScale), fitting)),
+  );
+  return (
+    <Ruby
+      words={[alignReading(written, readingOf(item))]}
+      size={size}
+      hidesReadings={hidesReading}
+    />
+  );
+}

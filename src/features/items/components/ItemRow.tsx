@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Copy } from '@/components/Copy';
+import { type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
+import { openItem } from '@/features/shell/navigation';
+
+export function WordWithReading({ item }: { item: Item }) {
+  const reading = kanaBeside(item);
+  return (
+    <Copy japanese variant="large">
+      {writtenForm(item)}
+      {reading && <Copy variant="secondary" tone="muted">{`  ${reading}`}</Copy>}
+    </Copy>
+  );
+}
+
+/** Opens the item. `children` are shown at the end of the row. */
+export function ItemRow({ item, children }: { item: Item; children?: ReactNode }) {
+  return (
+    <Pressable
+      role="link"
+      onPress={() => openItem(item.id)}
+      className="min-h-14 shrink grow flex-row items-center gap-3 py-2 active:opacity-60"
+    >
+      <View className="flex-1">
+        <WordWithReading item={item} />
+        <Copy variant="secondary" tone="muted" numberOfLines={2}>
+          {meaningOf(item)}
+        </Copy>
+      </View>
+      {children}
+    </Pressable>
+  );
+}

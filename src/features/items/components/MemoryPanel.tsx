@@ -1,0 +1,109 @@
+import { useCallback, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Copy } from '@/components/Copy';
+import { Figures } from '@/components/Figures';
+import { Panel } from '@/components/Panel';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { dueReason } from '@/domain/scheduling/explain';
+import { retrievability } from '@/domain/scheduling/memoryModel';
+import type { LearnerData } from '@/domain/study/learnerData';
+import { cardOf } from '@/domain/study/schedule';
+import { SECOND } from '@/domain/time';
+import { type PastAnswer, useAnswerHistory } from '@/features/items/hooks/useAnswerHistory';
+import { useLiveView } from '@/features/shell/hooks/useLiveView';
+import { strings } from '@/strings';
+
+import { ForgettingCurve } from './ForgettingCurve';
+import { RatingPill } from './RatingPill';
+
+const { memory, when } = strings;
+const RECENT_ANSWERS = 5;
+
+function PastAnswers({ answers, isWhole }: { answers: readonly PastAnswer[]; isWhole: boolean }) {
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = answers.slice(showsAll ? 0 : -RECENT_ANSWERS).reverse();
+  return (
+    <Panel>
+      <Copy variant="label" tone="muted">
+        {memory.answers}
+      </Copy>
+      {shown.map(({ id, reviewedAt, responseMs, flipped, synced, rating }) => (
+        <Row
+          key={id}
+          label={when.moment(reviewedAt)}
+          detail={memory.answerDetail(responseMs / SECOND, flipped, synced)}
+        >
+          <RatingPill rating={rating} />
+        </Row>
+      ))}
+      {shown.length < answers.length && (
+        <Button
+          compact
+          look="plain"
+          label={memory.showAll(answers.length)}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {!isWhole && (
+        <Copy variant="secondary" tone="muted">
+          {memory.arriving}
+        </Copy>
+      )}
+    </Panel>
+  );
+}
+
+/** This learner's memory of one item, and why it returns when it does. */
+export function MemoryPanel({ itemId }: { itemId: string }) {
+  const { card, weights, now } = useLiveView(
+    useCallback(
+      (data: LearnerData, now: number) => ({
+        card: cardOf(data, itemId),
+        weights: data.profile.tuning.weights,
+        now,
+      }),
+      [itemId],
+    ),
+  );
+  const answers = useAnswerHistory(itemId);
+
+  if (card.state === 'new') {
+    return (
+      <Section title={memory.title}>
+        <Copy tone="muted">{memory.unseen}</Copy>
+      </Section>
+    );
+  }
+  const reason = dueReason(card);
+  // A partial history is never replayed, so the curve waits for all of it.
+  const isWhole = answers?.length === card.reps;
+  return (
+    <Section title={memory.title}>
+      <Figures
+        figures={[
+          {
+            glyph: 'accuracy',
+            accent: 'teal',
+            label: memory.recall,
+            value: strings.common.percent(retrievability(card, now)),
+          },
+          {
+            glyph: 'forecast',
+            accent: 'primary',
+            label: memory.nextReview(when.date(card.due)),
+            value: when.due(card.due, now),
+          },
+        ]}
+      />
+      <Panel>
+        <Copy>
+          {reason.kind === 'fades' ? memory.fades(reason.days) : memory.reasons[reason.kind]}
+        </Copy>
+        {isWhole && <ForgettingCurve card={card} answers={answers} weights={weights} now={now} />}
+      </Panel>
+      {answers && <PastAnswers answers={answers} isWhole={isWhole} />}
+    </Section>
+  );
+}

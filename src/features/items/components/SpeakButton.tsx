@@ -1,0 +1,17 @@
+import { GlyphButton } from '@/components/GlyphButton';
+import { useSpeech } from '@/features/items/hooks/useSpeech';
+import { strings } from '@/strings';
+
+/** Hidden when the device has no Japanese voice. */
+export function SpeakButton({
+  text,
+  label = strings.item.listen,
+}: {
+  text: string;
+  label?: string;
+}) {
+  const { hasVoice, speak } = useSpeech();
+  return hasVoice ? (
+    <GlyphButton glyph="speak" look="tinted" label={label} onPress={() => speak(text)} />
+  ) : null;
+}

@@ -1,0 +1,40 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ToastOutlet } from '@/components/Toast';
+import type { AppPlatform } from '@/domain/ports/platform';
+import { AppSession } from '@/features/account/services/appSession';
+import { SessionContext } from '@/features/shell/hooks/useSession';
+import { usePalette } from '@/theme/usePalette';
+
+import { GuardedRoutes } from './GuardedRoutes';
+
+// Most reads are local, so none may wait for a network.
+const local = { networkMode: 'always', retry: false } as const;
+
+export function AppShell({ platform }: { platform: AppPlatform }) {
+  const { background } = usePalette();
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: local, mutations: local } }),
+  );
+  const [session] = useState(() => new AppSession(platform));
+
+  useEffect(() => {
+    session.resume();
+    return () => void session.suspend();
+  }, [session]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      <QueryClientProvider client={queries}>
+        <SessionContext value={session}>
+          <StatusBar style="auto" />
+          <GuardedRoutes />
+          <ToastOutlet />
+        </SessionContext>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

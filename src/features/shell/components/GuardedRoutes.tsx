@@ -1,0 +1,61 @@
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useIsUnlocked } from '@/features/shell/hooks/useIsUnlocked';
+import { AccountContext, useSession } from '@/features/shell/hooks/useSession';
+import { strings } from '@/strings';
+import { usePalette } from '@/theme/usePalette';
+
+import { FailureScreen } from './CrashNotice';
+
+/** A guarded screen does not exist while its guard is false, so no link can reach it. */
+export function GuardedRoutes() {
+  const { background } = usePalette();
+  const session = useSession();
+  const state = useStore(session.store);
+  const account = state.phase === 'signedIn' ? state.account : null;
+  const isUnlocked = useIsUnlocked(account);
+  // Screens on their way out after a sign-out still render with the account that they had.
+  const [shownAccount, setShownAccount] = useState(account);
+  if (account && account !== shownAccount) setShownAccount(account);
+
+  if (state.phase === 'starting') return null;
+  if (state.phase === 'unreadable') {
+    const { unreadable, newerFormat, unreadableDetail } = strings.welcome;
+    return (
+      <FailureScreen
+        title={unreadable}
+        detail={state.isNewerFormat ? newerFormat : unreadableDetail}
+        onRetry={() => session.resume()}
+      />
+    );
+  }
+  return (
+    <AccountContext value={shownAccount}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          title: strings.common.appName,
+          contentStyle: { backgroundColor: background },
+        }}
+      >
+        <Stack.Protected guard={isUnlocked}>
+          <Stack.Screen name="(tabs)" />
+          {/* The swipe back would fight the card's swipe to the right. */}
+          <Stack.Screen name="round" options={{ gestureEnabled: false, animation: 'fade' }} />
+          <Stack.Screen name="item/[id]" />
+          <Stack.Screen name="bookmarks" />
+        </Stack.Protected>
+        <Stack.Protected guard={account !== null && !isUnlocked}>
+          <Stack.Screen name="paywall" />
+          <Stack.Screen name="account" />
+        </Stack.Protected>
+        <Stack.Protected guard={account === null}>
+          <Stack.Screen name="welcome" />
+          <Stack.Screen name="signed-in" />
+        </Stack.Protected>
+      </Stack>
+    </AccountContext>
+  );
+}

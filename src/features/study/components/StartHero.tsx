@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/Button';
+import { Copy } from '@/components/Copy';
+import { Hero } from '@/components/Hero';
+import { Notice } from '@/components/Notice';
+import { isLevelInstalled } from '@/domain/content/shelf';
+import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import type { HomeOverview } from '@/features/study/services/homeOverview';
+import { strings } from '@/strings';
+
+const { home, when } = strings;
+
+/** Starts a round, or says when there will be one. */
+export function StartHero({ overview }: { overview: HomeOverview }) {
+  const { rounds } = useAccount();
+  const { due, fresh, nextDue, laterToday, neededLevels, now } = overview;
+  const hasAllLevels = useLearner(({ shelf }) =>
+    neededLevels.every((level) => isLevelInstalled(shelf, level)),
+  );
+  const later =
+    nextDue && laterToday ? home.laterToday(laterToday, when.clock(nextDue)) : undefined;
+
+  if (due.length || fresh.length) {
+    const start = async (): Promise<void> => {
+      if (await rounds.start()) router.navigate('/round');
+    };
+    return (
+      <>
+        <Hero
+          glyph="study"
+          title={home.start}
+          detail={home.waiting(due.length, fresh.length)}
+          onPress={start}
+        />
+        {later && (
+          <Copy variant="secondary" tone="muted" className="text-center">
+            {later}
+          </Copy>
+        )}
+      </>
+    );
+  }
+  // What is waiting may be in a level that is still to be downloaded, which Home offers.
+  if (!hasAllLevels && (!nextDue || overview.dueElsewhere.size)) return null;
+  if (!nextDue)
+    return (
+      <Notice glyph="browse" title={home.nothingScheduled} detail={home.nothingScheduledDetail} />
+    );
+  return (
+    <Notice glyph="done" title={home.nothingDue(when.countdown(nextDue, now))} detail={later}>
+      <Button look="tinted" label={home.seeForecast} onPress={() => router.navigate('/progress')} />
+    </Notice>
+  );
+}

@@ -1,0 +1,109 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Copy } from '@/components/Copy';
+import { commitDistance } from '@/domain/round/swipe';
+import { useSwipe } from '@/features/study/hooks/useSwipe';
+import { strings } from '@/strings';
+import { shadows } from '@/theme/sizes';
+
+const TILT_DEGREES = 12;
+const TURN_MS = 160;
+
+function Stamp({
+  side,
+  offset,
+  cardWidth,
+}: {
+  side: 1 | -1;
+  offset: SharedValue<number>;
+  cardWidth: number;
+}) {
+  const fade = useAnimatedStyle(() => ({
+    opacity: Math.min(
+      1,
+      Math.max(0, ((side * offset.get()) / commitDistance(cardWidth) - 0.3) / 0.7),
+    ),
+  }));
+  const isKnown = side > 0;
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, fade]}>
+      <View
+        className={`flex-1 rounded-2xl border-2 p-4 ${isKnown ? 'items-start border-green' : 'items-end border-red'}`}
+      >
+        <View className={`rounded-xl px-4 py-2 ${isKnown ? 'bg-green-tint' : 'bg-red-tint'}`}>
+          <Copy variant="hero" tone={isKnown ? 'green' : 'red'}>
+            {isKnown ? strings.round.known : strings.round.notYet}
+          </Copy>
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
+
+interface Props {
+  isInHand: boolean;
+  exit: number;
+  showsBack: boolean;
+  onSwipe(known: boolean): Promise<boolean>;
+  children: ReactNode;
+}
+
+/** A card that follows the finger, flies off and turns over. */
+export function SwipeCard({ isInHand, exit, showsBack, onSwipe, children }: Props) {
+  const { pan, offset, cardWidth } = useSwipe({ isInHand, exit, onSwipe });
+  const tilt = useReducedMotion() ? 0 : TILT_DEGREES;
+
+  // The new face is there at once and swings into place, so the turn never delays an answer.
+  const turn = useSharedValue(0);
+  const shownFace = useRef(showsBack);
+  useEffect(() => {
+    if (shownFace.current === showsBack) return;
+    shownFace.current = showsBack;
+    turn.set(showsBack ? -70 : 70);
+    turn.set(withTiming(0, { duration: TURN_MS }));
+  }, [showsBack, turn]);
+
+  const movement = useAnimatedStyle(() => ({
+    transform: [
+      { perspective: 1200 },
+      { translateX: offset.get() },
+      { rotateZ: `${(offset.get() / cardWidth) * tilt}deg` },
+      { rotateY: `${turn.get()}deg` },
+    ],
+  }));
+
+  // The gesture is on a still view, so that a card standing on edge can be swiped anywhere.
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View
+        testID={isInHand ? 'card' : undefined}
+        collapsable={false}
+        aria-hidden={!isInHand}
+        style={[
+          StyleSheet.absoluteFill,
+          { pointerEvents: isInHand ? 'auto' : 'none', zIndex: exit ? 2 : Number(isInHand) },
+        ]}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, movement]}>
+          <View
+            className="flex-1 overflow-hidden rounded-2xl border border-border bg-surface"
+            style={shadows.raised}
+          >
+            {children}
+          </View>
+          <Stamp side={1} offset={offset} cardWidth={cardWidth} />
+          <Stamp side={-1} offset={offset} cardWidth={cardWidth} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { swipeDirection } from '@/domain/round/swipe';
+import { COLUMN_WIDTH } from '@/theme/sizes';
+
+const SIDEWAYS_SLOP = 10;
+const SCROLL_SLOP = 24;
+// Reanimated makes these jump to their end when the system asks for reduced motion.
+const FLY = { duration: 200, easing: Easing.out(Easing.quad) };
+const SPRING = { damping: 26, stiffness: 320, mass: 1 };
+
+interface Options {
+  isInHand: boolean;
+  /** 1 or -1 once the card is answered, however that was done. */
+  exit: number;
+  /** Resolves false when the answer was not stored. */
+  onSwipe(known: boolean): Promise<boolean>;
+}
+
+interface Swipe {
+  pan: PanGesture;
+  offset: SharedValue<number>;
+  cardWidth: number;
+}
+
+/** Moves a card with the finger, on the UI thread. */
+export function useSwipe({ isInHand, exit, onSwipe }: Options): Swipe {
+  const { width } = useWindowDimensions();
+  const cardWidth = Math.min(width, COLUMN_WIDTH);
+  const away = width + cardWidth / 2;
+  const offset = useSharedValue(exit * away);
+
+  useEffect(() => {
+    if (exit || offset.get()) offset.set(withTiming(exit * away, FLY));
+  }, [exit, away, offset]);
+
+  const pan = useMemo(() => {
+    const commit = async (known: boolean): Promise<void> => {
+      if (!(await onSwipe(known))) offset.set(withSpring(0, SPRING));
+    };
+    return Gesture.Pan()
+      .enabled(isInHand)
+      .withTestId(isInHand ? 'swipe' : '')
+      .activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP])
+      .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
+      .onUpdate(({ translationX }) => offset.set(translationX))
+      .onEnd(({ translationX, translationY, velocityX }, wasReleased) => {
+        const direction = wasReleased
+          ? swipeDirection({ x: translationX, y: translationY, speedX: velocityX }, cardWidth)
+          : 0;
+        offset.set(direction ? withTiming(direction * away, FLY) : withSpring(0, SPRING));
+        if (direction) scheduleOnRN(commit, direction > 0);
+      });
+  }, [isInHand, onSwipe, offset, cardWidth, away]);
+
+  return { pan, offset, cardWidth };
+}

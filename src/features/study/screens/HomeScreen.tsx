@@ -1,0 +1,82 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { Copy } from '@/components/Copy';
+import { Figures } from '@/components/Figures';
+import { Heading } from '@/components/Heading';
+import { Meter } from '@/components/Meter';
+import { Panel } from '@/components/Panel';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import type { Level } from '@/domain/content/levels';
+import { MissingLevels } from '@/features/decks/components/MissingLevels';
+import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
+import { useLiveView } from '@/features/shell/hooks/useLiveView';
+import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { StartHero } from '@/features/study/components/StartHero';
+import { type HomeOverview, homeOverview } from '@/features/study/services/homeOverview';
+import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
+import { strings } from '@/strings';
+
+const { home, common } = strings;
+const nextChange = (overview: HomeOverview | null): number | null => overview?.nextDue ?? null;
+
+function Overview({ overview }: { overview: HomeOverview }) {
+  const { due, dueElsewhere, fresh, doneToday, streak, activeLevels, neededLevels } = overview;
+  const dueCount = [...dueElsewhere.values()].reduce((sum, count) => sum + count, due.length);
+  const reasonFor = (level: Level): string | undefined => {
+    const count = dueElsewhere.get(level);
+    return count ? home.dueElsewhere(count) : undefined;
+  };
+  return (
+    <>
+      <View className="gap-3">
+        <StartHero overview={overview} />
+        <MissingLevels levels={neededLevels} reasonFor={reasonFor} />
+        <Figures
+          figures={[
+            { glyph: 'due', accent: 'primary', label: home.due, value: common.number(dueCount) },
+            { glyph: 'fresh', accent: 'teal', label: home.fresh, value: fresh.length },
+            { glyph: 'done', accent: 'green', label: home.done, value: common.number(doneToday) },
+            { glyph: 'streak', accent: 'amber', label: home.streak, value: common.number(streak) },
+          ]}
+        />
+      </View>
+      <Section title={home.levels}>
+        <ActiveLevels />
+        {activeLevels.map(({ level, started, total }) => (
+          <Panel key={level}>
+            <Row label={common.level(level)}>
+              <Copy variant="secondary" tone="muted">
+                {home.started(started, total)}
+              </Copy>
+            </Row>
+            <Meter
+              label={`${common.level(level)}: ${home.started(started, total)}`}
+              share={total && started / total}
+            />
+          </Panel>
+        ))}
+      </Section>
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { library } = useAccount();
+  const overview = useLiveView(homeOverview, nextChange);
+  const shelf = useLearner((data) => data.shelf);
+  // Home needs no deck file. Reading them once it has shown makes Start immediate.
+  useEffect(() => {
+    const timer = setTimeout(() => library.all());
+    return () => clearTimeout(timer);
+  }, [library, shelf]);
+
+  return (
+    <Screen inTabs>
+      <Heading title={home.title} />
+      {overview ? <Overview overview={overview} /> : <AwaitingSchedule />}
+    </Screen>
+  );
+}

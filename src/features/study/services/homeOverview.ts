@@ -1,0 +1,38 @@
+import { type Level, LEVELS } from '@/domain/content/levels';
+import type { LearnerData } from '@/domain/study/learnerData';
+import {
+  type LevelProgress,
+  progressByLevel,
+  reviewsToday,
+  streakAt,
+} from '@/domain/study/progress';
+import { scheduleOf } from '@/domain/study/schedule';
+import { poolOf, type Workload, workloadAt } from '@/domain/study/selection';
+
+export interface HomeOverview extends Workload {
+  now: number;
+  doneToday: number;
+  streak: number;
+  activeLevels: LevelProgress[];
+  /** Levels that the learner needs on the device: those active, and those with reviews due. */
+  neededLevels: Level[];
+}
+
+/** Null until the account's schedule and the list of decks have arrived: it would be untrue. */
+export function homeOverview(data: LearnerData, now: number): HomeOverview | null {
+  if (!data.profile.hasSchedule || !data.shelf.length) return null;
+  const pool = poolOf(data);
+  const { days } = scheduleOf(data);
+  const { activeLevels } = pool.settings;
+  const workload = workloadAt(pool, now);
+  return {
+    ...workload,
+    now,
+    doneToday: reviewsToday(days, now),
+    streak: streakAt(days, now),
+    activeLevels: progressByLevel(pool, activeLevels),
+    neededLevels: LEVELS.filter(
+      (level) => activeLevels.includes(level) || workload.dueElsewhere.has(level),
+    ),
+  };
+}

@@ -1,0 +1,20 @@
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Notice, Waiting } from '@/components/Notice';
+import { useAccount } from '@/features/shell/hooks/useSession';
+import { strings } from '@/strings';
+
+const { home, common } = strings;
+
+/** Stands in for a screen's content on a new device, until the first sync has brought it. */
+export function AwaitingSchedule() {
+  const { sync } = useAccount();
+  const { failures, isRunning } = useStore(sync.status);
+  if (!failures) return <Waiting label={home.fetching} />;
+  return (
+    <Notice glyph="offline" title={home.fetchFailed} detail={home.fetchFailedDetail}>
+      <Button look="tinted" label={common.retry} busy={isRunning} onPress={() => sync.request()} />
+    </Notice>
+  );
+}
