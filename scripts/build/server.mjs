@@ -1,0 +1,22 @@
+import { rmSync } from 'node:fs';
+
+import { build } from 'esbuild';
+
+import { readJson } from '../lib/files.mjs';
+
+export async function buildServer(outdir) {
+  rmSync(outdir, { recursive: true, force: true });
+  await build({
+    entryPoints: ['server/main.ts', 'server/tuning/fitWorker.ts'],
+    outbase: 'server',
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    // What the server uses of devDependencies is bundled, since an installed package lacks them.
+    external: Object.keys(readJson('package.json').dependencies),
+    logLevel: 'warning',
+  });
+}
