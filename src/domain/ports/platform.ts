@@ -27,7 +27,8 @@ export interface SignInPage {
   handOverToOpener(): boolean;
 }
 
-export type DeviceEvent = 'reconnected' | 'foreground' | 'background';
+/** `covered` is a passing interruption, such as iOS's Control Centre. */
+export type DeviceEvent = 'reconnected' | 'foreground' | 'covered' | 'background';
 
 /** Everything outside the app, wired in by the root layout. */
 export interface AppPlatform {

@@ -1,12 +1,13 @@
 import { DAY, HOUR } from '@/domain/time';
 
 import { memoryModel, retrievability, type Weights } from './memoryModel';
-import type { CardState, Rating } from './records';
+import type { CardState } from './records';
 import {
   type Answer,
   DUE_HOUR,
   intervalDays,
   MAX_INTERVAL_DAYS,
+  replay,
   stepCard,
   unseenCard,
 } from './replay';
@@ -49,16 +50,13 @@ export function recallOverTime(
   });
 }
 
-/** The interval after three like answers, each on time: a yardstick for a set of weights. */
-export function thirdIntervalDays(rating: Rating, weights: Weights | null): number {
-  const model = memoryModel(weights);
-  let card = unseenCard('');
-  for (let count = 0; count < 3; count++) {
-    card = stepCard(
-      card,
-      { id: '', itemId: '', rating, reviewedAt: card.due, utcOffsetMin: 0 },
-      model,
-    );
-  }
-  return intervalDays(card.stability);
+/** The middle one of the intervals that these items' histories lead to under `weights`. */
+export function typicalIntervalDays(
+  histories: readonly (readonly Answer[])[],
+  weights: Weights | null,
+): number {
+  const days = histories
+    .map((logs) => intervalDays(replay(logs, weights).stability))
+    .sort((a, b) => a - b);
+  return days[Math.floor(days.length / 2)] ?? 0;
 }

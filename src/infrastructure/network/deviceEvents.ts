@@ -18,7 +18,7 @@ export function onDeviceEvent(listener: (event: DeviceEvent) => void): () => voi
     wasOffline = isConnected === false;
   });
   const appState = AppState.addEventListener('change', (state) =>
-    listener(state === 'active' ? 'foreground' : 'background'),
+    listener(state === 'active' ? 'foreground' : state === 'inactive' ? 'covered' : 'background'),
   );
   return () => {
     stopNetwork();

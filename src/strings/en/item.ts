@@ -45,7 +45,7 @@ export const memory = {
     longest: 'You know it so well that it waits the longest gap, a year.',
   },
   fades: (days: number): string =>
-    `Your chance of recalling it falls to about 90% some ${count(days, 'day')} after your last answer, so it returns then.`,
+    `It returns ${count(days, 'day')} after your last answer, by when your chance of recalling it has fallen to about 90%.`,
   curve: (answers: number, recall: string): string =>
     `Forgetting curve over ${count(answers, 'answer')}. The chance of recall is now ${recall}.`,
   today: 'Now',

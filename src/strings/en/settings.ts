@@ -17,10 +17,8 @@ export const settings = {
   tuneKept: (date: string): string =>
     `Checked on ${date}: tuning would not clearly beat the standard schedule, so that stays.`,
   tuned: (date: string): string => `Last tuned on ${date}.`,
-  tunedGap: (flipped: boolean, days: number, standard: number): string =>
-    `A card known three times ${flipped ? 'after flipping' : 'without flipping'} returns in ${count(days, 'day')}${
-      days === standard ? ', as before' : ` instead of ${standard}`
-    }.`,
+  tunedGap: (days: number, standard: number): string =>
+    `A typical card of yours now waits ${count(days, 'day')} between reviews${days === standard ? ', as before' : `, against ${standard} on the standard schedule`}.`,
 
   reminder: 'Reminder',
   reminderSwitch: 'Daily reminder',

@@ -158,7 +158,8 @@ export class Account {
   }
 
   private async handle(event: DeviceEvent): Promise<void> {
-    if (event !== 'reconnected') this.rounds.setPaused('background', event === 'background');
+    if (event !== 'reconnected') this.rounds.setPaused('background', event !== 'foreground');
+    if (event === 'covered') return;
     if (event === 'foreground') return this.wake();
     await this.rounds.release();
     await (event === 'reconnected' ? this.sync.request() : this.widgets.refresh());

@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { Copy } from '@/components/Copy';
 import { NumberRow } from '@/components/NumberRow';
 import { Panel } from '@/components/Panel';
@@ -5,8 +7,9 @@ import { Row } from '@/components/Row';
 import { SwitchRow } from '@/components/SwitchRow';
 import { MAX_DAILY_NEW } from '@/domain/account/settings';
 import { useSettings } from '@/features/settings/hooks/useSettings';
-import { tuningStatus } from '@/features/settings/services/tuningStatus';
+import { tuningEffect, tuningStatus } from '@/features/settings/services/tuningStatus';
 import { useLiveView } from '@/features/shell/hooks/useLiveView';
+import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
 import { strings } from '@/strings';
 
 import { ActiveLevels } from './ActiveLevels';
@@ -16,6 +19,12 @@ const text = strings.settings;
 export function StudySettings() {
   const [settings, change] = useSettings();
   const status = useLiveView(tuningStatus);
+  const { learner, user } = useAccount();
+  const fit = useLearner(({ profile }) => profile.hasHistory && profile.tuning.fittedAt);
+  const effect = useQuery({
+    queryKey: ['tuningEffect', user.id, fit],
+    queryFn: () => tuningEffect(learner),
+  }).data;
   return (
     <Panel>
       <Row label={strings.home.activeLevels} detail={text.levelsDetail} />
@@ -38,7 +47,7 @@ export function StudySettings() {
         onChange={(tuneToMemory) => change({ tuneToMemory })}
       />
       <Copy variant="secondary" tone="muted" className="-mt-3">
-        {status}
+        {settings.tuneToMemory && effect ? `${status} ${effect}` : status}
       </Copy>
     </Panel>
   );

@@ -43,14 +43,12 @@ export const AnswerStrip = memo(function AnswerStrip({
           <WordWithReading item={item} />
           <RatingPill rating={log.rating} />
         </View>
-        <Copy variant="strong">
-          {meaningOf(item)}
-          {isVocab(item) && (
-            <Copy variant="caption" tone="muted" className="font-normal">
-              {`  ${item.partOfSpeech.map((label) => strings.partsOfSpeech[label].name).join(', ')}`}
-            </Copy>
-          )}
-        </Copy>
+        <Copy variant="strong">{meaningOf(item)}</Copy>
+        {isVocab(item) && (
+          <Copy variant="caption" tone="muted">
+            {item.partOfSpeech.map((label) => strings.partsOfSpeech[label].name).join(' · ')}
+          </Copy>
+        )}
         {!isKana(item) && (
           <>
             <Copy japanese>
