@@ -3,7 +3,7 @@ import { checkFSRS4Parameters } from 'ts-fsrs/models/fsrs-4';
 
 import { groupBy, itemIdOf } from '@/domain/collections';
 import { DEFAULT_WEIGHTS, fitWeights, replay, retrievability } from '@/domain/scheduling';
-import { thirdIntervalDays } from '@/domain/scheduling/explain';
+import { typicalIntervalDays } from '@/domain/scheduling/explain';
 import { testsForNextFit } from '@/domain/scheduling/fitWeights';
 import { likeliestWeights } from '@/domain/scheduling/likeliestWeights';
 import { RECALL_TEST_GAP, TESTS_NEEDED_TO_TUNE } from '@/domain/scheduling/memoryModel';
@@ -66,7 +66,10 @@ describe('fitWeights', () => {
   it('lengthens the gaps of a learner who flips words that they know', () => {
     const weights = fitWeights(flipper.logs);
     expect(weights).toHaveLength(17);
-    expect(thirdIntervalDays(HARD, weights)).toBeGreaterThan(2 * thirdIntervalDays(HARD, null));
+    const histories = [...groupBy(flipper.logs, itemIdOf).values()];
+    expect(typicalIntervalDays(histories, weights)).toBeGreaterThan(
+      2 * typicalIntervalDays(histories, null),
+    );
   });
 
   it("brings most of a forgetful learner's cards back sooner", () => {
