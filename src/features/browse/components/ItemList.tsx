@@ -10,6 +10,7 @@ const idOf = ({ id }: Item): string => id;
 export function ItemList(list: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>) {
   return (
     <FlashList
+      drawDistance={80}
       keyExtractor={idOf}
       contentContainerStyle={PADDING}
       keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
@@ -61,7 +62,7 @@ export function ItemScreen() {
           </Panel>
           {isVocab(item) && item.pairId && <Partner pairId={item.pairId} />}
           <MemoryPanel itemId={item.id} />
-          {isVocab(item) && <Forms item={item} />}
+          <BelowTheFold>{isVocab(item) && <Forms item={item} />}</BelowTheFold>
         </>
       )}
     </Screen>

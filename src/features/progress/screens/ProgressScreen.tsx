@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { Copy } from '@/components/Copy';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
@@ -93,16 +94,18 @@ function Report({
           {progress.recallDetail(recalled, recallTests, TARGET_RETENTION)}
         </Copy>
       </View>
-      <Section title={progress.mastery}>
-        <Panel>
-          {levels.map((level) => (
-            <Mastery key={level.level} {...level} />
-          ))}
-          <Copy variant="secondary" tone="muted">
-            {progress.masteryDetail}
-          </Copy>
-        </Panel>
-      </Section>
+      <BelowTheFold>
+        <Section title={progress.mastery}>
+          <Panel>
+            {levels.map((level) => (
+              <Mastery key={level.level} {...level} />
+            ))}
+            <Copy variant="secondary" tone="muted">
+              {progress.masteryDetail}
+            </Copy>
+          </Panel>
+        </Section>
+      </BelowTheFold>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -70,6 +70,8 @@ export function RoundPlay({ round, items, aids, saveFailed, strip, onAnswer, onH
   const { learner } = useAccount();
   const [isFirstRound] = useState(!learner.data.profile.hasSeenGuide);
   const answered = round.answers.length;
+  // The next card comes first; the strip follows a moment later.
+  const shownStrip = useDeferredValue(strip);
   useEffect(() => {
     // If this is not stored, the guide merely shows once more.
     if (isFirstRound && answered === 1)
@@ -99,8 +101,8 @@ export function RoundPlay({ round, items, aids, saveFailed, strip, onAnswer, onH
       }
     >
       <CardStack round={round} items={items} aids={aids} />
-      <Panel className={`min-h-[12.5rem] justify-center ${strip ? 'pb-1 pt-3' : ''}`}>
-        {strip ||
+      <Panel className={`min-h-[12.5rem] justify-center ${shownStrip ? 'pb-1 pt-3' : ''}`}>
+        {shownStrip ||
           (isFirstRound ? (
             <Guide />
           ) : (

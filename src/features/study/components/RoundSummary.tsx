@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { Figures } from '@/components/Figures';
@@ -96,24 +97,26 @@ export function RoundSummary({ round, items, saveFailed, strip, onNextRound }: P
           ))}
         </View>
       </View>
-      <Section title={summary.cards}>
-        <View>
-          {missedFirst.map(({ log, card }) => (
-            <View key={log.id} className="border-t border-border">
-              <ItemRow item={items[round.itemIds.indexOf(log.itemId)] as Item}>
-                <View className="items-end">
-                  <Copy variant="label" tone={RATING_ACCENT[log.rating]}>
-                    {common.ratings[log.rating]}
-                  </Copy>
-                  <Copy variant="secondary" tone="muted">
-                    {when.due(card.due, now)}
-                  </Copy>
-                </View>
-              </ItemRow>
-            </View>
-          ))}
-        </View>
-      </Section>
+      <BelowTheFold>
+        <Section title={summary.cards}>
+          <View>
+            {missedFirst.map(({ log, card }) => (
+              <View key={log.id} className="border-t border-border">
+                <ItemRow item={items[round.itemIds.indexOf(log.itemId)] as Item}>
+                  <View className="items-end">
+                    <Copy variant="label" tone={RATING_ACCENT[log.rating]}>
+                      {common.ratings[log.rating]}
+                    </Copy>
+                    <Copy variant="secondary" tone="muted">
+                      {when.due(card.due, now)}
+                    </Copy>
+                  </View>
+                </ItemRow>
+              </View>
+            ))}
+          </View>
+        </Section>
+      </BelowTheFold>
     </Screen>
   );
 }

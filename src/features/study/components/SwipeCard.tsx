@@ -107,3 +107,8 @@ export function SwipeCard({ isInHand, exit, showsBack, onSwipe, children }: Prop
     </GestureDetector>
   );
 }
+
+/** Modules run when first used, so naming these runs the gesture and animation code ahead of need. */
+export function warmUpSwipe(): unknown {
+  return [Animated.View, GestureDetector, useAnimatedStyle, useSharedValue, useSwipe, withTiming];
+}

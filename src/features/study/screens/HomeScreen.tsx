@@ -15,11 +15,13 @@ import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
 import { useLiveView } from '@/features/shell/hooks/useLiveView';
 import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
 import { StartHero } from '@/features/study/components/StartHero';
+import { warmUpSwipe } from '@/features/study/components/SwipeCard';
 import { type HomeOverview, homeOverview } from '@/features/study/services/homeOverview';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { strings } from '@/strings';
 
 const { home, common } = strings;
+const WARM_UP_DELAY_MS = 100;
 const nextChange = (overview: HomeOverview | null): number | null => overview?.nextDue ?? null;
 
 function Overview({ overview }: { overview: HomeOverview }) {
@@ -67,9 +69,10 @@ export function HomeScreen() {
   const { library } = useAccount();
   const overview = useLiveView(homeOverview, nextChange);
   const shelf = useLearner((data) => data.shelf);
-  // Home needs no deck file. Reading them once it has shown makes Start immediate.
+  // Home needs neither the deck files nor the gesture code. Loading them once it has shown makes
+  // Start immediate.
   useEffect(() => {
-    const timer = setTimeout(() => library.all());
+    const timer = setTimeout(() => library.all().then(warmUpSwipe), WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [library, shelf]);
 
