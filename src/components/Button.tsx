@@ -45,7 +45,7 @@ export function Button({
       disabled={disabled || busy}
       onPress={onPress}
       className={`flex-row flex-wrap content-center items-center justify-center gap-x-2 rounded-xl py-2 active:opacity-70 ${
-        compact ? 'min-h-11 px-3' : 'min-h-14 px-2'
+        compact ? 'min-h-11 px-3' : 'min-h-14 px-1'
       } ${fill} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {busy ? (

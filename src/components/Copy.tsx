@@ -39,7 +39,7 @@ export function Copy({
   return (
     <Text
       {...(japanese && JAPANESE)}
-      className={`${VARIANT_CLASS[variant]} ${TONE_CLASS[tone]} ${className}`}
+      className={`web:min-w-0 web:max-w-full ${VARIANT_CLASS[variant]} ${TONE_CLASS[tone]} ${className}`}
       style={[japanese && JAPANESE_FONT, style]}
       {...text}
     />

@@ -15,9 +15,9 @@ interface Props {
 
 export function Heading({ title, onBack, children }: Props) {
   return (
-    <View className="min-h-11 flex-row items-center gap-2">
+    <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
       {onBack && <GlyphButton glyph="back" label={strings.common.back} onPress={onBack} />}
-      <Copy variant={onBack ? 'section' : 'page'} role="heading" className="flex-1">
+      <Copy variant={onBack ? 'section' : 'page'} role="heading" className="grow">
         {title}
       </Copy>
       {children}

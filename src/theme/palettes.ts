@@ -7,7 +7,7 @@ const light = {
   scrim: '#0F172A99',
   primary: '#2563EB',
   'on-primary': '#FFFFFF',
-  // A tint is 15% of its accent over the background. Its ink reaches 4.5:1 on it.
+  // A tint is 15% of its accent over the background, or in the dark over a panel. Its ink reaches 4.5:1 on it.
   'primary-tint': '#DEE8FC',
   'primary-ink': '#1D4ED8',
   teal: '#14B8A6',
@@ -39,15 +39,15 @@ const dark: Palette = {
   scrim: '#000000B3',
   primary: '#6366F1',
   'on-primary': '#020308',
-  'primary-tint': '#181E3F',
+  'primary-tint': '#222A50',
   'primary-ink': '#A5B4FC',
-  'teal-tint': '#0C2A34',
+  'teal-tint': '#173744',
   'teal-ink': '#5EEAD4',
-  'green-tint': '#0E2C29',
+  'green-tint': '#193939',
   'green-ink': '#86EFAC',
-  'amber-tint': '#2E261D',
+  'amber-tint': '#38332D',
   'amber-ink': '#FCD34D',
-  'red-tint': '#2D1925',
+  'red-tint': '#372536',
   'red-ink': '#FCA5A5',
 };
 

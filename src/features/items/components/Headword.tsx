@@ -23,11 +23,9 @@ export function Headword({ item, largest, hidesReading }: Props) {
   const size = Math.floor(
     Math.max(SMALLEST * fontScale, Math.min(largest * (isKana(item) ? 1.75 : fontScale), fitting)),
   );
-  return (
-    <Ruby
-      words={[alignReading(written, readingOf(item))]}
-      size={size}
-      hidesReadings={hidesReading}
-    />
+  // A word too long for one line may break at any kana.
+  const parts = alignReading(written, readingOf(item)).flatMap((part) =>
+    part.reading || size <= fitting ? part : [...part.text].map((text) => ({ ...part, text })),
   );
+  return <Ruby words={[parts]} size={size} hidesReadings={hidesReading} />;
 }

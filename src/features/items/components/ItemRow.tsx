@@ -8,10 +8,16 @@ import { openItem } from '@/features/shell/navigation';
 export function WordWithReading({ item }: { item: Item }) {
   const reading = kanaBeside(item);
   return (
-    <Copy japanese variant="large">
-      {writtenForm(item)}
-      {reading && <Copy variant="secondary" tone="muted">{`  ${reading}`}</Copy>}
-    </Copy>
+    <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+      <Copy japanese variant="large">
+        {writtenForm(item)}
+      </Copy>
+      {reading !== '' && (
+        <Copy japanese variant="secondary" tone="muted">
+          {reading}
+        </Copy>
+      )}
+    </View>
   );
 }
 

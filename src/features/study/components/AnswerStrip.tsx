@@ -39,9 +39,11 @@ export const AnswerStrip = memo(function AnswerStrip({
         onPress={onExpand}
         className="active:opacity-60"
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row items-start justify-between gap-x-2">
           <WordWithReading item={item} />
-          <RatingPill rating={log.rating} />
+          <View>
+            <RatingPill rating={log.rating} />
+          </View>
         </View>
         <Copy variant="strong">{meaningOf(item)}</Copy>
         {isVocab(item) && (
@@ -51,19 +53,21 @@ export const AnswerStrip = memo(function AnswerStrip({
         )}
         {!isKana(item) && (
           <>
-            <Copy japanese>
-              {parseSentence(item.exampleRuby)
-                .flat()
-                .map(({ text, marked }, index) =>
-                  marked ? (
-                    <Copy key={index} variant="strong" tone="primary">
-                      {text}
-                    </Copy>
-                  ) : (
-                    text
-                  ),
-                )}
-            </Copy>
+            <View className="flex-row flex-wrap">
+              {parseSentence(item.exampleRuby).map((word, wordIndex) => (
+                <Copy key={wordIndex} japanese>
+                  {word.map(({ text, marked }, index) =>
+                    marked ? (
+                      <Copy key={index} variant="strong" tone="primary">
+                        {text}
+                      </Copy>
+                    ) : (
+                      text
+                    ),
+                  )}
+                </Copy>
+              ))}
+            </View>
             <Copy variant="secondary" tone="muted">
               {item.exampleEn}
             </Copy>

@@ -27,9 +27,9 @@ const AnswerButtons = memo(function AnswerButtons({
 }) {
   const { rounds } = useAccount();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
-        className="flex-1"
+        className="min-w-[4rem] flex-1"
         look="tinted"
         accent="red"
         glyph="notYet"
@@ -37,14 +37,14 @@ const AnswerButtons = memo(function AnswerButtons({
         onPress={() => onAnswer(false)}
       />
       <Button
-        className="flex-1"
+        className="min-w-[4rem] flex-1"
         look="tinted"
         glyph="flip"
         label={text.flip}
         onPress={() => rounds.flip()}
       />
       <Button
-        className="flex-1"
+        className="min-w-[4rem] flex-1"
         look="tinted"
         accent="green"
         glyph="known"
