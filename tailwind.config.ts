@@ -2,7 +2,7 @@ import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
 import { type Palette, palettes } from './src/theme/palettes';
-import { fontSize, radius, spacing } from './src/theme/sizes';
+import { radius, spacing, typeScale } from './src/theme/sizes';
 
 const variables = (palette: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color]));
@@ -16,7 +16,7 @@ export default {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     },
-    fontSize,
+    fontSize: typeScale,
     spacing,
     borderRadius: radius,
   },

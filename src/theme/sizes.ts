@@ -11,7 +11,7 @@ const type = (size: number, lineHeight: number): [string, string] => [
   `${lineHeight / 16}rem`,
 ];
 
-export const fontSize = {
+export const typeScale = {
   xs: type(12, 16),
   sm: type(14, 20),
   base: type(16, 24),

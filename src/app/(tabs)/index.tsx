@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/features/study/screens/HomeScreen';
+export { TodayScreen as default } from '@/features/study/screens/TodayScreen';

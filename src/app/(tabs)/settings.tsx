@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/features/settings/screens/SettingsScreen';
+export { SettingsTab as default } from '@/features/settings/screens/SettingsTab';

@@ -18,7 +18,7 @@ import { strings } from '@/strings';
 
 const { settings: text, downloads } = strings;
 
-export function SettingsScreen() {
+export function SettingsTab() {
   // An edit made before the account's settings arrive would overwrite them with the defaults.
   const hasSettings = useLearner(({ profile }) => profile.hasSchedule);
   return (

@@ -65,7 +65,7 @@ function Overview({ overview }: { overview: HomeOverview }) {
   );
 }
 
-export function HomeScreen() {
+export function TodayScreen() {
   const { library } = useAccount();
   const overview = useLiveView(homeOverview, nextChange);
   const shelf = useLearner((data) => data.shelf);
