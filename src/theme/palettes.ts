@@ -25,7 +25,6 @@ const light = {
 };
 
 export type Palette = typeof light;
-export type ColorName = keyof Palette;
 export const ACCENTS = ['primary', 'teal', 'green', 'amber', 'red'] as const;
 export type Accent = (typeof ACCENTS)[number];
 
