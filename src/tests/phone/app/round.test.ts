@@ -1,0 +1,86 @@
+import { openAsSubscriber, press, wait } from './phone';
+
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { SECOND } from '@/domain/time';
+import type { FakeBackend } from '@/tests/support/fakeBackend';
+import { TEST_EMAIL } from '@/tests/support/testPlatform';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+}));
+
+const { Light, Medium } = ImpactFeedbackStyle;
+const haptics = () => jest.mocked(impactAsync).mock.calls.flat();
+
+let backend: FakeBackend;
+
+async function swipe(translationX: number): Promise<void> {
+  const drag = { translationX, translationY: 0, velocityX: 0 };
+  act(() =>
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, ...drag },
+      { state: State.END, ...drag },
+    ]),
+  );
+  await wait();
+}
+
+async function screenReader(word: string, actionName: string): Promise<void> {
+  const card = screen.getByRole('group', { name: word });
+  expect(card.props.accessibilityActions).toContainEqual(
+    expect.objectContaining({ name: actionName }),
+  );
+  fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName } });
+  await wait();
+}
+
+async function ratingsOnServer(): Promise<Record<string, number>> {
+  await press('button', 'Done');
+  await wait(10 * SECOND);
+  const { logs } = backend.recordsOf(TEST_EMAIL);
+  return Object.fromEntries(logs.map(({ itemId, rating }) => [itemId, rating]));
+}
+
+beforeEach(async () => {
+  jest.mocked(impactAsync).mockClear();
+  backend = await openAsSubscriber();
+  await press('button', /^Start/);
+});
+
+it('plays a round by swiping, with a haptic for each answer', async () => {
+  await swipe(300);
+  await swipe(-300);
+  await wait(4 * SECOND);
+  await swipe(300);
+  await press('button', 'Flip');
+  await swipe(300);
+
+  expect(screen.getByText('Round complete')).toBeOnTheScreen();
+  expect(haptics()).toEqual([Light, Medium, Light, Light]);
+  expect(await ratingsOnServer()).toEqual({ cat: 4, dog: 1, bird: 3, fish: 2 });
+});
+
+it('keeps the card after a short drag', async () => {
+  await swipe(20);
+
+  expect(screen.getByText('1 / 4')).toBeOnTheScreen();
+  expect(haptics()).toEqual([]);
+});
+
+it("plays a round by a screen reader's actions, with a haptic for each answer", async () => {
+  await screenReader('猫', 'known');
+  await screenReader('犬', 'notYet');
+  await screenReader('鳥', 'known');
+  await screenReader('魚', 'activate');
+  expect(screen.getByText('It is a fish.')).toBeOnTheScreen();
+  await press('button', 'Known');
+
+  expect(haptics()).toEqual([Light, Medium, Light, Light]);
+  expect(await ratingsOnServer()).toEqual({ cat: 4, dog: 1, bird: 4, fish: 2 });
+});
