@@ -25,8 +25,10 @@ export class AppSession {
     return this.inTurn(async () => {
       try {
         const session = await this.platform.vault.read();
-        if (session) this.enter(await this.open(session));
-        else this.show({ phase: 'signedOut' });
+        if (session) return this.enter(await this.open(session));
+        this.show({ phase: 'signedOut' });
+        // A widget has nothing to draw until the app has published once.
+        await this.platform.widgets.publish(null).catch(() => undefined);
       } catch (error) {
         this.show({ phase: 'unreadable', isNewerFormat: error instanceof NewerFormatError });
       }
