@@ -1,0 +1,100 @@
+import { DAY, MINUTE } from '@/domain/time';
+
+import { FIRST_WORD } from './support/decks';
+import { allCards, expect, test } from './support/fixtures';
+import { drag, swipeLeft, swipeRight, touchDrag } from './support/gestures';
+
+test('short and mostly vertical drags answer nothing', async ({ app }) => {
+  await app.startRound();
+  await drag(app, 30);
+  await drag(app, 30, 200);
+  await swipeLeft(app);
+  await app.expectPosition(2);
+  await expect(app.strip).toContainText(FIRST_WORD.meaning);
+  await expect(app.strip).toContainText('Again');
+});
+
+test('a finger answers with a long drag or a short flick', async ({
+  server,
+  openDevice,
+  newLearner,
+}) => {
+  server.now = Date.now();
+  const app = await openDevice({ as: await newLearner(), hasTouch: true, realClock: true });
+  await app.startRound();
+  await app.answer(() => touchDrag(app, -170, 600));
+  await expect(app.strip).toContainText('Again');
+  await app.answer(() => touchDrag(app, 96, 48));
+  await expect(app.strip).toContainText(/Easy|Good/);
+});
+
+test('the back is hidden until flipped, and a swipe works during the flip', async ({ app }) => {
+  await app.startRound();
+  expect(await app.page.locator('body').ariaSnapshot()).not.toContain(FIRST_WORD.meaning);
+  // Animations follow the same timer, so the card stays mid-turn.
+  await app.withTimerStopped(async () => {
+    await app.page.keyboard.press('Space');
+    await expect.poll(() => app.card.ariaSnapshot()).toContain(FIRST_WORD.meaning);
+    await swipeRight(app);
+  });
+  await expect(app.strip).toContainText('Hard');
+});
+
+test('buttons answer, correct and undo, from the Summary too', async ({ app }) => {
+  await app.startRound();
+  await app.answer(() => app.button('Known').click());
+  await expect(app.strip).toContainText(FIRST_WORD.exampleEn);
+  await app.button('I was wrong').click();
+  await expect(app.strip).toContainText('Back in 10 min');
+  await app.answerByKey('ArrowRight', 9);
+  await app.expectFigures({ Accuracy: '90%', Again: 1 });
+  await app.button('Undo').click();
+  await app.expectPosition(10);
+  await app.page.keyboard.press('z');
+  await app.expectPosition(9);
+  await app.button('End round').click();
+  await app.expectFigures({ 'Done today': 8, 'New available': 2 });
+});
+
+test('a reload mid-round loses nothing, and Home follows the clock', async ({ app, learner }) => {
+  await app.startRound();
+  await app.answerByKey('ArrowLeft', 3);
+  await app.page.goto('/');
+  await app.expectFigures({ 'Done today': 3, 'Due now': 0 });
+  await expect.poll(() => allCards(learner.api)).toHaveLength(3);
+  await app.passTime(11 * MINUTE);
+  await app.expectFigures({ 'Due now': 3 });
+});
+
+test('two learners get different review days', async ({ newLearner, openDevice }) => {
+  for (const [keys, returns] of [
+    [['ArrowRight'], 'Back in 6 days'],
+    [['Space', 'ArrowRight'], 'Back tomorrow'],
+  ] as const) {
+    const app = await openDevice({ as: await newLearner() });
+    await app.withTimerStopped(async () => {
+      await app.startRound();
+      for (const key of keys) await app.page.keyboard.press(key);
+      await expect(app.strip).toContainText(returns);
+    });
+  }
+});
+
+test('a learner studies for 30 days', async ({ app, learner }) => {
+  test.slow();
+  await app.openTab('Settings');
+  await app.page.getByRole('textbox', { name: 'New cards a day' }).fill('1');
+  await app.openTab('Study');
+  for (let day = 1; day <= 30; day++) {
+    await app.expectFigures({ 'New available': 1, 'Done today': 0 });
+    await app.start.click();
+    const counter = await app.page.getByRole('heading', { name: /^1 \/ \d+$/ }).textContent();
+    await app.answerByKey('ArrowRight', Number(counter!.split('/')[1]));
+    await app.button('Done').click();
+    await app.expectFigures({ 'Due now': 0, 'Day streak': day });
+    await expect.poll(() => allCards(learner.api)).toHaveLength(day);
+    await app.passTime(DAY);
+  }
+  const first = (await allCards(learner.api)).find(({ itemId }) => itemId === FIRST_WORD.id);
+  expect(first).toMatchObject({ state: 'review', lapses: 0 });
+});
