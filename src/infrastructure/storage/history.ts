@@ -4,7 +4,7 @@ import type { ReviewLog } from '@/domain/scheduling/records';
 
 import { decodeLogs, encodeLog, parseList } from './encoding';
 import type { KeyValueStore } from './keyValueStore';
-import { HISTORY_SHARDS, historyKey, shardOf } from './layout';
+import { HISTORY_SHARDS, historyKey, shardNumbers, shardOf } from './layout';
 
 /** Each item's logs as lines of one string, so that adding to a shard decodes none of them. */
 type HistoryShard = Map<string, string>;
@@ -12,13 +12,13 @@ type HistoryShard = Map<string, string>;
 /** Keeps each write, and so each pause of the screen, short. */
 const SHARDS_PER_WRITE = 16;
 
-/** A damaged shard is dropped as it is reported, so that it can be fetched afresh. */
+/** Damage drops the whole history, since it can only be fetched again from its start. */
 async function readShards(store: KeyValueStore, shards: number[]): Promise<HistoryShard[]> {
   const keys = shards.map(historyKey);
   const parsed = (await store.read(keys)).map((text) => parseList<[string, string]>(text ?? '[]'));
-  const damaged = keys.filter((_, index) => !parsed[index]?.every(Array.isArray));
-  if (!damaged.length) return parsed.map((entries) => new Map(entries));
-  await store.remove(damaged);
+  if (parsed.every((entries) => entries?.every(Array.isArray)))
+    return parsed.map((entries) => new Map(entries));
+  await store.remove(shardNumbers(HISTORY_SHARDS).map(historyKey));
   throw new DamagedHistoryError();
 }
 
