@@ -1,0 +1,41 @@
+import { n5Word } from './support/decks';
+import { aLog, expect, test } from './support/fixtures';
+import { NOON } from './support/server';
+
+test('a failed download offers Retry', async ({ app }) => {
+  await app.openTab('Settings');
+  await app.page.route('**/api/decks/*/file*', (route) => route.abort());
+  await app.button('Download N4').click();
+  await expect(app.group('N4 download')).toContainText('The download failed');
+  await app.page.unrouteAll();
+  await app.button('Retry N4').click();
+  await expect(app.group('N4 download')).toContainText('On this device');
+});
+
+test('a word is found, explained and bookmarked', async ({ learner, openDevice }) => {
+  await learner.api.uploadReviews([aLog({ itemId: n5Word('食べる').id, reviewedAt: NOON })]);
+  const app = await openDevice({ as: learner });
+  await app.openTab('Browse');
+  await app.page.getByRole('searchbox').fill('taberu');
+  await app.page.getByRole('link', { name: /^食べる/ }).click();
+  await app.page.getByRole('button', { name: 'Ichidan verb' }).click();
+  await expect(app.text(/^Drop る/)).toBeVisible();
+  await expect(app.button('Past negative: 食べなかった')).toBeVisible();
+  await app.expectFigures({ 'Next review, 2 Mar 2027': 'tomorrow' });
+  await app.button('Add bookmark').click();
+  await app.button('Back').click();
+  await app.button('Bookmarks').click();
+  await app.button('Remove bookmark: 食べる').click();
+  await expect(app.text('No bookmarks yet')).toBeVisible();
+});
+
+test('the app opens and studies with no network', async ({ learner, openDevice }) => {
+  const app = await openDevice({ as: learner, serviceWorkers: 'allow' });
+  await expect(app.start).toBeVisible();
+  await expect
+    .poll(() => app.page.evaluate(async () => (await navigator.serviceWorker.ready).active?.state))
+    .toBe('activated');
+  await app.setOffline(true);
+  await app.page.reload();
+  await app.startRound();
+});
