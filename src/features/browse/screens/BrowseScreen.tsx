@@ -22,7 +22,7 @@ import { useLearner } from '@/features/shell/hooks/useSession';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { strings } from '@/strings';
 
-const { browse, common } = strings;
+const { browse } = strings;
 const IS_OF_KIND: Record<DeckKind, (item: Item) => boolean> = {
   vocab: isVocab,
   grammar: isGrammar,
