@@ -23,7 +23,7 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 text-[1rem] text-text web:outline-none"
+        className="min-h-12 min-w-0 flex-1 text-[1rem] text-text web:outline-none web:placeholder-shown:text-muted"
       />
       {query !== '' && (
         <GlyphButton glyph="close" label={browse.clearSearch} onPress={() => onChange('')} />

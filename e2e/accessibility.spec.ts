@@ -1,0 +1,63 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { FIRST_WORD } from './support/decks';
+import type { Device } from './support/device';
+import { expect, test } from './support/fixtures';
+import { swipeRight } from './support/gestures';
+
+async function audit({ page }: Device, screen: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+    .analyze();
+  expect
+    .soft(
+      violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.failureSummary} ${nodes[0]?.html}`),
+      screen,
+    )
+    .toEqual([]);
+}
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`every screen passes axe in ${colorScheme}`, async ({ newLearner, openDevice }) => {
+    test.slow();
+    const look = { colorScheme, reducedMotion: 'reduce' } as const;
+    const visit = async (device: Device, link: string, ready: string) => {
+      await device.page.goto(link);
+      await expect(device.text(ready)).toBeVisible();
+      await audit(device, link);
+    };
+    await visit(await openDevice(look), '/welcome', 'Sign in with email');
+    const locked = await openDevice({ ...look, as: await newLearner({ subscribed: false }) });
+    await visit(locked, '/paywall', 'Monthly');
+    await visit(locked, '/account', 'Sign out');
+    const app = await openDevice({ ...look, as: await newLearner() });
+    await visit(app, '/', 'Start');
+    await visit(app, '/round', '1 / 10');
+    await app.answerByKey('ArrowRight', 10);
+    await audit(app, 'Summary');
+    await visit(app, '/browse', FIRST_WORD.meaning);
+    await visit(app, `/item/${FIRST_WORD.id}`, 'Past answers');
+    await visit(app, '/bookmarks', 'No bookmarks yet');
+    await visit(app, '/progress', 'Mastery');
+    await visit(app, '/settings', 'Downloads');
+  });
+}
+
+test('a round works at 320 wide with 200% text and reduced motion', async ({
+  learner,
+  openDevice,
+}) => {
+  const app = await openDevice({
+    as: learner,
+    viewport: { width: 320, height: 640 },
+    reducedMotion: 'reduce',
+  });
+  await app.page.addStyleTag({ content: 'html { font-size: 200% !important }' });
+  await app.startRound();
+  for (const name of ['Not yet', 'Flip', 'Known'])
+    await expect(app.button(name)).toBeInViewport({ ratio: 0.99 });
+  await swipeRight(app);
+  await app.button('Undo').click();
+  await app.expectPosition(1);
+});
