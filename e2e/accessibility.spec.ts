@@ -34,7 +34,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
     const app = await openDevice({ ...look, as: await newLearner() });
     await visit(app, '/', 'Start');
     await visit(app, '/round', '1 / 10');
-    await app.answerByKey('ArrowRight', 10);
+    await app.answerByKey('ArrowRight');
+    await app.button('Flip').click();
+    await audit(app, 'The back, and the last answer');
+    await app.group('Last answer').getByRole('button').first().click();
+    await audit(app, 'The last answer, opened');
+    await app.button('Close').click();
+    await app.answerByKey('ArrowRight', 9);
     await audit(app, 'Summary');
     await visit(app, '/browse', FIRST_WORD.meaning);
     await visit(app, `/item/${FIRST_WORD.id}`, 'Past answers');

@@ -6,7 +6,11 @@ import { drag, swipeLeft, swipeRight, touchDrag } from './support/gestures';
 
 test('short and mostly vertical drags answer nothing', async ({ app }) => {
   await app.startRound();
+  const front = app.card.getByText('N5 word');
+  const atRest = (await front.boundingBox())!.x;
   await drag(app, 30);
+  // It springs back, and the drag was not taken for a tap.
+  await expect.poll(async () => (await front.boundingBox())!.x).toBeCloseTo(atRest, 0);
   await drag(app, 30, 200);
   await swipeLeft(app);
   await app.expectPosition(2);
