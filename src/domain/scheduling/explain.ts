@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@/domain/time';
 
-import { memoryModel, retrievability, type Weights } from './memoryModel';
+import { retrievability, type Weights } from './memoryModel';
 import type { CardState } from './records';
 import {
   type Answer,
@@ -38,10 +38,9 @@ export function recallOverTime(
   until: number,
   weights: Weights | null,
 ): CurvePoint[] {
-  const model = memoryModel(weights);
   let card = unseenCard('');
   return answers.flatMap((answer, index) => {
-    const after = (card = stepCard(card, answer, model));
+    const after = (card = stepCard(card, answer, weights));
     const span = (answers[index + 1]?.reviewedAt ?? until) - answer.reviewedAt;
     return Array.from({ length: POINTS_PER_FALL + 1 }, (_, step) => {
       const time = answer.reviewedAt + (span * step) / POINTS_PER_FALL;

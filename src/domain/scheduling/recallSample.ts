@@ -1,8 +1,8 @@
 import { groupBy, itemIdOf } from '@/domain/collections';
 
-import { memoryModel, RECALL_TEST_GAP, retrievability, type Weights } from './memoryModel';
+import { RECALL_TEST_GAP, type Weights } from './memoryModel';
 import { AGAIN } from './records';
-import { absorbAnswer, type Answer, inReplayOrder, unseenCard } from './replay';
+import { type Answer, inReplayOrder, stepThrough, unseenCard } from './replay';
 
 /** One item's answers, in replay order. */
 export type History = readonly Answer[];
@@ -65,17 +65,14 @@ export function sampleOf(histories: readonly History[]): RecallSample {
 
 /** The chance of recall that `weights` give each test, knowing only the answers before it. */
 export function predictRecall({ histories, tests }: RecallSample, weights: Weights): Float64Array {
-  const model = memoryModel(weights);
+  const unseen = unseenCard('');
   const chances = new Float64Array(tests.length);
   let count = 0;
   for (const history of histories) {
-    const card = unseenCard('');
-    history.forEach((answer, index) => {
-      if (isRecallTest(answer, index, history)) {
-        const chance = retrievability(card, answer.reviewedAt);
+    stepThrough(unseen, history, weights, (chance, index) => {
+      if (isRecallTest(history[index]!, index, history)) {
         chances[count++] = LEAST_CHANCE + (1 - 2 * LEAST_CHANCE) * chance;
       }
-      absorbAnswer(card, answer, model);
     });
   }
   return chances;

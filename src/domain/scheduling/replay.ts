@@ -1,12 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
-import {
-  memoryAfter,
-  type MemoryModel,
-  memoryModel,
-  TARGET_RETENTION,
-  type Weights,
-} from './memoryModel';
+import { memoryModel, RECALL_TEST_GAP, TARGET_RETENTION, type Weights } from './memoryModel';
 import { AGAIN, type CardState, GOOD, type ReviewLog } from './records';
 
 export const RELEARN_DELAY = 10 * MINUTE;
@@ -44,37 +38,65 @@ export function intervalDays(stability: number): number {
   return Math.min(memoryModel().next_interval(stability, TARGET_RETENTION), MAX_INTERVAL_DAYS);
 }
 
-function dueAfter(card: CardState, answer: Answer, stability: number): number {
+function dueAfter(answer: Answer, state: CardState['state'], stability: number): number {
   if (answer.rating === AGAIN) return answer.reviewedAt + RELEARN_DELAY;
-  const days = card.state === 'new' && answer.rating === GOOD ? 1 : intervalDays(stability);
+  const days = state === 'learning' && answer.rating === GOOD ? 1 : intervalDays(stability);
   return (localDayNumber(answer) + days) * DAY + DUE_HOUR * HOUR - answer.utcOffsetMin * MINUTE;
 }
 
-/** All that an answer changes but the due time, in place: for folds that own their card. */
-export function absorbAnswer(card: CardState, answer: Answer, model: MemoryModel): void {
-  const { rating, reviewedAt } = answer;
-  const { stability, difficulty } = memoryAfter(model, card, rating, reviewedAt);
-  const isFirst = card.state === 'new';
-  card.stability = stability;
-  card.difficulty = difficulty;
-  card.reps++;
-  if (rating === AGAIN) card.lapses++;
-  card.state = rating === AGAIN ? 'relearning' : isFirst ? 'learning' : 'review';
-  if (isFirst) card.firstReview = reviewedAt;
-  card.lastReview = card.updatedAt = reviewedAt;
+/**
+ * Steps on from `card` through answers that are in replay order and follow its last. `onRecall`
+ * hears the chance of recall at each answer that updates the memory.
+ */
+export function stepThrough(
+  card: CardState,
+  answers: readonly Answer[],
+  weights?: Weights | null,
+  onRecall?: (chance: number, index: number) => void,
+): CardState {
+  const count = answers.length;
+  if (!count) return card;
+  const model = memoryModel(weights);
+  // Locals and the model's single formulas: without a JIT, an object for each answer is costly.
+  let { stability, difficulty, lapses, state, firstReview, lastReview } = card;
+  for (let index = 0; index < count; index++) {
+    const { rating, reviewedAt } = answers[index]!;
+    const elapsed = reviewedAt - lastReview;
+    const missed = rating === AGAIN;
+    if (state === 'new') {
+      stability = model.init_stability(rating);
+      difficulty = model.init_difficulty(rating);
+      firstReview = reviewedAt;
+    } else if (state !== 'relearning' || elapsed >= RECALL_TEST_GAP) {
+      if (elapsed < 0 || stability <= 0) throw new RangeError(`Cannot step on ${card.itemId}`);
+      const chance = model.forgetting_curve(elapsed / DAY, stability);
+      onRecall?.(chance, index);
+      stability = missed
+        ? Math.min(model.next_forget_stability(difficulty, stability, chance), stability)
+        : model.next_recall_stability(difficulty, stability, chance, rating);
+      difficulty = model.next_difficulty(difficulty, rating);
+    }
+    if (missed) lapses++;
+    state = missed ? 'relearning' : state === 'new' ? 'learning' : 'review';
+    lastReview = reviewedAt;
+  }
+  return {
+    ...card,
+    stability,
+    difficulty,
+    reps: card.reps + count,
+    lapses,
+    state,
+    firstReview,
+    lastReview,
+    due: dueAfter(answers[count - 1]!, state, stability),
+    updatedAt: lastReview,
+  };
 }
 
 /** The card after one more answer, which must not be older than its last. */
-export function stepCard(
-  card: CardState,
-  answer: Answer,
-  model: MemoryModel = memoryModel(),
-): CardState {
-  const next = { ...card };
-  absorbAnswer(next, answer, model);
-  next.due = dueAfter(card, answer, next.stability);
-  return next;
-}
+export const stepCard = (card: CardState, answer: Answer, weights?: Weights | null): CardState =>
+  stepThrough(card, [answer], weights);
 
 function isInReplayOrder(logs: readonly Answer[]): boolean {
   const ids = new Set<string>();
@@ -96,21 +118,6 @@ export function inReplayOrder<Log extends Answer>(logs: readonly Log[]): Log[] {
   return [...logs]
     .sort((a, b) => a.reviewedAt - b.reviewedAt || (a.id < b.id ? -1 : 1))
     .filter(({ id }) => seen.size !== seen.add(id).size);
-}
-
-/** Steps on from `card` through answers that are in replay order and follow its last. */
-export function stepThrough(
-  card: CardState,
-  answers: readonly Answer[],
-  weights?: Weights | null,
-): CardState {
-  const last = answers.length - 1;
-  if (last < 0) return card;
-  // Only the last answer's due time survives, so the others' is not worked out.
-  const model = memoryModel(weights);
-  const draft = { ...card };
-  for (let index = 0; index < last; index++) absorbAnswer(draft, answers[index]!, model);
-  return stepCard(draft, answers[last]!, model);
 }
 
 /** One item's state from all of its logs, given in any order. */

@@ -142,6 +142,12 @@ describe('replay', () => {
     fc.assert(stepping, SEEDED);
   });
 
+  it('refuses an answer older than the last, and a card with no stability', () => {
+    const card = replay([answer(GOOD, DAY)]);
+    expect(() => stepCard(card, answer(GOOD, HOUR))).toThrow(RangeError);
+    expect(() => stepCard({ ...card, stability: 0 }, answer(GOOD, 2 * DAY))).toThrow(RangeError);
+  });
+
   it('gives one lapse and a short interval for Again, then Good, on a 30-day card', () => {
     const mature = {
       ...unseenCard('word'),
