@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Settings } from '@/domain/account/settings';
 import type { Tuning } from '@/domain/scheduling/records';
 
 import type { Database } from '../database/connection';
+import { prepared } from '../database/prepared';
 import { users } from '../database/schema';
 import { notSignedIn } from '../http/HttpError';
 
@@ -16,15 +17,22 @@ export interface Account {
   revision: number;
 }
 
+/** Whatever changes the account's row changes these fields with it. */
 export interface LockedAccount extends Account {
-  /** Makes rows of the records, each with the account's next revision. */
-  revise<Value>(records: Value[]): (Value & { userId: string; revision: number })[];
+  /** When the write began. */
+  now: number;
 }
 
-function selectAccount(tx: Database, userId: string) {
-  const { settings, tuning, revision } = users;
-  return tx.select({ settings, tuning, revision }).from(users).where(eq(users.id, userId));
+function accountRow(db: Database) {
+  const { id, settings, tuning, revision } = users;
+  return db
+    .select({ settings, tuning, revision })
+    .from(users)
+    .where(eq(id, sql.placeholder('userId')));
 }
+
+const selectAccount = prepared('select_account', accountRow);
+const lockAccount = prepared('lock_account', (db) => accountRow(db).for('no key update'));
 
 /**
  * Writers of one account take turns on its row, in every process. So revisions become visible in
@@ -37,22 +45,9 @@ export function writeAccount<Result>(
   work: (account: LockedAccount) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    const [row] = await selectAccount(tx, userId).for('no key update');
+    const [row] = await lockAccount(tx, { userId });
     if (!row) throw notSignedIn();
-
-    // Keeping up with the clock puts what is written after a restored backup beyond the cursors
-    // that devices were given before it.
-    let revision = row.revision;
-    const revise: LockedAccount['revise'] = (records) =>
-      records.map((record) => {
-        revision = Math.max(revision + 1, Math.floor(now));
-        return { ...record, userId, revision };
-      });
-
-    const result = await work({ ...row, tx, userId, revise });
-    if (revision > row.revision)
-      await tx.update(users).set({ revision }).where(eq(users.id, userId));
-    return result;
+    return work({ ...row, tx, userId, now });
   });
 }
 
@@ -64,7 +59,7 @@ export function readAccount<Result>(
 ): Promise<Result> {
   return db.transaction(
     async (tx) => {
-      const [row] = await selectAccount(tx, userId);
+      const [row] = await selectAccount(tx, { userId });
       if (!row) throw notSignedIn();
       return work({ ...row, tx, userId });
     },

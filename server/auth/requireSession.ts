@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { notSignedIn } from '../http/HttpError';
 import { limitRequests } from '../http/requestLimit';
 import { bearerTokenOf } from './secrets';
-import { sessionReader } from './sessions';
+import { userIdOfSession } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -15,11 +15,10 @@ declare module 'fastify' {
 
 /** Checks the bearer token of every route in `app`, before its body is read. */
 export function requireSession(app: FastifyInstance, { db, config, now }: Context): void {
-  const userIdOf = sessionReader(db);
   app.decorateRequest('userId', '');
   app.addHook('onRequest', async (request) => {
     const token = bearerTokenOf(request);
-    const userId = token && (await userIdOf(token, now()));
+    const userId = token && (await userIdOfSession(db, token, now()));
     if (!userId) throw notSignedIn();
     request.userId = userId;
   });

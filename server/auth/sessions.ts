@@ -4,6 +4,7 @@ import { DAY } from '@/domain/time';
 
 import { SESSION_LIFE } from '../config/limits';
 import type { Database } from '../database/connection';
+import { prepared } from '../database/prepared';
 import { sessions } from '../database/schema';
 import { hashOf, newSecret } from './secrets';
 
@@ -19,11 +20,8 @@ export async function revokeSession(db: Database, token: string): Promise<void> 
   await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(token)));
 }
 
-/** Makes the function that finds a token's user, and keeps a session in use from expiring. */
-export function sessionReader(
-  db: Database,
-): (token: string, now: number) => Promise<string | undefined> {
-  const liveSession = db
+const selectLiveSession = prepared('live_session', (db) =>
+  db
     .select()
     .from(sessions)
     .where(
@@ -31,17 +29,21 @@ export function sessionReader(
         eq(sessions.tokenHash, sql.placeholder('tokenHash')),
         gt(sessions.expiresAt, sql.placeholder('now')),
       ),
-    )
-    .prepare('live_session');
+    ),
+);
 
-  return async (token, now) => {
-    const tokenHash = hashOf(token);
-    const [session] = await liveSession.execute({ tokenHash, now });
-    const expiresAt = now + SESSION_LIFE;
-    // At most one write a day, rather than one a request.
-    if (session && expiresAt - session.expiresAt > DAY) {
-      await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
-    }
-    return session?.userId;
-  };
+/** Also keeps a session that is in use from expiring. */
+export async function userIdOfSession(
+  db: Database,
+  token: string,
+  now: number,
+): Promise<string | undefined> {
+  const tokenHash = hashOf(token);
+  const [session] = await selectLiveSession(db, { tokenHash, now });
+  const expiresAt = now + SESSION_LIFE;
+  // At most one write a day, rather than one a request.
+  if (session && expiresAt - session.expiresAt > DAY) {
+    await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
+  }
+  return session?.userId;
 }

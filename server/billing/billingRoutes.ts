@@ -40,7 +40,7 @@ export const billingRoutes: Routes = async (app, { context: { db, config, now } 
       const plan = LOCAL_STORE_PLANS.find(({ productId }) => productId === body.productId);
       if (!plan) throw new HttpError(400, `There is no plan "${body.productId}".`);
       return writeAccount(db, userId, now(), async (account) => ({
-        entitlement: await purchase(account, plan, now()),
+        entitlement: await purchase(account, plan),
       }));
     },
   );
@@ -54,9 +54,7 @@ export const billingRoutes: Routes = async (app, { context: { db, config, now } 
       },
     },
     async ({ userId, protocol, host }) => {
-      const token = await writeAccount(db, userId, now(), (account) =>
-        issueManageToken(account, now()),
-      );
+      const token = await writeAccount(db, userId, now(), issueManageToken);
       // The link goes back only to the caller, so the address that it used is safe to repeat.
       const origin = config.publicUrl ?? `${protocol}://${host}`;
       return { url: `${origin}${MANAGE_PATH}?token=${token}` };

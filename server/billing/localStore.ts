@@ -33,17 +33,14 @@ export async function readEntitlement(
   return subscription && entitlementOf(subscription, now);
 }
 
-export async function purchase(
-  account: LockedAccount,
-  plan: Plan,
-  now: number,
-): Promise<Entitlement> {
-  const subscription = afterPurchase(await subscriptionOf(account.tx, account.userId), plan, now);
+export async function purchase(account: LockedAccount, plan: Plan): Promise<Entitlement> {
+  const { tx, userId, now } = account;
+  const subscription = afterPurchase(await subscriptionOf(tx, userId), plan, now);
   await save(account, subscription);
   return entitlementOf(subscription, now);
 }
 
-export async function cancelSubscription(account: LockedAccount, now: number): Promise<void> {
+export async function cancelSubscription(account: LockedAccount): Promise<void> {
   const subscription = await subscriptionOf(account.tx, account.userId);
-  if (subscription) await save(account, afterCancelling(subscription, now));
+  if (subscription) await save(account, afterCancelling(subscription, account.now));
 }

@@ -9,10 +9,7 @@ import { manageLinks, users } from '../database/schema';
 export const MANAGE_PATH = '/billing/manage';
 
 /** The link opens in a browser, which has no session. A new link replaces the last. */
-export async function issueManageToken(
-  { tx, userId }: LockedAccount,
-  now: number,
-): Promise<string> {
+export async function issueManageToken({ tx, userId, now }: LockedAccount): Promise<string> {
   const token = newSecret();
   const link = { tokenHash: hashOf(token), expiresAt: now + MANAGE_LINK_LIFE };
   await tx

@@ -24,7 +24,7 @@ export const managePageRoutes: Routes = async (app, { context: { db, now } }) =>
 
   app.post(MANAGE_PATH, { schema }, async ({ query }, reply) => {
     const { userId } = await holderOf(query.token);
-    await writeAccount(db, userId, now(), (account) => cancelSubscription(account, now()));
+    await writeAccount(db, userId, now(), cancelSubscription);
     return reply.redirect(`${MANAGE_PATH}?token=${query.token}`, 303);
   });
 };

@@ -15,14 +15,17 @@ import { readAccount, writeAccount } from '../account/accountTransaction';
 import type { Routes } from '../context';
 import { replies } from '../http/openApi';
 import { writeAndTune } from '../tuning/writeAndTune';
+import { saveBookmarks } from './bookmarks';
 import { changesPage, historyPage } from './pages';
-import { saveBookmarks, saveSettings } from './preferences';
 import { reviewLedgerOf } from './reviewLedger';
+import { saveSettings } from './settings';
 
 const sinceSchema = z.object({ since: z.literal('').or(cursorSchema).optional() });
 
 export const syncRoutes: Routes = async (app, { context }) => {
   const { db, now } = context;
+  // These records were checked on their way in, and checking thousands again is slow.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
 
   app.get(
     '/settings',
@@ -39,13 +42,7 @@ export const syncRoutes: Routes = async (app, { context }) => {
         response: replies(settingsSchema),
       },
     },
-    ({ userId, body }) =>
-      writeAndTune(
-        context,
-        userId,
-        (account) => saveSettings(account, body, now()),
-        (stored) => stored,
-      ),
+    ({ userId, body }) => saveSettings(context, userId, body),
   );
 
   app.put(
@@ -59,7 +56,7 @@ export const syncRoutes: Routes = async (app, { context }) => {
     },
     ({ userId, body }) =>
       writeAccount(db, userId, now(), async (account) => ({
-        bookmarks: await saveBookmarks(account, body.bookmarks, now()),
+        bookmarks: await saveBookmarks(account, body.bookmarks),
       })),
   );
 
@@ -76,7 +73,7 @@ export const syncRoutes: Routes = async (app, { context }) => {
     ({ userId, body }) =>
       writeAndTune(context, userId, (account) =>
         takeReviews(reviewLedgerOf(account), body.logs, {
-          now: now(),
+          now: account.now,
           weights: account.tuning.weights,
         }),
       ),

@@ -1,7 +1,13 @@
 import { sql } from 'drizzle-orm';
 
-import { DEFAULT_SETTINGS } from '@/domain/account/settings';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/account/settings';
 import { replay } from '@/domain/scheduling';
+import {
+  bookmarkBatchSchema,
+  changesPageSchema,
+  historyPageSchema,
+  reviewReceiptSchema,
+} from '@/domain/sync/api';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { aBookmark, aLog, manyLogs, START } from './support/fixtures';
@@ -85,6 +91,22 @@ describe.each(DATABASES)('accounts on %s', (kind) => {
 
       expect(await viewOf(owner)).toEqual(before);
     });
+  });
+
+  const extra = { userId: 'someone', revision: 1 };
+  it.each([
+    ['GET /sync', undefined, changesPageSchema],
+    ['GET /reviews', undefined, historyPageSchema],
+    ['POST /reviews', { logs: [log, { ...aLog(), ...extra }] }, reviewReceiptSchema],
+    [
+      'PUT /bookmarks',
+      { bookmarks: [{ ...aBookmark({ itemId: 'other' }), ...extra }] },
+      bookmarkBatchSchema,
+    ],
+    ['PUT /settings', { ...DEFAULT_SETTINGS, updatedAt: START + 1, ...extra }, settingsSchema],
+  ])('replies to %s with the documented fields and no others', async (route, body, schema) => {
+    const reply = await call(server, route, { token: (await establishedLearner()).token, body });
+    expect(reply.body).toEqual(schema.parse(reply.body));
   });
 
   describe('deletion', () => {

@@ -117,6 +117,18 @@ describe.each(DATABASES)('tuning on %s', (kind) => {
     expect((await turnOn(learner)).weights).not.toBeNull();
   });
 
+  it('leaves no tuned card behind when uploads arrive while it is being turned off', async () => {
+    const learner = await learnerWith();
+    await turnOn(learner);
+    let isOff = false;
+    const turningOff = setSwitch(learner, false).finally(() => (isOff = true));
+    for (let word = 0; !isOff; word++) {
+      await upload(learner, [aLog({ itemId: `word-${word}` }), aLog({ itemId: `unseen-${word}` })]);
+    }
+    await turningOff;
+    await expectCardsToFollow(learner, null);
+  });
+
   it('ignores a switch that loses to newer settings', async () => {
     const learner = await learnerWith();
     const tuning = await turnOn(learner);

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { testsForNextFit } from '@/domain/scheduling/fitWeights';
 import { MINUTE } from '@/domain/time';
 
-import type { Account } from '../account/accountTransaction';
+import type { Account, LockedAccount } from '../account/accountTransaction';
 import type { Database } from '../database/connection';
+import { prepared } from '../database/prepared';
 import { fitJobs, studyDays } from '../database/schema';
 
 /** A job whose process died or failed is taken again after this long. */
@@ -20,7 +21,7 @@ export interface Claim {
 const isHeldBy = ({ userId, token }: Claim): SQL | undefined =>
   and(eq(fitJobs.userId, userId), eq(fitJobs.claimToken, token));
 
-function selectRecallTests(db: Database, userId: string) {
+function selectRecallTests(db: Database, userId: string | Placeholder) {
   return db
     .select({ count: sql`coalesce(sum(${studyDays.recallTests}), 0)`.mapWith(Number) })
     .from(studyDays)
@@ -41,14 +42,19 @@ export async function removeJob({ tx, userId }: Account): Promise<void> {
   await tx.delete(fitJobs).where(eq(fitJobs.userId, userId));
 }
 
-/** Queues the account's job if its history has grown enough, and says whether it did. */
-export async function queueIfDue({ tx, userId }: Account, now: number): Promise<boolean> {
-  const hasGrown = lte(fitJobs.testsNeeded, selectRecallTests(tx, userId));
-  const queued = await tx
+const queueGrownJob = prepared('queue_grown_job', (db) => {
+  const userId = sql.placeholder('userId');
+  const hasGrown = lte(fitJobs.testsNeeded, selectRecallTests(db, userId));
+  return db
     .update(fitJobs)
-    .set({ runAt: now })
+    .set({ runAt: sql`${sql.placeholder('now')}` })
     .where(and(eq(fitJobs.userId, userId), isNull(fitJobs.runAt), hasGrown))
     .returning({ userId: fitJobs.userId });
+});
+
+/** Queues the account's job if its history has grown enough, and says whether it did. */
+export async function queueIfDue({ tx, userId, now }: LockedAccount): Promise<boolean> {
+  const queued = await queueGrownJob(tx, { userId, now });
   return queued.length > 0;
 }
 

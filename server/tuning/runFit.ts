@@ -46,8 +46,8 @@ export async function runFit(
 
   await writeAccount(db, userId, now(), async (account) => {
     if (!(await finishJob(account.tx, claim, tests))) return;
-    const tuning = { weights: weights && [...weights], fittedAt: now() };
+    const tuning = { weights: weights && [...weights], fittedAt: account.now };
     await reschedule(account, tuning, { cards, revision });
-    await queueIfDue(account, now());
+    await queueIfDue(account);
   });
 }
