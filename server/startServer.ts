@@ -14,8 +14,6 @@ import { createApp, registerRoutes } from './http/app';
 import { originOf } from './http/origins';
 import { startTuner } from './tuning/tuner';
 
-export type { ServerOptions };
-
 export interface RunningServer {
   /** Such as http://127.0.0.1:4280. */
   url: string;

@@ -7,6 +7,7 @@ import { StartupError } from './StartupError';
 
 export const DEFAULT_HOST = '127.0.0.1';
 export const DEFAULT_PORT = 4280;
+export const DEFAULT_POOL_SIZE = 10;
 export const defaultDataDir = (): string => envPaths('jlpt-flashcard', { suffix: '' }).data;
 
 export interface Config {
@@ -70,7 +71,7 @@ export function resolveConfig(options: ServerOptions): Config {
     decksDir: path.join(packageRoot, 'dist/decks'),
     webDir: path.join(packageRoot, 'dist/web'),
     fitWorkerFile: path.join(packageRoot, 'server/tuning/fitWorker.ts'),
-    databasePoolSize: 10,
+    databasePoolSize: DEFAULT_POOL_SIZE,
     mailFrom: `JLPT Flashcard <no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}>`,
     localStorePurchases: !production,
     logLevel: production ? 'info' : 'warn',

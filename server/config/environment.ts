@@ -2,7 +2,13 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { DEFAULT_HOST, DEFAULT_PORT, defaultDataDir, type ServerOptions } from './config';
+import {
+  DEFAULT_HOST,
+  DEFAULT_POOL_SIZE,
+  DEFAULT_PORT,
+  defaultDataDir,
+  type ServerOptions,
+} from './config';
 import { DEFAULT_RATE_LIMITS } from './limits';
 import { StartupError } from './StartupError';
 
@@ -22,7 +28,7 @@ const proxies = z
     (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
     'must look like 127.0.0.1 or 10.0.0.0/8,192.0.2.7',
   );
-const rate = (what: string, standard: number): typeof count =>
+const countOf = (what: string, standard: number): typeof count =>
   count.describe(`${what} (${standard})`);
 
 /** The descriptions are the text of --help. */
@@ -34,7 +40,7 @@ const variables = {
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .describe('PostgreSQL, in place of the built-in database'),
-  DATABASE_POOL_SIZE: count.describe('PostgreSQL connections of this process (10)'),
+  DATABASE_POOL_SIZE: countOf('PostgreSQL connections of this process', DEFAULT_POOL_SIZE),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host').describe(
     'Mail server; without it, sign-in codes are printed here',
   ),
@@ -54,10 +60,10 @@ const variables = {
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .describe('silent, error, warn, info or debug (warn; info in production)'),
-  CODES_PER_EMAIL_PER_HOUR: rate('Sign-in mails', DEFAULT_RATE_LIMITS.codesPerEmailPerHour),
-  CODES_PER_IP_PER_HOUR: rate('Sign-in mails', DEFAULT_RATE_LIMITS.codesPerIpPerHour),
-  REQUESTS_PER_USER_PER_MINUTE: rate('API calls', DEFAULT_RATE_LIMITS.requestsPerUserPerMinute),
-  REQUESTS_PER_IP_PER_MINUTE: rate('API calls', DEFAULT_RATE_LIMITS.requestsPerIpPerMinute),
+  CODES_PER_EMAIL_PER_HOUR: countOf('Sign-in mails', DEFAULT_RATE_LIMITS.codesPerEmailPerHour),
+  CODES_PER_IP_PER_HOUR: countOf('Sign-in mails', DEFAULT_RATE_LIMITS.codesPerIpPerHour),
+  REQUESTS_PER_USER_PER_MINUTE: countOf('API calls', DEFAULT_RATE_LIMITS.requestsPerUserPerMinute),
+  REQUESTS_PER_IP_PER_MINUTE: countOf('API calls', DEFAULT_RATE_LIMITS.requestsPerIpPerMinute),
 };
 
 export function describeEnvironment(): string {

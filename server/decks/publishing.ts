@@ -55,8 +55,8 @@ export function publishDecks(
     await tx.execute(PUBLISHING_LOCK);
     const published = await latestPublished(tx);
     const added = decksToAdd(published, choose(published), allowRemovals);
-    if (added.length)
-      await tx.insert(deckVersions).values(await Promise.all(added.map(compressed)));
+    const rows = await Promise.all(added.map(compressed));
+    if (rows.length) await tx.insert(deckVersions).values(rows);
     return latestDecks(tx);
   });
 }

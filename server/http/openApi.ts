@@ -8,7 +8,7 @@ import { errorReplySchema } from '@/domain/sync/api';
 import type { Config } from '../config/config';
 import { packageVersion } from '../config/packageInfo';
 
-export const ERROR_REPLIES = { '4xx': errorReplySchema, '5xx': errorReplySchema };
+const ERROR_REPLIES = { '4xx': errorReplySchema, '5xx': errorReplySchema };
 export const EMPTY_REPLY = { 204: z.null().describe('Done'), ...ERROR_REPLIES };
 
 export function replies<Body extends z.ZodType>(body: Body): { 200: Body } & typeof ERROR_REPLIES {

@@ -11,13 +11,11 @@ import {
 import { DAY, MINUTE } from '@/domain/time';
 
 import { aBookmark, aLog, manyLogs, START } from './support/fixtures';
-import { allLogs, call } from './support/requests';
+import { allLogs, call, cancelAt } from './support/requests';
 import { type Learner, signIn, SignInFlow } from './support/signInFlow';
 import { DATABASES } from './support/storage';
 import { tablesMentioning } from './support/tables';
 import { useServer } from './support/testServer';
-
-const cancelAt = (link: string) => fetch(link, { method: 'POST', body: new URLSearchParams() });
 
 describe.each(DATABASES)('accounts on %s', (kind) => {
   const server = useServer(kind);

@@ -5,11 +5,11 @@ import { FakeBackend } from '@/tests/support/fakeBackend';
 
 import { users } from '../database/schema';
 import { backendContract } from './support/backendContract';
-import { aLog, START } from './support/fixtures';
-import { call } from './support/requests';
+import { aLog, EDITOR_TOKEN, START } from './support/fixtures';
+import { call, cancelAt } from './support/requests';
 import { newPkce, SignInFlow } from './support/signInFlow';
 import { DATABASES } from './support/storage';
-import { EDITOR_TOKEN, useServer } from './support/testServer';
+import { useServer } from './support/testServer';
 
 describe('the fake backend', () => {
   let now = START;
@@ -37,7 +37,7 @@ describe.each(DATABASES)('the HTTP client and the server on %s', (kind) => {
       await call(server, 'POST /editor/decks', { token: EDITOR_TOKEN, body: { decks: [deck] } });
     },
     async cancelSubscription(_email, api) {
-      await fetch(await api.createManageLink(), { method: 'POST', body: new URLSearchParams() });
+      await cancelAt(await api.createManageLink());
     },
     async setWeights(email, weights) {
       const tuning = { weights, fittedAt: START };

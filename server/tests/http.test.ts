@@ -2,11 +2,11 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 
-import { manyLogs, newEmail } from './support/fixtures';
+import { EDITOR_TOKEN, manyLogs, newEmail } from './support/fixtures';
 import { call } from './support/requests';
 import { signIn, SignInFlow } from './support/signInFlow';
 import { ANY_DATABASE } from './support/storage';
-import { EDITOR_TOKEN, useServer } from './support/testServer';
+import { useServer } from './support/testServer';
 
 describe('the server', () => {
   const server = useServer(ANY_DATABASE);

@@ -4,7 +4,7 @@ import { createHttpBackend } from '@/infrastructure/http/httpBackend';
 
 import { version } from '../../package.json';
 import { lockFolder } from '../database/folderLock';
-import { aDeck, manyLogs, newEmail } from './support/fixtures';
+import { aDeck, EDITOR_TOKEN, manyLogs, newEmail } from './support/fixtures';
 import { allCards, allLogs, call, sortedIds } from './support/requests';
 import { ServerProcess } from './support/serverProcess';
 import { signIn, SignInFlow } from './support/signInFlow';
@@ -117,7 +117,6 @@ describe.each(['linux', 'darwin'] as const)('the folder lock as on %s', (platfor
 });
 
 (hasPostgres ? describe : describe.skip)('two processes on one PostgreSQL', () => {
-  const EDITOR_TOKEN = 'an-editor-token-for-tests';
   let first: ServerProcess;
   let second: ServerProcess;
   beforeAll(async () => {

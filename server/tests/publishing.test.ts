@@ -4,11 +4,11 @@ import path from 'node:path';
 import type { DeckFile } from '@/domain/content/decks';
 
 import { deckVersions } from '../database/schema';
-import { aDeck } from './support/fixtures';
+import { aDeck, EDITOR_TOKEN } from './support/fixtures';
 import { call } from './support/requests';
 import { signIn } from './support/signInFlow';
 import { DATABASES } from './support/storage';
-import { EDITOR_TOKEN, useServer } from './support/testServer';
+import { useServer } from './support/testServer';
 
 describe.each(DATABASES)('publishing on %s', (kind) => {
   const server = useServer(kind);

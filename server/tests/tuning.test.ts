@@ -19,13 +19,12 @@ import {
   type Tuning,
   UNTUNED,
 } from '@/domain/scheduling/records';
-import { MAX_BATCH } from '@/domain/sync/api';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { fitJobs } from '../database/schema';
 import { CLAIM_LIFE, claimJob } from '../tuning/fitJobs';
 import { aLog, START } from './support/fixtures';
-import { allCards, allLogs } from './support/requests';
+import { allCards, allLogs, upload } from './support/requests';
 import { ServerProcess } from './support/serverProcess';
 import { type Learner, signIn } from './support/signInFlow';
 import { createStorage, DATABASES, hasPostgres } from './support/storage';
@@ -43,12 +42,6 @@ function wordsTested(from: number, to: number, ratingAt: (word: number) => Ratin
       aLog({ ...first, rating: ratingAt(word), reviewedAt: first.reviewedAt + DAY }),
     ];
   });
-}
-
-async function upload({ api }: Learner, logs: ReviewLog[]): Promise<void> {
-  for (let start = 0; start < logs.length; start += MAX_BATCH) {
-    await api.uploadReviews(logs.slice(start, start + MAX_BATCH));
-  }
 }
 
 let edits = 0;

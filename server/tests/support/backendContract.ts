@@ -7,7 +7,7 @@ import { MAX_BATCH, PAGE_SIZE, type SessionRequest } from '@/domain/sync/api';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { aBookmark, aDeck, aLog, manyLogs, newEmail, START } from './fixtures';
-import { allCards, allLogs, pagesOf, sortedIds } from './requests';
+import { allCards, allLogs, pagesOf, sortedIds, upload } from './requests';
 import { newPkce } from './signInFlow';
 
 /** A backend, and the means of doing to it what is done outside the app. */
@@ -269,9 +269,7 @@ export function backendContract(subject: Subject): void {
 
     it('pages a large account, and repeats a card that changes between pages', async () => {
       const logs = manyLogs(PAGE_SIZE + 1, (index) => ({ itemId: `item-${index}` }));
-      for (let from = 0; from < logs.length; from += MAX_BATCH) {
-        await api.uploadReviews(logs.slice(from, from + MAX_BATCH));
-      }
+      await upload({ api }, logs);
       const first = await api.getChanges(null);
       expect(first).toMatchObject({ more: true, cards: { length: PAGE_SIZE } });
 

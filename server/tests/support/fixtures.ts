@@ -5,6 +5,9 @@ import type { DeckFile } from '@/domain/content/decks';
 import type { ReviewLog } from '@/domain/scheduling/records';
 
 export const START = Date.UTC(2027, 2, 1, 11);
+export const EDITOR_TOKEN = 'an-editor-token-for-tests';
+/** As a rate limit. */
+export const UNLIMITED = 100_000_000;
 
 export const newEmail = (): string => `${randomUUID()}@example.com`;
 

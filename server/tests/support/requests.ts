@@ -1,5 +1,6 @@
 import type { AccountApi } from '@/domain/ports/backend';
 import type { CardState, ReviewLog } from '@/domain/scheduling/records';
+import { MAX_BATCH } from '@/domain/sync/api';
 
 interface CallOptions {
   token?: string;
@@ -25,6 +26,16 @@ export async function call(
   });
   const text = await reply.text();
   return { status: reply.status, headers: reply.headers, body: text && JSON.parse(text) };
+}
+
+/** Presses the manage page's button. */
+export const cancelAt = (link: string) =>
+  fetch(link, { method: 'POST', body: new URLSearchParams() });
+
+export async function upload({ api }: { api: AccountApi }, logs: ReviewLog[]): Promise<void> {
+  for (let start = 0; start < logs.length; start += MAX_BATCH) {
+    await api.uploadReviews(logs.slice(start, start + MAX_BATCH));
+  }
 }
 
 export async function pagesOf<Page extends { cursor: string; more: boolean }>(

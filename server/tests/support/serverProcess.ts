@@ -1,10 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { UNLIMITED } from './fixtures';
 import { printedCode, type Reachable } from './signInFlow';
 import type { Storage } from './storage';
-
-const UNLIMITED = '100000000';
 
 /** The `jlpt-flashcard` command, as a process of its own. */
 export class ServerProcess implements Reachable {
@@ -27,9 +26,9 @@ export class ServerProcess implements Reachable {
         DECKS_DIR: dataDir,
         WEB_DIR: dataDir && `${dataDir}/web`,
         DATABASE_URL: databaseUrl,
-        CODES_PER_IP_PER_HOUR: UNLIMITED,
-        REQUESTS_PER_IP_PER_MINUTE: UNLIMITED,
-        REQUESTS_PER_USER_PER_MINUTE: UNLIMITED,
+        CODES_PER_IP_PER_HOUR: String(UNLIMITED),
+        REQUESTS_PER_IP_PER_MINUTE: String(UNLIMITED),
+        REQUESTS_PER_USER_PER_MINUTE: String(UNLIMITED),
         ...env,
       },
     });

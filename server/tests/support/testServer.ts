@@ -1,15 +1,13 @@
 import path from 'node:path';
 
-import { type RunningServer, type ServerOptions, startServer } from '../../startServer';
-import { START } from './fixtures';
+import type { ServerOptions } from '../../config/config';
+import { type RunningServer, startServer } from '../../startServer';
+import { EDITOR_TOKEN, START, UNLIMITED } from './fixtures';
 import { printedCode, type Reachable } from './signInFlow';
 import { createStorage, type DatabaseKind, type Storage } from './storage';
 
 // Jest cannot require this ES module. @fastify/static needs it only for attachments.
 jest.mock('content-disposition', () => ({}));
-
-export const EDITOR_TOKEN = 'an-editor-token-for-tests';
-const UNLIMITED = 1_000_000;
 
 /** The real server in this process, on a database of its own, with a clock that tests set. */
 export class TestServer implements Reachable {
