@@ -33,36 +33,59 @@ const normalize = (query: string): string =>
 /** Reading an absent field is quicker than asking each item for its kind. */
 type AnyItem = Partial<VocabItem & GrammarItem & KanaItem>;
 
-/** Calls `onMatch` for each item whose field the matcher finds. */
-type FieldSearch = (
-  matcher: Matcher | undefined,
-  onMatch: (index: number, rank: number) => void,
-) => void;
+/** The rank of an item that no field has matched. */
+const NO_MATCH = Match.inside + 1;
+/** Between them, these read every field and build wanakana's tables. */
+const WARM_UP_QUERIES = ['s', 'ka', '愛する'];
+
+function once<Value extends object>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}
+
+/** The items whose key is under `limit`, by key and then in their given order. */
+function sortedByKey(items: readonly Item[], keys: ArrayLike<number>, limit: number): Item[] {
+  const groups = Array.from({ length: limit }, (): Item[] => []);
+  for (let index = 0, count = items.length; index < count; index++) {
+    const key = keys[index]!;
+    if (key < limit) groups[key]!.push(items[index]!);
+  }
+  return ([] as Item[]).concat(...groups);
+}
+
+/** Improves the rank of each item whose field the matcher finds. */
+type FieldSearch = (matcher: Matcher | undefined, ranks: Uint8Array) => void;
 
 /** One pass over the field's texts, joined when first needed, beats a call for each item. */
 function searchField(
-  items: readonly AnyItem[],
-  textOf: (item: AnyItem) => string | undefined,
+  items: () => readonly AnyItem[],
+  textOf: (item: AnyItem) => string,
 ): FieldSearch {
-  let texts: (string | undefined)[] | undefined;
-  let joined = '';
-  return (matcher, onMatch) => {
+  const lines = once(() => {
+    const texts = items().map(textOf);
+    let end = 0;
+    return {
+      texts,
+      joined: texts.join('\n'),
+      ends: texts.map(({ length }) => (end += length + 1)),
+    };
+  });
+  return (matcher, ranks) => {
     if (!matcher) return;
-    if (!texts) {
-      texts = items.map(textOf);
-      joined = texts.join('\n');
-    }
+    const { texts, joined, ends } = lines();
     const { finder, rank } = matcher;
-    let index = -1;
-    let nextLine = 0;
-    finder.lastIndex = 0;
-    while (finder.test(joined)) {
-      for (const end = finder.lastIndex; nextLine < end;)
-        nextLine += (texts[++index]?.length ?? 0) + 1;
-      onMatch(index, rank(texts[index] ?? ''));
-      finder.lastIndex = nextLine;
+    for (let line = 0; finder.test(joined); finder.lastIndex = ends[line++]!) {
+      for (const end = finder.lastIndex; ends[line]! < end;) line++;
+      const found = rank(texts[line]!);
+      if (found < ranks[line]!) ranks[line] = found;
     }
   };
+}
+
+export interface Search {
+  (query: string): Item[];
+  /** Does the set-up that would otherwise slow the first keystrokes. For an idle moment. */
+  prepare(): void;
 }
 
 /**
@@ -70,38 +93,37 @@ function searchField(
  * given order. A blank query gives every item. The query is turned into patterns that run over the
  * texts as they are stored, so there is no index to wait for.
  */
-export function createSearch(items: readonly Item[]): (query: string) => Item[] {
-  const inWritten = searchField(items, (item) => item.kanji ?? item.pattern);
-  const inPlainForm = searchField(items, (item) => item.plainForm);
-  const inReading = searchField(items, (item) => item.kana ?? item.patternKana ?? item.char);
-  const inRomaji = searchField(items, (item) => item.romaji);
-  const inMeaning = searchField(items, (item) => item.meaning);
+export function createSearch(items: readonly Item[]): Search {
+  const byLevel = once(() => {
+    const levels = items.map((item) => LEVELS.indexOf(levelOf(item)));
+    return sortedByKey(items, levels, LEVELS.length);
+  });
+  const inWritten = searchField(byLevel, (item) => item.kanji ?? item.pattern ?? '');
+  const inPlainForm = searchField(byLevel, (item) => item.plainForm ?? '');
+  const inReading = searchField(
+    byLevel,
+    (item) => item.kana ?? item.patternKana ?? item.char ?? '',
+  );
+  const inRomaji = searchField(byLevel, (item) => item.romaji ?? '');
+  const inMeaning = searchField(byLevel, (item) => item.meaning ?? '');
 
-  return (typed) => {
+  function search(typed: string): Item[] {
     const query = normalize(typed);
     if (!query) return [...items];
 
-    // Holes stand for items that do not match, and forEach passes over them.
-    const ranks = new Array<number>(items.length);
-    const keepBest = (index: number, rank: number): void => {
-      ranks[index] = Math.min(ranks[index] ?? rank, rank);
-    };
+    const ranks = new Uint8Array(items.length).fill(NO_MATCH);
     const japanese = japaneseMatcher(query);
-    inWritten(japanese, keepBest);
+    inWritten(japanese, ranks);
     if (/[\u3000-\uffff]/.test(query)) {
-      inReading(japanese, keepBest);
-      if (/.(する?|だ)$/.test(query)) inPlainForm(japanese, keepBest);
+      inReading(japanese, ranks);
+      if (/.(する?|だ)$/.test(query)) inPlainForm(japanese, ranks);
     } else {
-      inReading(keyboardMatcher(query), keepBest);
-      inRomaji(romajiMatcher(query), keepBest);
-      inMeaning(meaningMatcher(query), keepBest);
+      inReading(keyboardMatcher(query), ranks);
+      inRomaji(romajiMatcher(query), ranks);
+      inMeaning(meaningMatcher(query), ranks);
     }
+    return sortedByKey(byLevel(), ranks, NO_MATCH);
+  }
 
-    const groups = Array.from({ length: (Match.inside + 1) * LEVELS.length }, (): Item[] => []);
-    ranks.forEach((rank, index) => {
-      const item = items[index];
-      if (item) groups[rank * LEVELS.length + LEVELS.indexOf(levelOf(item))]?.push(item);
-    });
-    return ([] as Item[]).concat(...groups);
-  };
+  return Object.assign(search, { prepare: once(() => WARM_UP_QUERIES.map(search)) });
 }

@@ -111,9 +111,12 @@ export function meaningMatcher(query: string): Matcher {
   const source = query.replace(/^to /, '').split(' ').map(escapeRegExp).join(`${ASIDE} `);
   const sense = `${ASIDE}(?:to (?:be )?|an? |the )?${source}[.!?]?${ASIDE}(?:$|[;,])`;
   const word = new RegExp(`\\b${source}\\b`, 'i');
+  // Most texts that a short query finds fail this, and need no further test.
+  const standsAlone = new RegExp(`(?:\\b|^|\\W)${source}(?:\\b|$|\\W)`, 'i');
   const firstSense = new RegExp(`^${sense}`, 'i');
   const laterSense = new RegExp(`[;,] ${sense}`, 'i');
   const rank = (meaning: string): number => {
+    if (!standsAlone.test(meaning)) return Match.wordStart;
     if (firstSense.test(meaning)) return Match.exact;
     if (laterSense.test(meaning)) return Match.close;
     return word.test(meaning) ? Match.start : Match.wordStart;

@@ -91,6 +91,19 @@ it('narrows on a consonant that has no vowel yet', () => {
 
 it('gives every item for a blank query', () => expect(search(' ')).toEqual(ITEMS));
 
+it('gives the same results whether or not it was prepared', () => {
+  const prepared = createSearch(ITEMS);
+  prepared.prepare();
+  for (const query of ['k', 'ka', 'eat', 'たべ', '勉強する', '']) {
+    expect(prepared(query)).toEqual(createSearch(ITEMS)(query));
+  }
+});
+
+it('ranks a whole sense first also when it ends in punctuation', () => {
+  const items = ['what?! really', 'huh; what?', 'what?'].map((meaning) => word('え', { meaning }));
+  expect(createSearch(items)('what?')).toEqual([...items].reverse());
+});
+
 it('finds any word by its kana, in either script, and by its romaji', () => {
   fc.assert(
     fc.property(anyKana, (reading) => {
