@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { isKana, isVocab, type Item, type VocabItem, writtenForm } from '@/domain/content/items';
 import { inflect, isInflecting } from '@/domain/japanese/conjugation';
 import { sentenceRomaji, wordRomaji } from '@/domain/japanese/romaji';
-import { kanaOf, parseSentence, textOf } from '@/domain/japanese/ruby';
+import { itemRuby, kanaOf, markedIn, parseSentence, textOf } from '@/domain/japanese/ruby';
 import { spokenWord } from '@/domain/japanese/speech';
 
 import { checkDecks } from '../tool/check';
@@ -44,10 +44,7 @@ describe('every inflecting word', () => {
   // Examples are written apart from the rules, so they can catch a wrong rule or a wrong class.
   it('is inflected in its example as the rules would do it', () => {
     const agrees = (word: VocabItem) => {
-      const marked = parseSentence(word.exampleRuby)
-        .flat()
-        .filter((segment) => segment.marked);
-      const used = kanaOf(marked);
+      const used = kanaOf(markedIn(word.exampleRuby));
       const uses = (candidate: VocabItem) =>
         inflect(candidate).some(
           ({ form, reading }) =>
@@ -66,6 +63,12 @@ it('can show every example with furigana and in romaji', () => {
     textOf(parseSentence(exampleRuby).flat()) === exampleJa &&
     !/[\u3000-\uffff]/.test(sentenceRomaji(exampleRuby));
   expect(breaking(taught, shows)).toEqual([]);
+});
+
+it('puts no furigana over the kana of any headword', () => {
+  const readsKanjiOnly = (item: Item) =>
+    itemRuby(item).every(({ text, reading }) => !reading || !/[ぁ-ゔァ-ヴー〜]/.test(text));
+  expect(breaking(items, readsKanjiOnly)).toEqual([]);
 });
 
 it('speaks every item from kana', () => {

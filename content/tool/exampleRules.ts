@@ -1,6 +1,6 @@
-import type { VocabItem } from '@/domain/content/items';
+import { type VocabItem, writtenForm } from '@/domain/content/items';
 import { inflect } from '@/domain/japanese/conjugation';
-import { kanaOf, parseWords, textOf } from '@/domain/japanese/ruby';
+import { kanaOf, markedIn, parseWords, textOf } from '@/domain/japanese/ruby';
 import { GAP, inHiragana, NEEDS_READING } from '@/domain/japanese/script';
 
 const UNREAD = new RegExp(NEEDS_READING, 'u');
@@ -40,8 +40,8 @@ const unvoiced = (kana: string): string =>
 
 /** What the word starts with in every form. 来る, する and いい have several such stems. */
 function stemsOf(item: VocabItem): { written: string; reading: string }[] {
-  const { kanji, kana, partOfSpeech } = item;
-  const written = kanji ?? kana;
+  const { kana, partOfSpeech } = item;
+  const written = writtenForm(item);
   const forms = inflect(item);
   if (!forms.length) {
     const length =
@@ -63,16 +63,14 @@ function stemsOf(item: VocabItem): { written: string; reading: string }[] {
 
 /** Whether the marked part of the example is this word, in this spelling and this reading. */
 export function* markedWordCauses(item: VocabItem): Generator<string> {
-  const marked = parseWords(item.exampleRuby)
-    .flat()
-    .filter((segment) => segment.marked);
+  const marked = markedIn(item.exampleRuby);
   const [text, kana] = [textOf(marked), kanaOf(marked)];
   const holds = (whole: string, stem: string): boolean =>
     stem.split(GAP).every((part) => whole.includes(part));
 
   const spelt = stemsOf(item).filter(({ written }) => holds(text, written));
   if (!spelt.length) {
-    yield `the example marks ${text}, not ${item.kanji ?? item.kana}`;
+    yield `the example marks ${text}, not ${writtenForm(item)}`;
   } else if (!spelt.some(({ reading }) => holds(unvoiced(kana), unvoiced(reading)))) {
     yield `the example reads ${text} as ${kana}, not ${item.kana}`;
   }

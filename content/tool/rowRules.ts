@@ -8,6 +8,7 @@ import {
   PARTS_OF_SPEECH,
   type VocabItem,
   vocabItemSchema,
+  writtenForm,
 } from '@/domain/content/items';
 import { inflect, isInflecting } from '@/domain/japanese/conjugation';
 
@@ -39,7 +40,7 @@ function* labelCauses(item: VocabItem): Generator<string> {
   if (hasTransitivity && !isVerb) yield 'transitive and intransitive need a verb class beside them';
   for (const label of labels.filter(isInflecting)) {
     if (!inflect({ ...item, partOfSpeech: [label] }).length) {
-      yield `${item.kanji ?? item.kana} has the wrong ending for the label ${label}`;
+      yield `${writtenForm(item)} has the wrong ending for the label ${label}`;
     }
   }
 }
@@ -62,7 +63,7 @@ function* taughtCauses(item: VocabItem | GrammarItem): Generator<string> {
   }
 
   // Each of these checks relies on the ones before it.
-  const reading = [...readingCauses(item.kanji ?? item.kana, item.kana, WORD_READING)];
+  const reading = [...readingCauses(writtenForm(item), item.kana, WORD_READING)];
   const word = reading.length ? reading : [...labelCauses(item)];
   if (word.length) return yield* word;
   if (!ROMAJI.test(item.romaji)) yield `"${item.romaji}" is not romaji`;

@@ -1,5 +1,5 @@
 import { groupBy } from '@/domain/collections';
-import { isVocab, type Item, type VocabItem } from '@/domain/content/items';
+import { isVocab, type Item, type VocabItem, writtenForm } from '@/domain/content/items';
 
 import { type Fault, faultAt } from './faults';
 import type { Row } from './sheet';
@@ -9,7 +9,7 @@ export function pairVerbs(
   items: readonly Item[],
   pairs: readonly Row[],
 ): { partners: Map<string, string>; faults: Fault[] } {
-  const words = groupBy(items.filter(isVocab), ({ kanji, kana }) => `${kanji ?? kana} ${kana}`);
+  const words = groupBy(items.filter(isVocab), (word) => `${writtenForm(word)} ${word.kana}`);
   const partners = new Map<string, string>();
   const faults: Fault[] = [];
 

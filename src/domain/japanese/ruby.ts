@@ -1,3 +1,5 @@
+import { isKana, type Item, readingOf, writtenForm } from '@/domain/content/items';
+
 import { GAP, inHiragana, NEEDS_READING } from './script';
 
 export interface RubySegment {
@@ -49,6 +51,12 @@ export function parseWords(exampleRuby: string): RubySegment[][] {
   return words;
 }
 
+/** The studied word of an annotated sentence. */
+export const markedIn = (exampleRuby: string): RubySegment[] =>
+  parseWords(exampleRuby)
+    .flat()
+    .filter(({ marked }) => marked);
+
 function clingsTo(before: string, word: string): boolean {
   if (/[「『（]$/.test(before) || /^[、。！？!?」』）…]/.test(word)) return true;
   // After a full stop or a comma, でも and な start something new.
@@ -91,21 +99,37 @@ function shareOut(runs: readonly string[], sounds: string, index = 0, start = 0)
   return ways;
 }
 
-/** Puts each part of `reading` over its own kanji, or all of it over the word if that is unclear. */
-export function alignReading(written: string, reading: string): RubySegment[] {
+/**
+ * Puts each part of `reading` over its own kanji, or all of it over the word if that is unclear.
+ * Where it fits in several ways (好[す]き嫌[きら]い, 好[すき]き嫌[ら]い), an annotated sentence
+ * that holds the word settles it.
+ */
+export function alignReading(written: string, reading: string, exampleRuby = ''): RubySegment[] {
   const runs = written.split(RUNS);
   if (runs.length === 1) return [{ text: written, marked: false }];
 
   const kana = reading.replace(/[^ぁ-ゔァ-ヴー〜・]/g, '');
-  const [starts, rival] = shareOut(runs, inHiragana(kana));
-  if (!starts || rival) {
-    const whole = reading.split(GAP).join('').replace(/\s/g, '');
-    return [{ text: written, reading: whole, marked: false }];
-  }
-  return runs
-    .map((text, index): RubySegment => {
-      if (index % 2 === 0) return { text, marked: false };
-      return { text, reading: kana.slice(starts[index], starts[index + 1]), marked: false };
-    })
-    .filter(({ text }) => text);
+  const ways = shareOut(runs, inHiragana(kana)).map((starts) =>
+    runs
+      .map((text, index): RubySegment => {
+        if (index % 2 === 0) return { text, marked: false };
+        return { text, reading: kana.slice(starts[index], starts[index + 1]), marked: false };
+      })
+      .filter(({ text }) => text),
+  );
+  const way = ways.length > 1 ? ways.find((rival) => isMarkedIn(exampleRuby, rival)) : ways[0];
+  if (way) return way;
+  const whole = reading.split(GAP).join('').replace(/\s/g, '');
+  return [{ text: written, reading: whole, marked: false }];
 }
+
+/** Whether the sentence's studied word has just these readings over these kanji. */
+function isMarkedIn(exampleRuby: string, word: readonly RubySegment[]): boolean {
+  const furiganaOf = (segments: readonly RubySegment[]): string =>
+    segments.map(({ text, reading }) => (reading ? `${text}[${reading}]` : '')).join('');
+  return furiganaOf(markedIn(exampleRuby)) === furiganaOf(word);
+}
+
+/** The item as written on its card, with furigana. */
+export const itemRuby = (item: Item): RubySegment[] =>
+  alignReading(writtenForm(item), readingOf(item), isKana(item) ? '' : item.exampleRuby);

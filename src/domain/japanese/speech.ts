@@ -7,7 +7,7 @@ import {
 } from '@/domain/content/items';
 
 import { soundOut } from './particles';
-import { alignReading, kanaOf, parseWords, type RubySegment, textOf } from './ruby';
+import { itemRuby, kanaOf, parseWords, type RubySegment, textOf } from './ruby';
 import { GAP, inKatakana } from './script';
 
 /** Spellings with several everyday readings, between which a voice can only guess. */
@@ -26,7 +26,7 @@ function unambiguousKana(word: readonly RubySegment[]): string {
 export function spokenWord(item: Item): string {
   if (isKana(item)) return inKatakana(item.char);
   const words = isVocab(item)
-    ? [alignReading(item.kanji ?? item.kana, item.kana)]
+    ? [itemRuby(item)]
     : item.patternKana.split(/\s+/).map((text) => [{ text, marked: false }]);
   // A voice would say the gap aloud, or lengthen the vowel before it.
   return words.map(unambiguousKana).join('').split(GAP).filter(Boolean).join('、');
