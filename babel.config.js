@@ -1,6 +1,9 @@
 module.exports = (api) => {
   api.cache(true);
   return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    presets: [
+      ['babel-preset-expo', { jsxImportSource: 'nativewind', web: { lazyImports: () => true } }],
+      'nativewind/babel',
+    ],
   };
 };

@@ -18,6 +18,27 @@
       #root {
         display: flex;
       }
+      /* React Native's layout defaults, for src/components/primitives.web.tsx. */
+      :where(.box) {
+        position: relative;
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        text-align: start;
+      }
+      :where(.words) {
+        position: relative;
+        min-width: 0;
+        max-width: 100%;
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, sans-serif;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
     </style>
   </head>
   <body>

@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { TINT_CLASS } from '@/theme/classes';
 import type { Glyph } from '@/theme/glyphs';
@@ -7,6 +7,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { Copy } from './Copy';
 import { Icon } from './Icon';
+import { Tappable } from './primitives';
 
 interface Props {
   label: string;
@@ -38,7 +39,7 @@ export function Button({
   const fill = { solid: 'bg-primary', tinted: TINT_CLASS[accent], plain: '' }[look];
   const tone = look === 'solid' ? 'on-primary' : accent;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenLabel}
       aria-busy={busy}
@@ -56,6 +57,6 @@ export function Button({
       <Copy variant={compact ? 'label' : 'strong'} tone={tone} className="shrink text-center">
         {label}
       </Copy>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,5 @@
-import { Pressable, View } from 'react-native';
-
 import { Copy } from './Copy';
+import { Box, Tappable } from './primitives';
 
 interface ChipProps {
   label: string;
@@ -14,7 +13,7 @@ interface ChipProps {
 export function Chip({ label, role, checked, onPress, quiet }: ChipProps) {
   const on = quiet ? 'border-primary bg-primary-tint' : 'border-primary bg-primary';
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={checked}
       onPress={onPress}
@@ -25,7 +24,7 @@ export function Chip({ label, role, checked, onPress, quiet }: ChipProps) {
       <Copy variant="label" tone={checked ? (quiet ? 'primary' : 'on-primary') : 'muted'}>
         {label}
       </Copy>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -47,7 +46,7 @@ export function Choice<Value extends string | number>({
 }: Props<Value>) {
   const isSeveral = Array.isArray(chosen);
   return (
-    <View
+    <Box
       role={isSeveral ? 'group' : 'radiogroup'}
       aria-label={label}
       className="flex-row flex-wrap gap-1.5"
@@ -61,6 +60,6 @@ export function Choice<Value extends string | number>({
           onPress={() => onPress(option)}
         />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,8 @@
-import { Platform, Text, type TextProps } from 'react-native';
+import { Platform } from 'react-native';
 
 import { type Tone, TONE_CLASS } from '@/theme/classes';
+
+import { Words, type WordsProps } from './primitives';
 
 const VARIANT_CLASS = {
   page: 'text-3xl font-bold',
@@ -14,16 +16,12 @@ const VARIANT_CLASS = {
   caption: 'text-xs',
 };
 
-// Without a language, an English device draws 直 and 曜 in their Chinese shapes.
-const JAPANESE = Platform.select<object>({
-  web: { lang: 'ja' },
-  default: { accessibilityLanguage: 'ja' },
-});
 const JAPANESE_FONT = Platform.select({ ios: { fontFamily: 'Hiragino Sans' } });
 
-export interface CopyProps extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof VARIANT_CLASS;
   tone?: Tone;
+  /** Without a language, an English device draws 直 and 曜 in their Chinese shapes. */
   japanese?: boolean;
 }
 
@@ -34,14 +32,14 @@ export function Copy({
   japanese,
   className = '',
   style,
-  ...text
-}: CopyProps) {
+  ...words
+}: Props) {
   return (
-    <Text
-      {...(japanese && JAPANESE)}
-      className={`web:min-w-0 web:max-w-full ${VARIANT_CLASS[variant]} ${TONE_CLASS[tone]} ${className}`}
-      style={[japanese && JAPANESE_FONT, style]}
-      {...text}
+    <Words
+      accessibilityLanguage={japanese ? 'ja' : undefined}
+      className={`${VARIANT_CLASS[variant]} ${TONE_CLASS[tone]} ${className}`}
+      style={japanese && JAPANESE_FONT ? { ...JAPANESE_FONT, ...style } : style}
+      {...words}
     />
   );
 }

@@ -1,11 +1,10 @@
-import { View } from 'react-native';
-
 import type { Glyph } from '@/theme/glyphs';
 import type { Accent } from '@/theme/palettes';
 
 import { Copy } from './Copy';
 import { GlyphChip } from './GlyphChip';
 import { Panel } from './Panel';
+import { Box } from './primitives';
 
 export interface Figure {
   label: string;
@@ -17,7 +16,7 @@ export interface Figure {
 /** Tiles, two to a row. */
 export function Figures({ figures }: { figures: readonly Figure[] }) {
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <Box className="flex-row flex-wrap gap-3">
       {figures.map(({ label, value, glyph, accent }) => (
         <Panel
           key={label}
@@ -27,14 +26,14 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
           className="min-w-[8rem] grow basis-[40%]"
         >
           <GlyphChip glyph={glyph} accent={accent} />
-          <View>
+          <Box>
             <Copy variant="hero">{value}</Copy>
             <Copy variant="secondary" tone="muted">
               {label}
             </Copy>
-          </View>
+          </Box>
         </Panel>
       ))}
-    </View>
+    </Box>
   );
 }

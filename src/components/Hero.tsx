@@ -1,10 +1,9 @@
-import { Pressable, View } from 'react-native';
-
 import type { Glyph } from '@/theme/glyphs';
 import { shadows } from '@/theme/sizes';
 
 import { Copy } from './Copy';
 import { Icon } from './Icon';
+import { Box, Tappable } from './primitives';
 
 export interface HeroProps {
   glyph: Glyph;
@@ -19,27 +18,27 @@ const LAYOUT = 'flex-row items-center gap-4 rounded-2xl bg-primary p-5';
 export function Hero({ glyph, title, detail, onPress }: HeroProps) {
   const content = (
     <>
-      <View className="h-14 w-14 items-center justify-center rounded-2xl bg-surface">
+      <Box className="h-14 w-14 items-center justify-center rounded-2xl bg-surface">
         <Icon glyph={glyph} tone="primary" size={28} />
-      </View>
-      <View className="flex-1 gap-1">
+      </Box>
+      <Box className="flex-1 gap-1">
         <Copy variant="hero" tone="on-primary">
           {title}
         </Copy>
         <Copy variant="label" tone="on-primary">
           {detail}
         </Copy>
-      </View>
+      </Box>
     </>
   );
   if (!onPress)
     return (
-      <View className={LAYOUT} style={shadows.raised}>
+      <Box className={LAYOUT} style={shadows.raised}>
         {content}
-      </View>
+      </Box>
     );
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className={`${LAYOUT} active:opacity-80`}
@@ -47,6 +46,6 @@ export function Hero({ glyph, title, detail, onPress }: HeroProps) {
     >
       {content}
       <Icon glyph="onward" tone="on-primary" size={26} />
-    </Pressable>
+    </Tappable>
   );
 }

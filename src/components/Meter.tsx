@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './primitives';
 
 interface Props {
   label: string;
@@ -8,7 +8,7 @@ interface Props {
 
 export function Meter({ label, share }: Props) {
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -17,10 +17,10 @@ export function Meter({ label, share }: Props) {
       aria-valuenow={Math.round(share * 100)}
       className="h-2 overflow-hidden rounded-full bg-border"
     >
-      <View
+      <Box
         className={`h-2 rounded-full bg-primary ${share ? 'min-w-2' : ''}`}
         style={{ width: `${share * 100}%` }}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { strings } from '@/strings';
 import type { Glyph } from '@/theme/glyphs';
@@ -8,6 +8,7 @@ import { usePalette } from '@/theme/usePalette';
 import { Copy } from './Copy';
 import { GlyphChip } from './GlyphChip';
 import { Panel } from './Panel';
+import { Box } from './primitives';
 
 interface Props {
   glyph: Glyph;
@@ -21,7 +22,7 @@ interface Props {
 export function Notice({ glyph, title, detail, children }: Props) {
   return (
     <Panel>
-      <View className="items-center gap-2 py-2">
+      <Box className="items-center gap-2 py-2">
         <GlyphChip glyph={glyph} />
         <Copy variant="strong" className="text-center">
           {title}
@@ -31,7 +32,7 @@ export function Notice({ glyph, title, detail, children }: Props) {
             {detail}
           </Copy>
         )}
-      </View>
+      </Box>
       {children}
     </Panel>
   );
@@ -40,21 +41,21 @@ export function Notice({ glyph, title, detail, children }: Props) {
 export function Waiting({ label = strings.common.loading }: { label?: string }) {
   const { primary } = usePalette();
   return (
-    <View role="status" className="items-center gap-3 p-8">
+    <Box role="status" className="items-center gap-3 p-8">
       <ActivityIndicator aria-hidden color={primary} />
       <Copy variant="secondary" tone="muted" className="text-center">
         {label}
       </Copy>
-    </View>
+    </Box>
   );
 }
 
 export function Problem({ message }: { message: string }) {
   return (
-    <View role="alert" className="rounded-xl bg-red-tint p-3">
+    <Box role="alert" className="rounded-xl bg-red-tint p-3">
       <Copy variant="label" tone="red">
         {message}
       </Copy>
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { strings } from '@/strings';
 
 import { GlyphButton } from './GlyphButton';
 import { Problem } from './Notice';
+import { Box } from './primitives';
 import { Row } from './Row';
 
 interface Props {
@@ -32,7 +33,7 @@ export function NumberRow({ label, detail, value, max, onChange }: Props) {
   return (
     <>
       <Row label={label} detail={detail}>
-        <View className="flex-row items-center gap-1">
+        <Box className="flex-row items-center gap-1">
           <GlyphButton
             glyph="less"
             look="tinted"
@@ -58,7 +59,7 @@ export function NumberRow({ label, detail, value, max, onChange }: Props) {
             disabled={value >= max}
             onPress={() => step(1)}
           />
-        </View>
+        </Box>
       </Row>
       {typed && !isValid(typed) ? <Problem message={strings.common.wholeNumber(max)} /> : null}
     </>

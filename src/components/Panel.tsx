@@ -1,13 +1,13 @@
-import { View, type ViewProps } from 'react-native';
-
 import { shadows } from '@/theme/sizes';
 
-export function Panel({ className = '', ...view }: ViewProps) {
+import { Box, type BoxProps } from './primitives';
+
+export function Panel({ className = '', ...box }: BoxProps) {
   return (
-    <View
+    <Box
       className={`gap-3 rounded-2xl border border-border bg-surface p-4 ${className}`}
       style={shadows.panel}
-      {...view}
+      {...box}
     />
   );
 }

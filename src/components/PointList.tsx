@@ -1,10 +1,9 @@
-import { View } from 'react-native';
-
 import type { Glyph } from '@/theme/glyphs';
 import type { Accent } from '@/theme/palettes';
 
 import { Copy } from './Copy';
 import { GlyphChip } from './GlyphChip';
+import { Box } from './primitives';
 
 export interface Point {
   glyph: Glyph;
@@ -14,15 +13,15 @@ export interface Point {
 
 export function PointList({ points, small }: { points: readonly Point[]; small?: boolean }) {
   return (
-    <View className={small ? 'gap-2' : 'gap-4'}>
+    <Box className={small ? 'gap-2' : 'gap-4'}>
       {points.map(({ glyph, accent, text }) => (
-        <View key={text} className="flex-row items-center gap-3">
+        <Box key={text} className="flex-row items-center gap-3">
           <GlyphChip glyph={glyph} accent={accent} />
           <Copy variant={small ? 'secondary' : 'body'} className="flex-1">
             {text}
           </Copy>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

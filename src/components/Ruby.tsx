@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { Copy } from './Copy';
+import { Box } from './primitives';
 
 export interface RubyPart {
   text: string;
@@ -25,11 +24,11 @@ export function Ruby({ words, size, hidesReadings }: Props) {
       : null;
   const centred = size ? 'justify-center' : '';
   return (
-    <View className={`flex-row flex-wrap items-end gap-y-1 ${centred}`}>
+    <Box className={`flex-row flex-wrap items-end gap-y-1 ${centred}`}>
       {words.map((parts, wordIndex) => (
-        <View key={wordIndex} className={`max-w-full flex-row flex-wrap items-end ${centred}`}>
+        <Box key={wordIndex} className={`max-w-full flex-row flex-wrap items-end ${centred}`}>
           {parts.map(({ text, reading, marked }, partIndex) => (
-            <View key={partIndex} className="max-w-full items-center">
+            <Box key={partIndex} className="max-w-full items-center">
               {reading && (
                 <Copy
                   japanese
@@ -51,10 +50,10 @@ export function Ruby({ words, size, hidesReadings }: Props) {
               >
                 {text}
               </Copy>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

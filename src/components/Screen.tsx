@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_CLASS } from '@/theme/classes';
+
+import { Box } from './primitives';
 
 interface Props {
   /** Stay in view, above and below what scrolls. */
@@ -20,13 +22,13 @@ interface Props {
 export function Screen({ header, footer, inTabs, fixed, dense, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View
+    <Box
       className="flex-1 overflow-hidden bg-background"
       style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom }}
     >
-      {header && <View className={`${COLUMN_CLASS} gap-3 px-4 pt-2`}>{header}</View>}
+      {header && <Box className={`${COLUMN_CLASS} gap-3 px-4 pt-2`}>{header}</Box>}
       {fixed ? (
-        <View className={`${COLUMN_CLASS} flex-1`}>{children}</View>
+        <Box className={`${COLUMN_CLASS} flex-1`}>{children}</Box>
       ) : (
         <ScrollView
           tabIndex={0}
@@ -37,7 +39,7 @@ export function Screen({ header, footer, inTabs, fixed, dense, children }: Props
           {children}
         </ScrollView>
       )}
-      {footer && <View className={`${COLUMN_CLASS} gap-2 px-4 pb-3 pt-2`}>{footer}</View>}
-    </View>
+      {footer && <Box className={`${COLUMN_CLASS} gap-2 px-4 pb-3 pt-2`}>{footer}</Box>}
+    </Box>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Copy } from './Copy';
+import { Box } from './primitives';
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Copy variant="section" role="heading" aria-level={2}>
         {title}
       </Copy>
       {children}
-    </View>
+    </Box>
   );
 }

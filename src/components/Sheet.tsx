@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/strings';
@@ -7,6 +7,7 @@ import { COLUMN_CLASS } from '@/theme/classes';
 
 import { Copy } from './Copy';
 import { GlyphButton } from './GlyphButton';
+import { Box } from './primitives';
 import { ToastOutlet } from './Toast';
 
 interface Props {
@@ -26,23 +27,23 @@ export function Sheet({ title, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View className="flex-1 justify-end bg-scrim">
-        <View
+      <Box className="flex-1 justify-end bg-scrim">
+        <Box
           className={`${COLUMN_CLASS} z-10 max-h-[88%] rounded-t-2xl bg-background`}
           style={{ paddingBottom: bottom }}
         >
-          <View className="flex-row items-center pl-4 pr-2 pt-2">
+          <Box className="flex-row items-center pl-4 pr-2 pt-2">
             <Copy variant="section" role="heading" className="flex-1">
               {title}
             </Copy>
             <GlyphButton glyph="close" label={strings.common.close} onPress={onClose} />
-          </View>
+          </Box>
           <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
             {children}
           </ScrollView>
-        </View>
+        </Box>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-      </View>
+      </Box>
       <ToastOutlet />
     </Modal>
   );

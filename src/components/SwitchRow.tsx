@@ -1,8 +1,9 @@
-import { Platform, Switch, View } from 'react-native';
+import { Platform, Switch } from 'react-native';
 
 import { palettes } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 
+import { Box } from './primitives';
 import { Row } from './Row';
 
 interface Props {
@@ -19,7 +20,7 @@ export function SwitchRow({ label, detail, value, onChange }: Props) {
   const { primary, muted } = usePalette();
   return (
     <Row label={label} detail={detail}>
-      <View className="min-h-11 justify-center">
+      <Box className="min-h-11 justify-center">
         <Switch
           aria-label={label}
           value={value}
@@ -30,7 +31,7 @@ export function SwitchRow({ label, detail, value, onChange }: Props) {
           className="web:h-6 web:w-12"
           {...WEB_THUMB}
         />
-      </View>
+      </Box>
     </Row>
   );
 }

@@ -1,10 +1,11 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { shadows } from '@/theme/sizes';
 
 import { Copy } from './Copy';
+import { Box } from './primitives';
 
 const SHOWN_MS = 5000;
 
@@ -23,8 +24,8 @@ export function ToastOutlet() {
   const { top } = useSafeAreaInsets();
   if (!message) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 60 }}>
-      <View
+    <Box className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 60 }}>
+      <Box
         role="alert"
         className="rounded-xl border border-amber bg-amber-tint px-4 py-3"
         style={shadows.raised}
@@ -32,7 +33,7 @@ export function ToastOutlet() {
         <Copy variant="label" tone="amber">
           {message}
         </Copy>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

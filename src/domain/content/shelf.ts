@@ -38,7 +38,9 @@ export const decksOfLevel = (shelf: Shelf, level: Level): Shelf =>
 export const deckByItem = memoize((shelf: Shelf): ReadonlyMap<string, ShelfEntry> => {
   const index = new Map<string, ShelfEntry>();
   for (const entry of shelf) {
-    for (const id of entry.itemIds) if (entry.installed || !index.has(id)) index.set(id, entry);
+    entry.itemIds.forEach((id) => {
+      if (entry.installed || !index.has(id)) index.set(id, entry);
+    });
   }
   return index;
 });

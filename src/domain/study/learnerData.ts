@@ -60,3 +60,18 @@ export interface LearnerData {
   bookmarks: ReadonlyMap<string, LocalBookmark>;
   shelf: Shelf;
 }
+
+/** Until the schedule and the list of decks have arrived, any figure would be untrue. */
+export const hasArrived = ({ profile, shelf }: LearnerData): boolean =>
+  profile.hasSchedule && shelf.length > 0;
+
+const studyProfile = ({ profile: { settings, tuning, hasSchedule } }: LearnerData): string =>
+  JSON.stringify([settings, tuning, hasSchedule]);
+
+/** True when only bookkeeping differs, as after a sync that brought nothing new. */
+export function isSameForStudy(one: LearnerData, other: LearnerData): boolean {
+  return (
+    (['cards', 'days', 'unsynced', 'shelf'] as const).every((key) => one[key] === other[key]) &&
+    studyProfile(one) === studyProfile(other)
+  );
+}

@@ -25,8 +25,16 @@ export const reviewsToday = (days: Days, now: number): number => reviewsOn(days,
 /** Days in a row with an answer. A streak that ended yesterday survives until today ends. */
 export function streakAt(days: Days, now: number): number {
   const last = dayNumberAt(now) - (reviewsToday(days, now) ? 0 : 1);
+  const lastDate = dateOfDayNumber(last);
+  const studied = [...days.values()]
+    .filter(({ date, reviews }) => reviews && date <= lastDate)
+    .map(({ date }) => date)
+    .sort();
+  // A binary search, since a streak can be years long: n dates span n days only without a gap.
   let length = 0;
-  while (reviewsOn(days, last - length)) length++;
+  for (let step = 2 ** Math.floor(Math.log2(studied.length)); step >= 1; step /= 2) {
+    if (studied.at(-length - step) === dateOfDayNumber(last + 1 - length - step)) length += step;
+  }
   return length;
 }
 
@@ -60,10 +68,11 @@ export function forecastAt({ cards, shelf }: ShelvedCards, now: number): Forecas
     count: 0,
   }));
   const decks = deckByItem(shelf);
-  for (const { itemId, due } of cards.values()) {
-    const day = days.find(({ end }) => due < end);
-    if (day && decks.has(itemId)) day.count++;
-  }
+  const horizon = midnight(FORECAST_DAYS);
+  cards.forEach(({ itemId, due }) => {
+    const day = due < horizon && decks.has(itemId) && days.find(({ end }) => due < end);
+    if (day) day.count++;
+  });
   return days;
 }
 
@@ -86,11 +95,11 @@ export function progressByLevel(
     const progress = { level, total: 0, started: 0, mastered: 0 };
     for (const { itemIds } of decksOfLevel(shelf, level)) {
       progress.total += itemIds.length;
-      for (const itemId of itemIds) {
+      itemIds.forEach((itemId) => {
         const card = cards.get(itemId);
         if (card) progress.started++;
         if (card && isMastered(card)) progress.mastered++;
-      }
+      });
     }
     return progress;
   });

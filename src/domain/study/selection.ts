@@ -2,9 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Settings } from '@/domain/account/settings';
+import { itemIdOf } from '@/domain/collections';
 import { type Level, LEVELS } from '@/domain/content/levels';
 import { deckByItem, decksOfLevel, isLevelInstalled, type Shelf } from '@/domain/content/shelf';
-import { memoize } from '@/domain/memoize';
 import { retrievability } from '@/domain/scheduling/memoryModel';
 import type { CardState } from '@/domain/scheduling/records';
 
@@ -35,39 +35,31 @@ export function poolOf(data: LearnerData): StudyPool {
   return { cards: scheduleOf(data).cards, shelf: data.shelf, settings: data.profile.settings };
 }
 
-/** A level's decks merged by how far through each an item is, which spreads grammar among words. */
-function* teachingOrder(decks: Shelf): Generator<string> {
-  const queues = decks
-    .map(({ itemIds }) => ({ itemIds, taken: 0 }))
-    .filter(({ itemIds }) => itemIds.length);
-  const position = ({ itemIds, taken }: (typeof queues)[number]): number =>
-    (taken + 0.5) / itemIds.length;
-  while (queues.length) {
-    const next = queues.reduce((first, queue) =>
-      position(queue) < position(first) ? queue : first,
-    );
-    const itemId = next.itemIds[next.taken++];
-    if (itemId === undefined) return;
-    yield itemId;
+/**
+ * A level's unseen items, its decks merged by how far through each an item is. That spreads
+ * grammar among the words.
+ */
+function unseenIn(decks: Shelf, cards: StudyPool['cards'], limit: number): string[] {
+  const unseen: { itemId: string; position: number }[] = [];
+  for (const { itemIds } of decks) {
+    const enough = unseen.length + limit;
+    itemIds.some((itemId, index) => {
+      if (!cards.has(itemId)) unseen.push({ itemId, position: (index + 0.5) / itemIds.length });
+      return unseen.length >= enough;
+    });
   }
+  return unseen.sort((a, b) => a.position - b.position).map(itemIdOf);
 }
 
-const orderOfLevels = memoize<Shelf, Map<Level, string[]>>(() => new Map());
-
 function freshItems({ cards, shelf, settings }: StudyPool, allowance: number): string[] {
-  const fresh: string[] = [];
-  const orders = orderOfLevels(shelf);
+  // An item that has moved to another deck is in both until both are updated.
+  const fresh = new Set<string>();
   for (const level of LEVELS) {
+    if (fresh.size >= allowance) break;
     if (!settings.activeLevels.includes(level) || !isLevelInstalled(shelf, level)) continue;
-    if (fresh.length >= allowance) break;
-    const order = orders.get(level) ?? [...teachingOrder(decksOfLevel(shelf, level))];
-    orders.set(level, order);
-    for (const itemId of order) {
-      if (fresh.length >= allowance) break;
-      if (!cards.has(itemId) && !fresh.includes(itemId)) fresh.push(itemId);
-    }
+    for (const itemId of unseenIn(decksOfLevel(shelf, level), cards, allowance)) fresh.add(itemId);
   }
-  return fresh;
+  return [...fresh].slice(0, allowance);
 }
 
 export function workloadAt(pool: StudyPool, now: number): Workload {
@@ -80,16 +72,16 @@ export function workloadAt(pool: StudyPool, now: number): Workload {
   let laterToday = 0;
   let startedToday = 0;
 
-  for (const card of pool.cards.values()) {
+  pool.cards.forEach((card) => {
     const deck = decks.get(card.itemId);
-    if (!deck) continue;
+    if (!deck) return;
     if (card.firstReview >= today && card.firstReview < tomorrow) startedToday++;
     if (card.due > now) {
       nextDue = Math.min(nextDue ?? card.due, card.due);
       if (card.due < tomorrow) laterToday++;
     } else if (deck.installed) due.push(card);
     else dueElsewhere.set(deck.latest.level, (dueElsewhere.get(deck.latest.level) ?? 0) + 1);
-  }
+  });
   const fresh = freshItems(pool, pool.settings.dailyNewLimit - startedToday);
   return { due, dueElsewhere, fresh, nextDue, laterToday };
 }
@@ -97,10 +89,14 @@ export function workloadAt(pool: StudyPool, now: number): Workload {
 /** Due cards, least likely to be recalled first, then new ones. */
 export function pickRound(pool: StudyPool, now: number): string[] {
   const { due, fresh } = workloadAt(pool, now);
+  const recalls = new Float64Array(due.map((card) => retrievability(card, now)));
+  // Sorting bare numbers is quick, and spares sorting a backlog of thousands of cards.
+  const highest = recalls.slice().sort()[ROUND_SIZE - 1] ?? 1;
   const reviews = due
+    .filter((_, index) => (recalls[index] as number) <= highest)
     .map((card) => ({ itemId: card.itemId, recall: retrievability(card, now) }))
     .sort((a, b) => a.recall - b.recall || (a.itemId < b.itemId ? -1 : 1))
     .slice(0, ROUND_SIZE)
-    .map(({ itemId }) => itemId);
+    .map(itemIdOf);
   return [...reviews, ...fresh].slice(0, ROUND_SIZE);
 }

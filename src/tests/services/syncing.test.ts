@@ -196,8 +196,8 @@ describe('downloads', () => {
     const { values } = phone.platform.store;
     for (const key of values.keys()) if (key.startsWith('files/')) values.delete(key);
     await phone.restart();
-    expect(await phone.account.library.all()).toEqual([]);
+    expect(await phone.account.library.find()).toEqual([]);
     await settle();
-    expect(await phone.account.library.all()).toHaveLength(33);
+    expect(await phone.account.library.find()).toHaveLength(33);
   });
 });

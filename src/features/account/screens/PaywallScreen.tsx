@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
@@ -9,6 +8,7 @@ import { Heading } from '@/components/Heading';
 import { Icon } from '@/components/Icon';
 import { Notice, Problem, Waiting } from '@/components/Notice';
 import { type Point, PointList } from '@/components/PointList';
+import { Box, Tappable } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import type { Plan } from '@/domain/account/entitlement';
 import { useStoreActions } from '@/features/account/hooks/useStoreActions';
@@ -32,18 +32,18 @@ function PlanOption({
   onPress(): void;
 }) {
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-2xl border-2 p-4 active:opacity-70 ${isChosen ? 'border-primary bg-primary-tint' : 'border-border bg-surface'}`}
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         <Copy variant="section">{paywall.plan[plan.period]}</Copy>
         <Copy tone="muted">{paywall.price(plan.price, plan.period)}</Copy>
-      </View>
+      </Box>
       {isChosen && <Icon glyph="done" tone="primary" size={24} />}
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -90,7 +90,7 @@ export function PaywallScreen() {
         </Notice>
       )}
       {plans.data && (
-        <View role="radiogroup" aria-label={paywall.plans} className="gap-3">
+        <Box role="radiogroup" aria-label={paywall.plans} className="gap-3">
           {plans.data.map((plan) => (
             <PlanOption
               key={plan.productId}
@@ -99,7 +99,7 @@ export function PaywallScreen() {
               onPress={() => setPicked(plan.productId)}
             />
           ))}
-        </View>
+        </Box>
       )}
       <Copy variant="secondary" tone="muted">
         {paywall.localStore}

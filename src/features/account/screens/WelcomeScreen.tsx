@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { Copy } from '@/components/Copy';
 import { Problem } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { type Point, PointList } from '@/components/PointList';
+import { Box } from '@/components/primitives';
 import { Ruby } from '@/components/Ruby';
 import { Screen } from '@/components/Screen';
 import { useSession } from '@/features/shell/hooks/useSession';
@@ -48,23 +48,23 @@ export function WelcomeScreen() {
         </>
       }
     >
-      <View className="grow justify-center gap-8">
-        <View className="-rotate-3 self-center">
+      <Box className="grow justify-center gap-8">
+        <Box className="-rotate-3 self-center">
           <Panel className="items-center px-8 py-8">
             <Ruby words={SAMPLE_WORD} size={52} />
             <Copy tone="muted">{welcome.sampleMeaning}</Copy>
           </Panel>
-        </View>
-        <View className="gap-1">
+        </Box>
+        <Box className="gap-1">
           <Copy variant="page" role="heading" className="text-center">
             {strings.common.appName}
           </Copy>
           <Copy tone="muted" className="text-center">
             {welcome.pitch}
           </Copy>
-        </View>
+        </Box>
         <PointList points={POINTS} />
-      </View>
+      </Box>
     </Screen>
   );
 }

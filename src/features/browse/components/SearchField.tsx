@@ -1,7 +1,8 @@
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { GlyphButton } from '@/components/GlyphButton';
 import { Icon } from '@/components/Icon';
+import { Box } from '@/components/primitives';
 import { strings } from '@/strings';
 import { usePalette } from '@/theme/usePalette';
 
@@ -10,7 +11,7 @@ const { browse } = strings;
 export function SearchField({ query, onChange }: { query: string; onChange(query: string): void }) {
   const { muted } = usePalette();
   return (
-    <View className="flex-row items-center gap-2 rounded-xl border border-border bg-surface pl-3">
+    <Box className="flex-row items-center gap-2 rounded-xl border border-border bg-surface pl-3">
       <Icon glyph="search" tone="muted" />
       <TextInput
         role="searchbox"
@@ -28,6 +29,6 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
       {query !== '' && (
         <GlyphButton glyph="close" label={browse.clearSearch} onPress={() => onChange('')} />
       )}
-    </View>
+    </Box>
   );
 }

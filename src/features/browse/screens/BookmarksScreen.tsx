@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 
 import { GlyphButton } from '@/components/GlyphButton';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
+import { Box } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { bookmarkedIds } from '@/domain/account/bookmarks';
 import { writtenForm } from '@/domain/content/items';
@@ -32,22 +32,22 @@ export function BookmarksScreen() {
     <Screen
       fixed
       header={
-        <View className="pb-3">
+        <Box className="pb-3">
           <Heading title={browse.bookmarks} onBack={goBack} />
-        </View>
+        </Box>
       }
     >
       <ItemList
         data={items}
         renderItem={({ item }) => (
-          <View className="flex-row items-center border-b border-border">
+          <Box className="flex-row items-center border-b border-border">
             <ItemRow item={item} />
             <GlyphButton
               glyph="remove"
               label={browse.removeBookmark(writtenForm(item))}
               onPress={() => account.setBookmarked(item.id, false).catch(reportFailure)}
             />
-          </View>
+          </Box>
         )}
         ListHeaderComponent={
           <MissingLevels levels={levels} reasonFor={() => browse.bookmarksElsewhere} />

@@ -1,13 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
 import { Copy } from '@/components/Copy';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
+import { Box } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { DECK_KINDS, type DeckKind } from '@/domain/content/decks';
 import { isGrammar, isKana, isVocab, type Item, levelOf } from '@/domain/content/items';
@@ -34,13 +34,13 @@ const KANA_LEVELS = ['KANA'] as const;
 
 function renderRow({ item }: { item: Item }) {
   return (
-    <View className="border-b border-border">
+    <Box className="border-b border-border">
       <ItemRow item={item}>
         <Copy variant="caption" tone="muted">
           {isKana(item) ? strings.item.captions[item.script] : item.level}
         </Copy>
       </ItemRow>
-    </View>
+    </Box>
   );
 }
 
@@ -78,7 +78,7 @@ export function BrowseScreen() {
       inTabs
       fixed
       header={
-        <View className="gap-2 py-2">
+        <Box className="gap-2 py-2">
           <Heading title={browse.title}>
             <Button
               compact
@@ -105,7 +105,7 @@ export function BrowseScreen() {
               onPress={setFilter}
             />
           )}
-        </View>
+        </Box>
       }
     >
       <ItemList
@@ -120,7 +120,7 @@ export function BrowseScreen() {
             <Notice glyph="search" title={browse.noMatches} detail={browse.noMatchesDetail} />
           ) : null
         }
-        ListFooterComponent={isSearching ? <View className="pt-3">{downloads}</View> : null}
+        ListFooterComponent={isSearching ? <Box className="pt-3">{downloads}</Box> : null}
       />
     </Screen>
   );

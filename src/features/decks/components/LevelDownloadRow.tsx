@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Meter } from '@/components/Meter';
+import { Box } from '@/components/primitives';
 import { Row } from '@/components/Row';
 import type { Level } from '@/domain/content/levels';
 import { levelDownload } from '@/domain/content/shelf';
@@ -37,7 +37,7 @@ export function LevelDownloadRow({ level, reason = text.prompt, removable }: Pro
   const action = ACTIONS[state];
 
   return (
-    <View role="group" aria-label={text.progress(name)} className="gap-2">
+    <Box role="group" aria-label={text.progress(name)} className="gap-2">
       <Row
         label={sizeBytes ? `${name} · ${text.size(sizeBytes)}` : name}
         detail={state === 'none' ? reason : text.states[state]}
@@ -61,6 +61,6 @@ export function LevelDownloadRow({ level, reason = text.prompt, removable }: Pro
         )}
       </Row>
       {state === 'downloading' && <Meter label={text.progress(name)} share={progress} />}
-    </View>
+    </Box>
   );
 }

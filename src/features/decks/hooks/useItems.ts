@@ -11,7 +11,8 @@ export function useItems(itemIds?: readonly string[]): Item[] | undefined {
   );
   return useQuery({
     queryKey: ['items', files, itemIds],
-    queryFn: () => (itemIds ? library.find(itemIds) : library.all()),
+    queryFn: () => library.find(itemIds),
+    initialData: () => library.atHand(itemIds),
     staleTime: Infinity,
     gcTime: 0,
     placeholderData: keepPreviousData,

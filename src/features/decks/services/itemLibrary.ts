@@ -1,15 +1,39 @@
 import type { DeckFile } from '@/domain/content/decks';
 import type { Item } from '@/domain/content/items';
 import { LEVELS } from '@/domain/content/levels';
-import { deckByItem, decksOfLevel, type ShelfEntry } from '@/domain/content/shelf';
+import { deckByItem, decksOfLevel, type Shelf, type ShelfEntry } from '@/domain/content/shelf';
 import type { DeckFileStore } from '@/domain/ports/storage';
 import type { Learner } from '@/state/learner';
 
 type ItemsById = ReadonlyMap<string, Item>;
+type InstalledDeck = ShelfEntry & { installed: { localPath: string } };
+
+interface OpenDeck {
+  localPath: string;
+  reading: Promise<ItemsById>;
+  items?: ItemsById;
+}
+
+function decksHolding(shelf: Shelf, itemIds?: readonly string[]): InstalledDeck[] {
+  const entries = itemIds
+    ? [...new Set(itemIds.map((id) => deckByItem(shelf).get(id)))]
+    : LEVELS.flatMap((level) => decksOfLevel(shelf, level));
+  return entries.filter((entry): entry is InstalledDeck => Boolean(entry?.installed));
+}
+
+function itemsIn(
+  shelf: Shelf,
+  decks: ReadonlyMap<ShelfEntry | undefined, ItemsById | undefined>,
+  itemIds?: readonly string[],
+): Item[] {
+  return itemIds
+    ? itemIds.flatMap((id) => decks.get(deckByItem(shelf).get(id))?.get(id) ?? [])
+    : [...decks.values()].flatMap((items) => [...(items?.values() ?? [])]);
+}
 
 /** Reads the items of the decks on the device. A file is opened when first needed, and once. */
 export class ItemLibrary {
-  private readonly opened = new Map<string, { localPath: string; items: Promise<ItemsById> }>();
+  private readonly opened = new Map<string, OpenDeck>();
 
   constructor(
     private readonly learner: Learner,
@@ -17,31 +41,42 @@ export class ItemLibrary {
     private readonly onUnreadable: (deckId: string) => void,
   ) {}
 
-  /** In the order asked for, without those that are removed or not on the device. */
-  async find(itemIds: readonly string[]): Promise<Item[]> {
-    const decks = deckByItem(this.learner.data.shelf);
-    const items = await Promise.all(
-      itemIds.map(async (id) => (await this.open(decks.get(id)))?.get(id)),
+  /**
+   * The named items in that order, without those that are removed or not on the device. With no
+   * names, every item in teaching order.
+   */
+  async find(itemIds?: readonly string[]): Promise<Item[]> {
+    const { shelf } = this.learner.data;
+    const decks = new Map<ShelfEntry, ItemsById | undefined>();
+    // One file at a time, so that touches get through.
+    for (const entry of decksHolding(shelf, itemIds)) decks.set(entry, await this.open(entry));
+    return itemsIn(shelf, decks, itemIds);
+  }
+
+  /** As `find`, but at once, or undefined when a file has yet to be read. */
+  atHand(itemIds?: readonly string[]): Item[] | undefined {
+    const { shelf } = this.learner.data;
+    const decks = new Map(
+      decksHolding(shelf, itemIds).map((entry) => [entry, this.current(entry)?.items]),
     );
-    return items.filter((item) => item !== undefined);
+    return [...decks.values()].every(Boolean) ? itemsIn(shelf, decks, itemIds) : undefined;
   }
 
-  /** Every item on the device, in teaching order. One file at a time, so that touches get through. */
-  async all(): Promise<Item[]> {
-    const decks: Item[][] = [];
-    for (const entry of LEVELS.flatMap((level) => decksOfLevel(this.learner.data.shelf, level))) {
-      decks.push([...((await this.open(entry))?.values() ?? [])]);
-    }
-    return decks.flat();
+  private current({ latest, installed }: InstalledDeck): OpenDeck | undefined {
+    const deck = this.opened.get(latest.id);
+    return deck?.localPath === installed.localPath ? deck : undefined;
   }
 
-  private open(entry: ShelfEntry | undefined): Promise<ItemsById> | undefined {
-    if (!entry?.installed) return undefined;
-    const { id } = entry.latest;
+  private open(entry: InstalledDeck): Promise<ItemsById> {
+    const current = this.current(entry);
+    if (current) return current.reading;
     const { localPath } = entry.installed;
-    if (this.opened.get(id)?.localPath !== localPath)
-      this.opened.set(id, { localPath, items: this.read(id, localPath) });
-    return this.opened.get(id)?.items;
+    const deck: OpenDeck = {
+      localPath,
+      reading: this.read(entry.latest.id, localPath).then((items) => (deck.items = items)),
+    };
+    this.opened.set(entry.latest.id, deck);
+    return deck.reading;
   }
 
   private async read(deckId: string, localPath: string): Promise<ItemsById> {

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { ChartText } from '@/components/ChartText';
+import { Box } from '@/components/primitives';
 import { type CurvePoint, recallOverTime } from '@/domain/scheduling/explain';
 import { retrievability, TARGET_RETENTION, type Weights } from '@/domain/scheduling/memoryModel';
 import type { CardState, ReviewLog } from '@/domain/scheduling/records';
@@ -38,7 +38,7 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
   const { percent } = strings.common;
 
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={strings.memory.curve(answers.length, percent(retrievability(card, now)))}
@@ -97,6 +97,6 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
           {strings.when.date(end)}
         </ChartText>
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -1,25 +1,24 @@
-import { Pressable } from 'react-native';
-
 import { Copy } from '@/components/Copy';
 import { Panel } from '@/components/Panel';
+import { Tappable } from '@/components/primitives';
 import { Ruby } from '@/components/Ruby';
 import { Section } from '@/components/Section';
 import type { VocabItem } from '@/domain/content/items';
 import { inflect } from '@/domain/japanese/conjugation';
 import { alignReading } from '@/domain/japanese/ruby';
 import { spokenWord } from '@/domain/japanese/speech';
-import { useSpeech } from '@/features/items/hooks/useSpeech';
+import { useSpeak } from '@/features/items/hooks/useSpeech';
 import { strings } from '@/strings';
 
 export function Forms({ item }: { item: VocabItem }) {
-  const { speak } = useSpeech();
+  const speak = useSpeak();
   const forms = inflect(item);
   if (!forms.length) return null;
   return (
     <Section title={strings.item.forms}>
       <Panel>
         {forms.map(({ form, written, reading }) => (
-          <Pressable
+          <Tappable
             key={form}
             role="button"
             aria-label={`${strings.item.formNames[form]}: ${written}`}
@@ -28,7 +27,7 @@ export function Forms({ item }: { item: VocabItem }) {
           >
             <Copy tone="muted">{strings.item.formNames[form]}</Copy>
             <Ruby words={[alignReading(written, reading)]} />
-          </Pressable>
+          </Tappable>
         ))}
       </Panel>
     </Section>

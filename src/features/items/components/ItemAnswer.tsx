@@ -1,6 +1,5 @@
-import { Pressable, View } from 'react-native';
-
 import { Copy } from '@/components/Copy';
+import { Box, Tappable } from '@/components/primitives';
 import {
   isGrammar,
   isKana,
@@ -11,7 +10,7 @@ import {
 } from '@/domain/content/items';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import { spokenWord } from '@/domain/japanese/speech';
-import { useSpeech } from '@/features/items/hooks/useSpeech';
+import { useSpeak } from '@/features/items/hooks/useSpeech';
 import { strings } from '@/strings';
 
 import { Example } from './Example';
@@ -21,42 +20,42 @@ import { SpeakButton } from './SpeakButton';
 
 function Fact({ name, value }: { name: string; value: string }) {
   return (
-    <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
+    <Box className="flex-row flex-wrap items-baseline justify-center gap-x-2">
       <Copy variant="secondary" tone="muted">
         {name}
       </Copy>
       <Copy japanese variant="strong" className="shrink text-center">
         {value}
       </Copy>
-    </View>
+    </Box>
   );
 }
 
 /** All that a card teaches: its back in a round, and the top of its own screen. */
 export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boolean }) {
-  const { speak } = useSpeech();
+  const speak = useSpeak();
   const spoken = spokenWord(item);
   return (
-    <View className="gap-2">
-      <Pressable
+    <Box className="gap-2">
+      <Tappable
         role="button"
         aria-label={strings.item.listenTo(writtenForm(item))}
         onPress={() => speak(spoken)}
         className="self-center active:opacity-60"
       >
         <Headword item={item} largest={44} />
-      </Pressable>
+      </Tappable>
       {showsRomaji && !isKana(item) && (
         <Copy tone="muted" className="text-center italic">
           {itemRomaji(item)}
         </Copy>
       )}
-      <View className="flex-row items-center justify-center gap-3">
+      <Box className="flex-row items-center justify-center gap-3">
         <Copy variant={isKana(item) ? 'page' : 'section'} className="shrink text-center">
           {meaningOf(item)}
         </Copy>
         <SpeakButton text={spoken} />
-      </View>
+      </Box>
       {isVocab(item) && <Labels labels={item.partOfSpeech} />}
       {isVocab(item) && item.plainForm && (
         <Fact name={strings.item.plainForm} value={item.plainForm} />
@@ -64,6 +63,6 @@ export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boo
       {isGrammar(item) && <Fact name={strings.item.structure} value={item.structure} />}
       {!isKana(item) && item.hint && <Fact name={strings.item.hint} value={item.hint} />}
       {!isKana(item) && <Example item={item} showsRomaji={showsRomaji} />}
-    </View>
+    </Box>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { Copy } from '@/components/Copy';
+import { Box, Tappable } from '@/components/primitives';
 import { type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
 import { openItem } from '@/features/shell/navigation';
 
 export function WordWithReading({ item }: { item: Item }) {
   const reading = kanaBeside(item);
   return (
-    <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+    <Box className="shrink flex-row flex-wrap items-baseline gap-x-2">
       <Copy japanese variant="large">
         {writtenForm(item)}
       </Copy>
@@ -17,25 +17,25 @@ export function WordWithReading({ item }: { item: Item }) {
           {reading}
         </Copy>
       )}
-    </View>
+    </Box>
   );
 }
 
 /** Opens the item. `children` are shown at the end of the row. */
 export function ItemRow({ item, children }: { item: Item; children?: ReactNode }) {
   return (
-    <Pressable
+    <Tappable
       role="link"
       onPress={() => openItem(item.id)}
       className="min-h-14 shrink grow flex-row items-center gap-3 py-2 active:opacity-60"
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         <WordWithReading item={item} />
-        <Copy variant="secondary" tone="muted" numberOfLines={2}>
+        <Copy variant="secondary" tone="muted" className="line-clamp-2">
           {meaningOf(item)}
         </Copy>
-      </View>
+      </Box>
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

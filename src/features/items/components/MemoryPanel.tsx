@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
+import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
@@ -103,7 +104,11 @@ export function MemoryPanel({ itemId }: { itemId: string }) {
         </Copy>
         {isWhole && <ForgettingCurve card={card} answers={answers} weights={weights} now={now} />}
       </Panel>
-      {answers && <PastAnswers answers={answers} isWhole={isWhole} />}
+      {answers && (
+        <DrawnLater>
+          <PastAnswers answers={answers} isWhole={isWhole} />
+        </DrawnLater>
+      )}
     </Section>
   );
 }

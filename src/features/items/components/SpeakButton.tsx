@@ -1,5 +1,5 @@
 import { GlyphButton } from '@/components/GlyphButton';
-import { useSpeech } from '@/features/items/hooks/useSpeech';
+import { useHasVoice, useSpeak } from '@/features/items/hooks/useSpeech';
 import { strings } from '@/strings';
 
 /** Hidden when the device has no Japanese voice. */
@@ -10,8 +10,8 @@ export function SpeakButton({
   text: string;
   label?: string;
 }) {
-  const { hasVoice, speak } = useSpeech();
-  return hasVoice ? (
+  const speak = useSpeak();
+  return useHasVoice() ? (
     <GlyphButton glyph="speak" look="tinted" label={label} onPress={() => speak(text)} />
   ) : null;
 }

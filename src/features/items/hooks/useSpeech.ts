@@ -7,22 +7,25 @@ import { strings } from '@/strings';
 const VOICE_KEY = ['japaneseVoice'];
 const LOOK_AGAIN_MS = 5000;
 
-export function useSpeech(): { hasVoice: boolean; speak(text: string): void } {
+export function useHasVoice(): boolean {
   const { speaker } = useSession().platform;
-  const queries = useQueryClient();
-  const { data: hasVoice = false } = useQuery({
+  const { data } = useQuery({
     queryKey: VOICE_KEY,
     queryFn: () => speaker.hasJapaneseVoice(),
     staleTime: Infinity,
     // A voice list can fill late, and the learner may install a voice and come back.
     refetchInterval: ({ state }) => (state.data ? false : LOOK_AGAIN_MS),
   });
-  return {
-    hasVoice,
-    speak: async (text) => {
-      const wasSpoken = await speaker.speak(text).catch(() => false);
-      queries.setQueryData(VOICE_KEY, wasSpoken);
-      if (!wasSpoken) showToast(strings.item.noVoice);
-    },
+  return data ?? false;
+}
+
+/** Reads a text aloud, or says how to install a voice. */
+export function useSpeak(): (text: string) => void {
+  const { speaker } = useSession().platform;
+  const queries = useQueryClient();
+  return async (text) => {
+    const wasSpoken = await speaker.speak(text).catch(() => false);
+    queries.setQueryData(VOICE_KEY, wasSpoken);
+    if (!wasSpoken) showToast(strings.item.noVoice);
   };
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { BelowTheFold } from '@/components/BelowTheFold';
+import { DrawnLater } from '@/components/DrawnLater';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
@@ -62,7 +62,7 @@ export function ItemScreen() {
           </Panel>
           {isVocab(item) && item.pairId && <Partner pairId={item.pairId} />}
           <MemoryPanel itemId={item.id} />
-          <BelowTheFold>{isVocab(item) && <Forms item={item} />}</BelowTheFold>
+          <DrawnLater>{isVocab(item) && <Forms item={item} />}</DrawnLater>
         </>
       )}
     </Screen>

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { ChartText } from '@/components/ChartText';
+import { Box } from '@/components/primitives';
 import type { ForecastDay } from '@/domain/study/progress';
 import { strings } from '@/strings';
 import { usePalette } from '@/theme/usePalette';
@@ -21,7 +21,7 @@ export function ForecastChart({ days }: { days: readonly ForecastDay[] }) {
     progress.forecastDay(index ? when.weekday(start) : progress.today, count),
   );
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={`${progress.forecast}. ${spoken.join('; ')}`}
@@ -54,6 +54,6 @@ export function ForecastChart({ days }: { days: readonly ForecastDay[] }) {
           );
         })}
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -1,16 +1,15 @@
-import { View } from 'react-native';
-
-import { BelowTheFold } from '@/components/BelowTheFold';
+import { DrawnLater } from '@/components/DrawnLater';
 import { Copy } from '@/components/Copy';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
+import { Box } from '@/components/primitives';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TARGET_RETENTION } from '@/domain/scheduling/memoryModel';
-import type { LearnerData } from '@/domain/study/learnerData';
+import { hasArrived, type LearnerData } from '@/domain/study/learnerData';
 import {
   forecastAt,
   type LevelProgress,
@@ -29,7 +28,7 @@ const { progress, common } = strings;
 const RECALL_DAYS = 30;
 
 function figuresAt(data: LearnerData, now: number) {
-  if (!data.profile.hasSchedule || !data.shelf.length) return null;
+  if (!hasArrived(data)) return null;
   const pool = poolOf(data);
   const { days } = scheduleOf(data);
   return {
@@ -43,7 +42,7 @@ function figuresAt(data: LearnerData, now: number) {
 function Mastery({ level, mastered, total }: LevelProgress) {
   const share = total && mastered / total;
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Row label={common.level(level)}>
         {/* Rounded down, so that 100% means every card. */}
         <Copy
@@ -52,7 +51,7 @@ function Mastery({ level, mastered, total }: LevelProgress) {
         >{`${progress.mastered(mastered, total)} · ${common.percent(total && Math.floor((mastered * 100) / total) / 100)}`}</Copy>
       </Row>
       <Meter label={progress.masteryOf(common.level(level))} share={share} />
-    </View>
+    </Box>
   );
 }
 
@@ -73,7 +72,7 @@ function Report({
           </Copy>
         </Panel>
       </Section>
-      <View className="gap-3">
+      <Box className="gap-3">
         <Figures
           figures={[
             {
@@ -93,8 +92,8 @@ function Report({
         <Copy variant="secondary" tone="muted">
           {progress.recallDetail(recalled, recallTests, TARGET_RETENTION)}
         </Copy>
-      </View>
-      <BelowTheFold>
+      </Box>
+      <DrawnLater>
         <Section title={progress.mastery}>
           <Panel>
             {levels.map((level) => (
@@ -105,7 +104,7 @@ function Report({
             </Copy>
           </Panel>
         </Section>
-      </BelowTheFold>
+      </DrawnLater>
     </>
   );
 }

@@ -1,9 +1,10 @@
 import type { ComponentProps } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { Choice } from '@/components/Choice';
 import { Copy } from '@/components/Copy';
 import { Panel } from '@/components/Panel';
+import { Box } from '@/components/primitives';
 import { WIDGET_INTERVALS_MIN, WIDGET_SOURCES, WIDGET_STYLES } from '@/domain/account/settings';
 import { useSettings } from '@/features/settings/hooks/useSettings';
 import { strings } from '@/strings';
@@ -14,10 +15,10 @@ function LabelledChoice<Value extends string | number>(
   choice: ComponentProps<typeof Choice<Value>>,
 ) {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <Copy variant="strong">{choice.label}</Copy>
       <Choice {...choice} />
-    </View>
+    </Box>
   );
 }
 

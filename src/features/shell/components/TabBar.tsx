@@ -1,47 +1,69 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { memo } from 'react';
+import { Platform } from 'react-native';
 
+import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
+import { Box, Tappable } from '@/components/primitives';
 import { strings } from '@/strings';
-import { usePalette } from '@/theme/usePalette';
 
-const BAR_HEIGHT = 58;
 const TABS = [
   { name: 'index', title: strings.home.title, glyph: 'study' },
   { name: 'browse', title: strings.browse.title, glyph: 'browse' },
   { name: 'progress', title: strings.progress.title, glyph: 'progress' },
   { name: 'settings', title: strings.settings.title, glyph: 'settings' },
 ] as const;
+// iOS has no tab role, and announces the buttons of a tab list as tabs.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isOpen: boolean;
+}
+
+const Tab = memo(function Tab({ tab: { name, title, glyph }, isOpen, navigation }: TabProps) {
+  const tone = isOpen ? 'primary' : 'muted';
+  return (
+    <Tappable
+      role={TAB_ROLE}
+      aria-label={title}
+      aria-selected={isOpen}
+      onPress={() => navigation.navigate(name)}
+      className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+    >
+      <Icon glyph={glyph} size={22} tone={tone} />
+      <Copy
+        tone={tone}
+        className="font-semibold"
+        style={{ fontSize: 12, lineHeight: 16 }}
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </Copy>
+    </Tappable>
+  );
+});
+
+function renderBar({ state, navigation, insets }: BottomTabBarProps) {
+  const open = state.routes[state.index]?.name;
+  return (
+    <Box
+      role="tablist"
+      className="flex-row border-t border-border bg-background"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {TABS.map((tab) => (
+        <Tab key={tab.name} tab={tab} isOpen={tab.name === open} navigation={navigation} />
+      ))}
+    </Box>
+  );
+}
 
 export function TabBar() {
-  const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        sceneStyle: { backgroundColor: palette.background },
-        tabBarActiveTintColor: palette['primary-ink'],
-        tabBarInactiveTintColor: palette.muted,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-        tabBarStyle: {
-          height: BAR_HEIGHT + bottom,
-          backgroundColor: palette.background,
-          borderColor: palette.border,
-        },
-      }}
-    >
-      {TABS.map(({ name, title, glyph }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarIcon: ({ focused }) => (
-              <Icon glyph={glyph} size={22} tone={focused ? 'primary' : 'muted'} />
-            ),
-          }}
-        />
+    <Tabs tabBar={renderBar} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
       ))}
     </Tabs>
   );

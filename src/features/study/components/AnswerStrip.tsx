@@ -1,29 +1,29 @@
-import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { memo, useDeferredValue } from 'react';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
+import { Box, Tappable } from '@/components/primitives';
 import { isKana, isVocab, type Item, meaningOf } from '@/domain/content/items';
 import { parseSentence } from '@/domain/japanese/ruby';
-import type { RoundAnswer } from '@/domain/round/round';
+import { openAnswer, type RoundAnswer } from '@/domain/round/round';
 import { AGAIN } from '@/domain/scheduling/records';
 import { WordWithReading } from '@/features/items/components/ItemRow';
 import { RatingPill } from '@/features/items/components/RatingPill';
 import { useAccount } from '@/features/shell/hooks/useSession';
+import { useRound } from '@/features/study/hooks/useRound';
 import { strings } from '@/strings';
 
-const { round } = strings;
+const text = strings.round;
 
 interface Props {
   item: Item;
   answer: RoundAnswer;
   /** The answer has not been released, so it can be undone or corrected. */
   isOpen: boolean;
-  onExpand(): void;
+  onExpand(item: Item): void;
 }
 
-/** The card just answered, so that a learner can swipe from memory and still check. */
-export const AnswerStrip = memo(function AnswerStrip({
+const LastAnswer = memo(function LastAnswer({
   item,
   answer: { log, card },
   isOpen,
@@ -31,20 +31,20 @@ export const AnswerStrip = memo(function AnswerStrip({
 }: Props) {
   const { rounds } = useAccount();
   return (
-    <View role="group" aria-label={round.lastAnswer} className="grow justify-between gap-1">
-      <Pressable
+    <Box role="group" aria-label={text.lastAnswer} className="grow justify-between gap-1">
+      <Tappable
         role="button"
         aria-live="polite"
-        accessibilityHint={round.showAnswer}
-        onPress={onExpand}
+        accessibilityHint={text.showAnswer}
+        onPress={() => onExpand(item)}
         className="active:opacity-60"
       >
-        <View className="flex-row items-start justify-between gap-x-2">
+        <Box className="flex-row items-start justify-between gap-x-2">
           <WordWithReading item={item} />
-          <View>
+          <Box>
             <RatingPill rating={log.rating} />
-          </View>
-        </View>
+          </Box>
+        </Box>
         <Copy variant="strong">{meaningOf(item)}</Copy>
         {isVocab(item) && (
           <Copy variant="caption" tone="muted">
@@ -53,42 +53,59 @@ export const AnswerStrip = memo(function AnswerStrip({
         )}
         {!isKana(item) && (
           <>
-            <View className="flex-row flex-wrap">
+            <Box className="flex-row flex-wrap">
               {parseSentence(item.exampleRuby).map((word, wordIndex) => (
                 <Copy key={wordIndex} japanese>
-                  {word.map(({ text, marked }, index) =>
-                    marked ? (
+                  {word.map((part, index) =>
+                    part.marked ? (
                       <Copy key={index} variant="strong" tone="primary">
-                        {text}
+                        {part.text}
                       </Copy>
                     ) : (
-                      text
+                      part.text
                     ),
                   )}
                 </Copy>
               ))}
-            </View>
+            </Box>
             <Copy variant="secondary" tone="muted">
               {item.exampleEn}
             </Copy>
           </>
         )}
-      </Pressable>
-      <View className="min-h-11 flex-row flex-wrap items-center justify-end">
+      </Tappable>
+      <Box className="min-h-11 flex-row flex-wrap items-center justify-end">
         <Copy variant="label" tone="muted" className="grow">
-          {round.returns(strings.when.due(card.due, log.reviewedAt))}
+          {text.returns(strings.when.due(card.due, log.reviewedAt))}
         </Copy>
         {isOpen && log.rating !== AGAIN && (
           <Button
             compact
             look="plain"
             accent="red"
-            label={round.wasWrong}
+            label={text.wasWrong}
             onPress={() => rounds.markWrong()}
           />
         )}
-        {isOpen && <Button compact look="plain" label={round.undo} onPress={() => rounds.undo()} />}
-      </View>
-    </View>
+        {isOpen && <Button compact look="plain" label={text.undo} onPress={() => rounds.undo()} />}
+      </Box>
+    </Box>
   );
 });
+
+/** The card just answered, so that a learner can swipe from memory and still check. */
+export function AnswerStrip({ onExpand }: Pick<Props, 'onExpand'>) {
+  // The next card comes first; the strip follows a moment later.
+  const { round, items } = useDeferredValue(useRound((state) => state));
+  const answer = round?.answers.at(-1);
+  const item = round && items[round.answers.length - 1];
+  if (!answer || !item) return null;
+  return (
+    <LastAnswer
+      item={item}
+      answer={answer}
+      isOpen={openAnswer(round) !== undefined}
+      onExpand={onExpand}
+    />
+  );
+}

@@ -2,6 +2,7 @@ import { type AccessibilityActionEvent, View } from 'react-native';
 
 import { Chip } from '@/components/Choice';
 import { Copy } from '@/components/Copy';
+import { Box } from '@/components/primitives';
 import { isKana, type Item, kanaBeside, writtenForm } from '@/domain/content/items';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import { spokenWord } from '@/domain/japanese/speech';
@@ -21,19 +22,17 @@ const ACTIONS = [
 interface Props {
   item: Item;
   aids: ReadingAids;
-  /** Only the card in hand has controls, so that none can be reached on the one underneath. */
-  isInHand: boolean;
   onFlip(): void;
   onAnswer(known: boolean): void;
 }
 
 /** A kana card has no romaji and no audio, since they are its answer. */
-export function CardFront({ item, aids, isInHand, onFlip, onAnswer }: Props) {
+export function CardFront({ item, aids, onFlip, onAnswer }: Props) {
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void =>
     actionName === 'activate' ? onFlip() : onAnswer(actionName === 'known');
   const hint = isKana(item) ? undefined : item.hint;
   return (
-    <View className="grow gap-2">
+    <Box className="grow gap-2">
       <Copy variant="label" tone="muted" className="text-center">
         {captionOf(item)}
       </Copy>
@@ -54,8 +53,8 @@ export function CardFront({ item, aids, isInHand, onFlip, onAnswer }: Props) {
         )}
         {hint && <Copy japanese tone="muted" className="text-center">{`（${hint}）`}</Copy>}
       </View>
-      <View className="min-h-11 flex-row flex-wrap items-center justify-center gap-2">
-        {isInHand && !isKana(item) && (
+      <Box className="min-h-11 flex-row flex-wrap items-center justify-center gap-2">
+        {!isKana(item) && (
           <>
             {kanaBeside(item) !== '' && (
               <Chip
@@ -76,7 +75,7 @@ export function CardFront({ item, aids, isInHand, onFlip, onAnswer }: Props) {
             <SpeakButton text={spokenWord(item)} />
           </>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

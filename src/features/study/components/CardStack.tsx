@@ -1,13 +1,13 @@
-import { memo, useCallback, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 
+import { Box } from '@/components/primitives';
 import type { Item } from '@/domain/content/items';
-import type { Round } from '@/domain/round/round';
 import { AGAIN } from '@/domain/scheduling/records';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
 import { useAccount } from '@/features/shell/hooks/useSession';
-import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
+import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
+import { useRound } from '@/features/study/hooks/useRound';
 
 import { CardFront } from './CardFront';
 import { FlipSurface } from './FlipSurface';
@@ -16,60 +16,70 @@ import { SwipeCard } from './SwipeCard';
 interface CardProps {
   item: Item;
   aids: ReadingAids;
-  isInHand: boolean;
   exit: number;
-  showsBack: boolean;
+  isFlipped: boolean;
 }
 
-const StudyCard = memo(function StudyCard({ item, aids, isInHand, exit, showsBack }: CardProps) {
+const StudyCard = memo(function StudyCard({ item, aids, exit, isFlipped }: CardProps) {
   const { rounds } = useAccount();
+  // A card flies off with the face that it had.
+  const [showsBack, setShowsBack] = useState(isFlipped);
+  if (!exit && showsBack !== isFlipped) setShowsBack(isFlipped);
+
   const answer = useCallback(
     (known: boolean) => answerWithHaptic(rounds, item.id, known),
     [rounds, item.id],
   );
-  const flip = (): void => rounds.flip();
-  return (
-    <SwipeCard isInHand={isInHand} exit={exit} showsBack={showsBack} onSwipe={answer}>
+  const face = useMemo(() => {
+    const flip = (): void => rounds.flip();
+    return (
       <FlipSurface key={String(showsBack)} onFlip={flip}>
         {showsBack ? (
           <ItemAnswer item={item} showsRomaji={aids.showsRomaji} />
         ) : (
-          <CardFront item={item} aids={aids} isInHand={isInHand} onFlip={flip} onAnswer={answer} />
+          <CardFront item={item} aids={aids} onFlip={flip} onAnswer={answer} />
         )}
       </FlipSurface>
+    );
+  }, [rounds, item, aids, showsBack, answer]);
+
+  return (
+    <SwipeCard name={item.id} exit={exit} showsBack={showsBack} onSwipe={answer}>
+      {face}
     </SwipeCard>
   );
 });
 
-interface Props {
-  round: Round;
-  items: readonly Item[];
-  aids: ReadingAids;
-}
-
 /** The card in hand, the one flying off above it, and the next, already drawn underneath. */
-export function CardStack({ round, items, aids }: Props) {
-  const position = round.answers.length;
-  // The card underneath is drawn just after the one in hand has shown, so it never delays that.
-  const settled = useDeferredValue(position, -1);
-  const first = Math.max(0, position - 1);
+export function CardStack({ aids }: { aids: ReadingAids }) {
+  const { round, items } = useRound((state) => state);
+  const position = round?.answers.length ?? 0;
+  // Its neighbours come and go just after the card in hand has shown, so they never delay it.
+  const settled = useDeferredValue(position, -Infinity);
   return (
-    <View className="min-h-[17rem] grow">
-      {items.slice(first, position + (settled === position ? 2 : 1)).map((item, offset) => {
-        const log = round.answers[first + offset]?.log;
-        const isInHand = first + offset === position;
-        const exit = log ? (log.rating === AGAIN ? -1 : 1) : 0;
+    <Box className="min-h-[17rem] grow">
+      {items.map((item, index) => {
+        const isInHand = index === position;
+        if (!isInHand && Math.abs(index - settled) > 1) return null;
+        const log = round?.answers[index]?.log;
         return (
-          <StudyCard
+          <Box
             key={item.id}
-            item={item}
-            aids={aids}
-            isInHand={isInHand}
-            exit={exit}
-            showsBack={isInHand && round.showsBack}
-          />
+            testID={isInHand ? 'card' : undefined}
+            aria-hidden={!isInHand}
+            pointerEvents={isInHand ? 'auto' : 'none'}
+            className="absolute inset-0"
+            style={{ zIndex: items.length - index }}
+          >
+            <StudyCard
+              item={item}
+              aids={aids}
+              exit={log ? (log.rating === AGAIN ? -1 : 1) : 0}
+              isFlipped={isInHand && round?.showsBack === true}
+            />
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { BelowTheFold } from '@/components/BelowTheFold';
+import { DrawnLater } from '@/components/DrawnLater';
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { Figures } from '@/components/Figures';
 import { Hero } from '@/components/Hero';
-import { Problem } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
+import { Box } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Item } from '@/domain/content/items';
@@ -21,31 +20,31 @@ import { goBack } from '@/features/shell/navigation';
 import { strings } from '@/strings';
 import { TINT_CLASS } from '@/theme/classes';
 
+import { SaveProblem } from './SaveProblem';
+
 const { summary, when, common } = strings;
 
 function outlook(data: LearnerData, now: number) {
   const { due, fresh, nextDue } = workloadAt(poolOf(data), now);
   return { now, nextDue, next: due.length ? now : nextDue, hasMore: due.length + fresh.length > 0 };
 }
-const nextChange = ({ nextDue }: ReturnType<typeof outlook>): number | null => nextDue;
 
 interface Props {
   round: Round;
   items: readonly Item[];
-  saveFailed: boolean;
   strip: ReactNode;
   onNextRound(): void;
 }
 
-export function RoundSummary({ round, items, saveFailed, strip, onNextRound }: Props) {
-  const { now, next, hasMore } = useLiveView(outlook, nextChange);
+export function RoundSummary({ round, items, strip, onNextRound }: Props) {
+  const { now, next, hasMore } = useLiveView(outlook);
   const { accuracy, counts, missedFirst } = resultOf(round);
   return (
     <Screen
       footer={
         <>
-          {saveFailed && <Problem message={strings.round.saveFailed} />}
-          <View className="flex-row gap-2">
+          <SaveProblem />
+          <Box className="flex-row gap-2">
             <Button
               className="flex-1"
               look={hasMore ? 'tinted' : 'solid'}
@@ -55,11 +54,11 @@ export function RoundSummary({ round, items, saveFailed, strip, onNextRound }: P
             {hasMore && (
               <Button className="flex-1" label={summary.nextRound} onPress={onNextRound} />
             )}
-          </View>
+          </Box>
         </>
       }
     >
-      <View className="gap-3">
+      <Box className="gap-3">
         <Hero glyph="done" title={summary.answered(round.answers.length)} detail={summary.title} />
         <Panel className="pb-1 pt-3">{strip}</Panel>
         <Figures
@@ -78,9 +77,9 @@ export function RoundSummary({ round, items, saveFailed, strip, onNextRound }: P
             },
           ]}
         />
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {counts.map(({ rating, count }) => (
-            <View
+            <Box
               key={rating}
               accessible
               role="group"
@@ -93,30 +92,30 @@ export function RoundSummary({ round, items, saveFailed, strip, onNextRound }: P
               <Copy variant="strong" tone={RATING_ACCENT[rating]}>
                 {count}
               </Copy>
-            </View>
+            </Box>
           ))}
-        </View>
-      </View>
-      <BelowTheFold>
+        </Box>
+      </Box>
+      <DrawnLater>
         <Section title={summary.cards}>
-          <View>
+          <Box>
             {missedFirst.map(({ log, card }) => (
-              <View key={log.id} className="border-t border-border">
+              <Box key={log.id} className="border-t border-border">
                 <ItemRow item={items[round.itemIds.indexOf(log.itemId)] as Item}>
-                  <View className="items-end">
+                  <Box className="items-end">
                     <Copy variant="label" tone={RATING_ACCENT[log.rating]}>
                       {common.ratings[log.rating]}
                     </Copy>
                     <Copy variant="secondary" tone="muted">
                       {when.due(card.due, now)}
                     </Copy>
-                  </View>
+                  </Box>
                 </ItemRow>
-              </View>
+              </Box>
             ))}
-          </View>
+          </Box>
         </Section>
-      </BelowTheFold>
+      </DrawnLater>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -10,8 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Copy } from '@/components/Copy';
+import { DrawnLater } from '@/components/DrawnLater';
+import { Box } from '@/components/primitives';
 import { commitDistance } from '@/domain/round/swipe';
-import { useSwipe } from '@/features/study/hooks/useSwipe';
+import { type Swipe, type SwipeOptions, useSwipe } from '@/features/study/hooks/useSwipe';
 import { strings } from '@/strings';
 import { shadows } from '@/theme/sizes';
 
@@ -36,30 +38,31 @@ function Stamp({
   const isKnown = side > 0;
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, fade]}>
-      <View
+      <Box
         className={`flex-1 rounded-2xl border-2 p-4 ${isKnown ? 'items-start border-green' : 'items-end border-red'}`}
       >
-        <View className={`rounded-xl px-4 py-2 ${isKnown ? 'bg-green-tint' : 'bg-red-tint'}`}>
+        <Box className={`rounded-xl px-4 py-2 ${isKnown ? 'bg-green-tint' : 'bg-red-tint'}`}>
           <Copy variant="hero" tone={isKnown ? 'green' : 'red'}>
             {isKnown ? strings.round.known : strings.round.notYet}
           </Copy>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Animated.View>
   );
 }
 
-interface Props {
-  isInHand: boolean;
-  exit: number;
+interface Face {
   showsBack: boolean;
-  onSwipe(known: boolean): Promise<boolean>;
   children: ReactNode;
 }
 
-/** A card that follows the finger, flies off and turns over. */
-export function SwipeCard({ isInHand, exit, showsBack, onSwipe, children }: Props) {
-  const { pan, offset, cardWidth } = useSwipe({ isInHand, exit, onSwipe });
+const MovingCard = memo(function MovingCard({
+  pan,
+  offset,
+  cardWidth,
+  showsBack,
+  children,
+}: Swipe & Face) {
   const tilt = useReducedMotion() ? 0 : TILT_DEGREES;
 
   // The new face is there at once and swings into place, so the turn never delays an answer.
@@ -84,28 +87,27 @@ export function SwipeCard({ isInHand, exit, showsBack, onSwipe, children }: Prop
   // The gesture is on a still view, so that a card standing on edge can be swiped anywhere.
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View
-        testID={isInHand ? 'card' : undefined}
-        collapsable={false}
-        aria-hidden={!isInHand}
-        style={[
-          StyleSheet.absoluteFill,
-          { pointerEvents: isInHand ? 'auto' : 'none', zIndex: exit ? 2 : Number(isInHand) },
-        ]}
-      >
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[StyleSheet.absoluteFill, movement]}>
-          <View
+          <Box
             className="flex-1 overflow-hidden rounded-2xl border border-border bg-surface"
             style={shadows.raised}
           >
             {children}
-          </View>
-          <Stamp side={1} offset={offset} cardWidth={cardWidth} />
-          <Stamp side={-1} offset={offset} cardWidth={cardWidth} />
+          </Box>
+          <DrawnLater>
+            <Stamp side={1} offset={offset} cardWidth={cardWidth} />
+            <Stamp side={-1} offset={offset} cardWidth={cardWidth} />
+          </DrawnLater>
         </Animated.View>
       </View>
     </GestureDetector>
   );
+});
+
+/** A card that follows the finger, flies off and turns over. Flying off redraws nothing. */
+export function SwipeCard({ name, exit, onSwipe, ...face }: SwipeOptions & Face) {
+  return <MovingCard {...useSwipe({ name, exit, onSwipe })} {...face} />;
 }
 
 /** Modules run when first used, so naming these runs the gesture and animation code ahead of need. */

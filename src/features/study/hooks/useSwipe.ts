@@ -19,49 +19,55 @@ const SCROLL_SLOP = 24;
 const FLY = { duration: 200, easing: Easing.out(Easing.quad) };
 const SPRING = { damping: 26, stiffness: 320, mass: 1 };
 
-interface Options {
-  isInHand: boolean;
+export interface SwipeOptions {
+  /** Finds the gesture in tests. */
+  name: string;
   /** 1 or -1 once the card is answered, however that was done. */
   exit: number;
   /** Resolves false when the answer was not stored. */
   onSwipe(known: boolean): Promise<boolean>;
 }
 
-interface Swipe {
+export interface Swipe {
   pan: PanGesture;
   offset: SharedValue<number>;
   cardWidth: number;
 }
 
 /** Moves a card with the finger, on the UI thread. */
-export function useSwipe({ isInHand, exit, onSwipe }: Options): Swipe {
+export function useSwipe({ name, exit, onSwipe }: SwipeOptions): Swipe {
   const { width } = useWindowDimensions();
   const cardWidth = Math.min(width, COLUMN_WIDTH);
   const away = width + cardWidth / 2;
   const offset = useSharedValue(exit * away);
+  // A key or button can answer a card in the middle of a drag, which must not bring it back.
+  const rest = useSharedValue(exit * away);
 
   useEffect(() => {
+    rest.set(exit * away);
     if (exit || offset.get()) offset.set(withTiming(exit * away, FLY));
-  }, [exit, away, offset]);
+  }, [exit, away, offset, rest]);
 
   const pan = useMemo(() => {
     const commit = async (known: boolean): Promise<void> => {
-      if (!(await onSwipe(known))) offset.set(withSpring(0, SPRING));
+      if (!(await onSwipe(known))) offset.set(withSpring(rest.get(), SPRING));
     };
     return Gesture.Pan()
-      .enabled(isInHand)
-      .withTestId(isInHand ? 'swipe' : '')
+      .withTestId(name)
       .activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP])
       .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
-      .onUpdate(({ translationX }) => offset.set(translationX))
+      .onUpdate(({ translationX }) => {
+        if (!rest.get()) offset.set(translationX);
+      })
       .onEnd(({ translationX, translationY, velocityX }, wasReleased) => {
+        if (rest.get()) return;
         const direction = wasReleased
           ? swipeDirection({ x: translationX, y: translationY, speedX: velocityX }, cardWidth)
           : 0;
         offset.set(direction ? withTiming(direction * away, FLY) : withSpring(0, SPRING));
         if (direction) scheduleOnRN(commit, direction > 0);
       });
-  }, [isInHand, onSwipe, offset, cardWidth, away]);
+  }, [name, onSwipe, offset, rest, cardWidth, away]);
 
   return { pan, offset, cardWidth };
 }

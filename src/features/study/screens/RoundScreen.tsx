@@ -1,13 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Copy } from '@/components/Copy';
 import { Waiting } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
-import { isFinished, openAnswer } from '@/domain/round/round';
+import type { Item } from '@/domain/content/items';
+import { isFinished } from '@/domain/round/round';
 import { captionOf } from '@/features/items/caption';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
 import { useAccount } from '@/features/shell/hooks/useSession';
@@ -18,6 +18,7 @@ import { Guide } from '@/features/study/components/Guide';
 import { RoundPlay } from '@/features/study/components/RoundPlay';
 import { RoundSummary } from '@/features/study/components/RoundSummary';
 import { useReadingAids } from '@/features/study/hooks/useReadingAids';
+import { useRound } from '@/features/study/hooks/useRound';
 import { useRoundKeys } from '@/features/study/hooks/useRoundKeys';
 import { strings } from '@/strings';
 
@@ -26,10 +27,12 @@ const { guide } = strings.round;
 /** The round and its Summary are one route, so that Undo can go from one back to the other. */
 export function RoundScreen() {
   const { rounds } = useAccount();
-  const { round, items, serial, saveFailed } = useStore(rounds.store);
+  const items = useRound((state) => state.items);
+  const serial = useRound((state) => state.serial);
+  const finished = useRound(({ round }) => (round && isFinished(round) ? round : null));
   const aids = useReadingAids();
   const isFocused = useIsFocused();
-  const [sheet, setSheet] = useState<'guide' | 'lastAnswer' | null>(null);
+  const [sheet, setSheet] = useState<'guide' | Item | null>(null);
 
   const start = useCallback(async () => (await rounds.start()) || goBack(), [rounds]);
   useEffect(() => {
@@ -40,17 +43,12 @@ export function RoundScreen() {
   useEffect(() => rounds.setPaused('offScreen', !isFocused), [rounds, serial, isFocused]);
   useEffect(() => rounds.setPaused('sheet', sheet !== null), [rounds, sheet]);
 
-  const answer = useCallback(
-    (known: boolean) => {
-      const itemId = rounds.itemInHand;
-      if (itemId) answerWithHaptic(rounds, itemId, known);
-    },
-    [rounds],
-  );
-  const expand = useCallback(() => setSheet('lastAnswer'), []);
-  const isPlaying = round !== null && !isFinished(round);
+  const answer = (known: boolean): void => {
+    const itemId = rounds.itemInHand;
+    if (itemId) answerWithHaptic(rounds, itemId, known);
+  };
   useRoundKeys(isFocused && !sheet, {
-    ...(isPlaying && {
+    ...(!finished && {
       arrowright: () => answer(true),
       arrowleft: () => answer(false),
       ' ': () => rounds.flip(),
@@ -59,36 +57,26 @@ export function RoundScreen() {
     w: () => rounds.markWrong(),
   });
 
-  if (!round)
+  if (!items.length)
     return (
       <Screen>
         <Waiting />
       </Screen>
     );
-  const last = round.answers.at(-1);
-  const lastItem = items[round.answers.length - 1];
-  const strip = last && lastItem && (
-    <AnswerStrip
-      item={lastItem}
-      answer={last}
-      isOpen={openAnswer(round) !== undefined}
-      onExpand={expand}
-    />
-  );
-  const shared = { round, items, saveFailed, strip };
+  const strip = <AnswerStrip onExpand={setSheet} />;
 
   return (
     <>
-      {isPlaying ? (
+      {finished ? (
+        <RoundSummary round={finished} items={items} strip={strip} onNextRound={start} />
+      ) : (
         <RoundPlay
           key={serial}
-          {...shared}
           aids={aids}
+          strip={strip}
           onAnswer={answer}
           onHelp={() => setSheet('guide')}
         />
-      ) : (
-        <RoundSummary {...shared} onNextRound={start} />
       )}
       {sheet === 'guide' && (
         <Sheet title={guide.title} onClose={() => setSheet(null)}>
@@ -100,9 +88,9 @@ export function RoundScreen() {
           )}
         </Sheet>
       )}
-      {sheet === 'lastAnswer' && lastItem && (
-        <Sheet title={captionOf(lastItem)} onClose={() => setSheet(null)}>
-          <ItemAnswer item={lastItem} showsRomaji={aids.showsRomaji} />
+      {sheet && sheet !== 'guide' && (
+        <Sheet title={captionOf(sheet)} onClose={() => setSheet(null)}>
+          <ItemAnswer item={sheet} showsRomaji={aids.showsRomaji} />
         </Sheet>
       )}
     </>

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
 
 import { Copy } from '@/components/Copy';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
+import { Box } from '@/components/primitives';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -22,7 +22,6 @@ import { strings } from '@/strings';
 
 const { home, common } = strings;
 const WARM_UP_DELAY_MS = 100;
-const nextChange = (overview: HomeOverview | null): number | null => overview?.nextDue ?? null;
 
 function Overview({ overview }: { overview: HomeOverview }) {
   const { due, dueElsewhere, fresh, doneToday, streak, activeLevels, neededLevels } = overview;
@@ -33,7 +32,7 @@ function Overview({ overview }: { overview: HomeOverview }) {
   };
   return (
     <>
-      <View className="gap-3">
+      <Box className="gap-3">
         <StartHero overview={overview} />
         <MissingLevels levels={neededLevels} reasonFor={reasonFor} />
         <Figures
@@ -44,7 +43,7 @@ function Overview({ overview }: { overview: HomeOverview }) {
             { glyph: 'streak', accent: 'amber', label: home.streak, value: common.number(streak) },
           ]}
         />
-      </View>
+      </Box>
       <Section title={home.levels}>
         <ActiveLevels />
         {activeLevels.map(({ level, started, total }) => (
@@ -66,15 +65,15 @@ function Overview({ overview }: { overview: HomeOverview }) {
 }
 
 export function TodayScreen() {
-  const { library } = useAccount();
-  const overview = useLiveView(homeOverview, nextChange);
+  const { rounds } = useAccount();
+  const overview = useLiveView(homeOverview);
   const shelf = useLearner((data) => data.shelf);
-  // Home needs neither the deck files nor the gesture code. Loading them once it has shown makes
+  // Home needs neither the round's decks nor the gesture code. Loading them once it has shown makes
   // Start immediate.
   useEffect(() => {
-    const timer = setTimeout(() => library.all().then(warmUpSwipe), WARM_UP_DELAY_MS);
+    const timer = setTimeout(() => rounds.prepare().then(warmUpSwipe), WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [library, shelf]);
+  }, [rounds, shelf]);
 
   return (
     <Screen inTabs>

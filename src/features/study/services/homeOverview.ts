@@ -1,5 +1,5 @@
 import { type Level, LEVELS } from '@/domain/content/levels';
-import type { LearnerData } from '@/domain/study/learnerData';
+import { hasArrived, type LearnerData } from '@/domain/study/learnerData';
 import {
   type LevelProgress,
   progressByLevel,
@@ -18,9 +18,8 @@ export interface HomeOverview extends Workload {
   neededLevels: Level[];
 }
 
-/** Null until the account's schedule and the list of decks have arrived: it would be untrue. */
 export function homeOverview(data: LearnerData, now: number): HomeOverview | null {
-  if (!data.profile.hasSchedule || !data.shelf.length) return null;
+  if (!hasArrived(data)) return null;
   const pool = poolOf(data);
   const { days } = scheduleOf(data);
   const { activeLevels } = pool.settings;

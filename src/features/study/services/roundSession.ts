@@ -15,6 +15,7 @@ import {
 import { rateSwipe } from '@/domain/scheduling/rating';
 import { AGAIN, type ReviewLog } from '@/domain/scheduling/records';
 import { serialQueue } from '@/domain/serialQueue';
+import { hasArrived } from '@/domain/study/learnerData';
 import { utcOffsetAt } from '@/domain/study/progress';
 import { cardOf } from '@/domain/study/schedule';
 import { pickRound, poolOf } from '@/domain/study/selection';
@@ -54,14 +55,19 @@ export class RoundSession {
 
   constructor(private readonly services: RoundServices) {}
 
+  /** The cards that a round would hold now. Their decks stay open, so a later start is quick. */
+  async prepare(): Promise<Item[]> {
+    const { learner, library, clock } = this.services;
+    return hasArrived(learner.data)
+      ? library.find(pickRound(poolOf(learner.data), clock.now()))
+      : [];
+  }
+
   /** Resolves false when there is nothing to study. */
   start(): Promise<boolean> {
     return this.inTurn(async () => {
-      const { learner, library, clock } = this.services;
       this.releaseNow();
-      const items = learner.data.profile.hasSchedule
-        ? await library.find(pickRound(poolOf(learner.data), clock.now()))
-        : [];
+      const items = await this.prepare();
       const round = items.length ? beginRound(items.map(({ id }) => id)) : null;
       this.store.setState(({ serial }) => ({
         round,

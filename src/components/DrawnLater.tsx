@@ -1,6 +1,6 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
 /** Draws its children just after the rest of the screen has shown. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
+export function DrawnLater({ children }: { children: ReactNode }) {
   return useDeferredValue(true, false) ? children : null;
 }
