@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { deckFileSchema } from '@/domain/content/decks';
+import { deckFileSchema } from '@/domain/content/schemas';
 
 import {
   COFFEE,

@@ -1,7 +1,8 @@
 import axios, { isAxiosError } from 'axios';
 import { z } from 'zod';
 
-import { type DeckFile, deckFileSchema } from '@/domain/content/decks';
+import type { DeckFile } from '@/domain/content/decks';
+import { deckFileSchema } from '@/domain/content/schemas';
 import { errorReplySchema } from '@/domain/sync/api';
 
 import { Refusal } from './faults';

@@ -1,15 +1,13 @@
 import {
   type GrammarItem,
-  grammarItemSchema,
   isKana,
   isVocab,
   type KanaItem,
-  kanaItemSchema,
   PARTS_OF_SPEECH,
   type VocabItem,
-  vocabItemSchema,
   writtenForm,
 } from '@/domain/content/items';
+import { grammarItemSchema, kanaItemSchema, vocabItemSchema } from '@/domain/content/schemas';
 import { inflect, isInflecting } from '@/domain/japanese/conjugation';
 
 import { COLUMNS } from './catalog';

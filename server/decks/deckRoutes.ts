@@ -1,7 +1,7 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import { z } from 'zod';
 
-import { deckFileSchema, deckSchema } from '@/domain/content/decks';
+import { deckFileSchema, deckSchema } from '@/domain/content/schemas';
 import { deckItemIdsReplySchema, deckListReplySchema } from '@/domain/sync/api';
 
 import { readEntitlement } from '../billing/localStore';

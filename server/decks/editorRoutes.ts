@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { deckFileSchema } from '@/domain/content/decks';
+import { deckFileSchema } from '@/domain/content/schemas';
 import { deckListReplySchema } from '@/domain/sync/api';
 
 import { bearerTokenOf, hashOf } from '../auth/secrets';

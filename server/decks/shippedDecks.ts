@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { FastifyBaseLogger } from 'fastify';
 
-import { deckFileSchema } from '@/domain/content/decks';
+import { deckFileSchema } from '@/domain/content/schemas';
 
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/HttpError';

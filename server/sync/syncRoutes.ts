@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { settingsSchema } from '@/domain/account/settings';
+import { settingsSchema } from '@/domain/account/schemas';
 import {
   bookmarkBatchSchema,
   changesPageSchema,

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/account/settings';
+import { settingsSchema } from '@/domain/account/schemas';
+import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import { replay } from '@/domain/scheduling';
 import {
   bookmarkBatchSchema,

@@ -1,9 +1,18 @@
 // The family's own entry point: the package's index would ship all 19 fonts.
 import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import { Platform } from 'react-native';
 
-import type { Tone } from '@/theme/classes';
+import { type Tone, TONE_CLASS } from '@/theme/classes';
 import { type Glyph, glyphs } from '@/theme/glyphs';
-import { usePalette } from '@/theme/usePalette';
+
+import { Words } from './primitives';
+
+/** True once icons may be drawn. A browser redraws them when the font arrives; a phone does not. */
+export function useIconFont(): boolean {
+  const [isLoaded, failure] = useFonts(Feather.font);
+  return isLoaded || failure !== null || Platform.OS === 'web';
+}
 
 interface Props {
   glyph: Glyph;
@@ -12,10 +21,14 @@ interface Props {
 }
 
 export function Icon({ glyph, tone = 'text', size = 20 }: Props) {
-  const palette = usePalette();
-  const color =
-    tone === 'text' || tone === 'muted' || tone === 'on-primary'
-      ? palette[tone]
-      : palette[`${tone}-ink`];
-  return <Feather aria-hidden name={glyphs[glyph]} size={size} color={color} />;
+  return (
+    <Words
+      aria-hidden
+      maxFontSizeMultiplier={1}
+      className={`web:select-none ${TONE_CLASS[tone]}`}
+      style={{ fontFamily: Feather.getFontFamily(), fontSize: size, lineHeight: size }}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[glyphs[glyph]]))}
+    </Words>
+  );
 }

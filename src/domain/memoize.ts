@@ -8,3 +8,9 @@ export function memoize<Key extends object, Result>(
     return results.get(key) as Result;
   };
 }
+
+/** Makes the value when it is first asked for. */
+export function once<Value extends object>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}

@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/domain/account/settings';
-import { type DeckFile, deckFileSchema } from '@/domain/content/decks';
+import type { DeckFile } from '@/domain/content/decks';
+import { deckFileSchema } from '@/domain/content/schemas';
 import type { AccountApi, Backend } from '@/domain/ports/backend';
 import { DEFAULT_WEIGHTS, replay, type ReviewLog } from '@/domain/scheduling';
 import { UNTUNED } from '@/domain/scheduling/records';

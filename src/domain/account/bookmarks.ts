@@ -1,14 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { idSchema } from '@/domain/content/items';
-import { instantSchema } from '@/domain/scheduling/records';
+import type { bookmarkSchema } from './schemas';
 
-export const bookmarkSchema = z.object({
-  itemId: idSchema,
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
-  deleted: z.boolean(),
-});
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
 /** Newest first. */

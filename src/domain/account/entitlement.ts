@@ -1,18 +1,11 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { DAY } from '@/domain/time';
 
+import type { entitlementSchema } from './schemas';
+
 const OFFLINE_GRACE = 3 * DAY;
 
-export const entitlementSchema = z.object({
-  active: z.boolean(),
-  productId: z.string(),
-  expiresAt: z.int(),
-  /** False once cancelled: the subscription then ends at `expiresAt`. */
-  renews: z.boolean(),
-  source: z.literal('store'),
-  checkedAt: z.int(),
-});
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
 /** When a cached entitlement stops unlocking the app, unless the server is heard from first. */

@@ -1,9 +1,5 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-export const userSchema = z.object({
-  id: z.uuid(),
-  email: z.string(),
-  createdAt: z.int(),
-  timezone: z.string(),
-});
+import type { userSchema } from './schemas';
+
 export type User = z.infer<typeof userSchema>;

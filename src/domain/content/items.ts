@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { type Level, levelSchema } from './levels';
+import type { Level } from './levels';
+import type { grammarItemSchema, kanaItemSchema, vocabItemSchema } from './schemas';
 
 export const PARTS_OF_SPEECH = [
   'noun',
@@ -26,45 +27,6 @@ export const PARTS_OF_SPEECH = [
   'expression',
 ] as const;
 export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
-
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const text = z.string().min(1).max(400);
-
-const taught = {
-  id: idSchema,
-  level: levelSchema,
-  meaning: text,
-  /** Tells apart two items that show the same front. */
-  hint: text.optional(),
-  exampleJa: text,
-  exampleRuby: text,
-  exampleEn: text,
-};
-
-export const vocabItemSchema = z.object({
-  ...taught,
-  kanji: text.optional(),
-  kana: text,
-  romaji: text,
-  partOfSpeech: z.array(z.enum(PARTS_OF_SPEECH)).min(1),
-  plainForm: text.optional(),
-  /** The verb's transitive or intransitive partner. */
-  pairId: idSchema.optional(),
-});
-
-export const grammarItemSchema = z.object({
-  ...taught,
-  pattern: text,
-  patternKana: text,
-  structure: text,
-});
-
-export const kanaItemSchema = z.object({
-  id: idSchema,
-  script: z.enum(['hiragana', 'katakana']),
-  char: text,
-  romaji: text,
-});
 
 export type VocabItem = z.infer<typeof vocabItemSchema>;
 export type GrammarItem = z.infer<typeof grammarItemSchema>;

@@ -6,6 +6,7 @@ import {
   type VocabItem,
 } from '@/domain/content/items';
 import { LEVELS } from '@/domain/content/levels';
+import { once } from '@/domain/memoize';
 
 import {
   japaneseMatcher,
@@ -37,11 +38,6 @@ type AnyItem = Partial<VocabItem & GrammarItem & KanaItem>;
 const NO_MATCH = Match.inside + 1;
 /** Between them, these read every field and build wanakana's tables. */
 const WARM_UP_QUERIES = ['s', 'ka', '愛する'];
-
-function once<Value extends object>(make: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= make());
-}
 
 /** The items whose key is under `limit`, by key and then in their given order. */
 function sortedByKey(items: readonly Item[], keys: ArrayLike<number>, limit: number): Item[] {

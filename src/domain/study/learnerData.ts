@@ -1,33 +1,30 @@
-import { z } from 'zod';
-
 import type { Bookmark } from '@/domain/account/bookmarks';
-import { entitlementSchema } from '@/domain/account/entitlement';
-import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/account/settings';
+import type { Entitlement } from '@/domain/account/entitlement';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/account/settings';
 import type { Shelf } from '@/domain/content/shelf';
 import {
   type CardState,
   type ReviewLog,
   type StudyDay,
-  tuningSchema,
+  type Tuning,
   UNTUNED,
 } from '@/domain/scheduling/records';
 
-export const profileSchema = z.object({
-  settings: settingsSchema,
-  settingsUnsent: z.boolean(),
-  tuning: tuningSchema,
-  entitlement: entitlementSchema.nullable(),
-  cursor: z.string().nullable(),
+export interface Profile {
+  settings: Settings;
+  settingsUnsent: boolean;
+  tuning: Tuning;
+  entitlement: Entitlement | null;
+  cursor: string | null;
   /** The account's settings, cards and days have arrived. No round is offered before. */
-  hasSchedule: z.boolean(),
-  historyCursor: z.string().nullable(),
+  hasSchedule: boolean;
+  historyCursor: string | null;
   /** Every log behind the stored cards is on the device, so they could be replayed. */
-  hasHistory: z.boolean(),
-  lastSyncAt: z.number().nullable(),
-  hasSeenGuide: z.boolean(),
-  showsFurigana: z.boolean(),
-});
-export type Profile = z.infer<typeof profileSchema>;
+  hasHistory: boolean;
+  lastSyncAt: number | null;
+  hasSeenGuide: boolean;
+  showsFurigana: boolean;
+}
 
 export const NEW_PROFILE: Profile = {
   settings: DEFAULT_SETTINGS,

@@ -1,17 +1,18 @@
 import { z } from 'zod';
 
-import { bookmarkSchema } from '@/domain/account/bookmarks';
-import { entitlementSchema } from '@/domain/account/entitlement';
-import { settingsSchema } from '@/domain/account/settings';
-import { userSchema } from '@/domain/account/user';
-import { deckSchema } from '@/domain/content/decks';
-import { idSchema } from '@/domain/content/items';
+import {
+  bookmarkSchema,
+  entitlementSchema,
+  settingsSchema,
+  userSchema,
+} from '@/domain/account/schemas';
+import { deckSchema, idSchema } from '@/domain/content/schemas';
 import {
   cardStateSchema,
   reviewLogSchema,
   studyDaySchema,
   tuningSchema,
-} from '@/domain/scheduling/records';
+} from '@/domain/scheduling/schemas';
 
 /** Most logs or bookmarks in one upload. */
 export const MAX_BATCH = 500;

@@ -1,12 +1,8 @@
 import { groupBy, itemIdOf } from '@/domain/collections';
 import type { Weights } from '@/domain/scheduling/memoryModel';
-import {
-  type CardState,
-  type ReviewLog,
-  reviewLogSchema,
-  type StudyDay,
-} from '@/domain/scheduling/records';
+import type { CardState, ReviewLog, StudyDay } from '@/domain/scheduling/records';
 import { inReplayOrder, stepThrough, unseenCard } from '@/domain/scheduling/replay';
+import { reviewLogSchema } from '@/domain/scheduling/schemas';
 import { emptyDay, studyDateOf, tallyAnswers } from '@/domain/scheduling/studyDays';
 
 import type { ReviewReceipt } from './api';

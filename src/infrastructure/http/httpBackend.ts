@@ -1,7 +1,8 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
-import { settingsSchema } from '@/domain/account/settings';
+import { settingsSchema } from '@/domain/account/schemas';
+import { once } from '@/domain/memoize';
 import {
   type AccountApi,
   type Backend,
@@ -26,6 +27,9 @@ const CALL_TIMEOUT = 15 * SECOND;
 /** For deck files, uploads and pages of records, which a weak signal takes a while to carry. */
 const TRANSFER_TIMEOUT = 120 * SECOND;
 
+/** Made at the first call, so that start-up loads no HTTP code. */
+type Client = () => AxiosInstance;
+
 function failureOf(status: number): BackendFailure {
   if (status === 401) return 'unauthorized';
   return status >= 500 || status === 408 || status === 429 ? 'unreachable' : 'refused';
@@ -39,10 +43,12 @@ function parseJson(text: string): unknown {
   }
 }
 
-async function send(http: AxiosInstance, request: AxiosRequestConfig): Promise<string> {
-  const { status, data } = await http.request<string>(request).catch((error: Error) => {
-    throw new BackendError('unreachable', error.message);
-  });
+async function send(http: Client, request: AxiosRequestConfig): Promise<string> {
+  const { status, data } = await http()
+    .request<string>(request)
+    .catch((error: Error) => {
+      throw new BackendError('unreachable', error.message);
+    });
   if (status >= 200 && status < 300) return data;
 
   // Only the backend's own word counts as a refusal: a proxy's 401 must not sign the learner out.
@@ -52,7 +58,7 @@ async function send(http: AxiosInstance, request: AxiosRequestConfig): Promise<s
 }
 
 async function ask<Reply>(
-  http: AxiosInstance,
+  http: Client,
   schema: z.ZodType<Reply>,
   request: AxiosRequestConfig,
 ): Promise<Reply> {
@@ -62,7 +68,7 @@ async function ask<Reply>(
   return reply.data;
 }
 
-function accountApi(http: AxiosInstance): AccountApi {
+function accountApi(http: Client): AccountApi {
   const remove = async (url: string): Promise<void> => {
     const body = await send(http, { method: 'DELETE', url });
     if (body) throw new BackendError('unreachable', 'Unexpected reply');
@@ -117,14 +123,16 @@ function accountApi(http: AxiosInstance): AccountApi {
 }
 
 export function createHttpBackend(origin: string): Backend {
-  const client = (headers: Record<string, string>): AxiosInstance =>
-    axios.create({
-      baseURL: `${origin.replace(/\/+$/, '')}/api`,
-      headers,
-      timeout: CALL_TIMEOUT,
-      responseType: 'text',
-      validateStatus: null,
-    });
+  const client = (headers: Record<string, string>): Client =>
+    once(() =>
+      axios.create({
+        baseURL: `${origin.replace(/\/+$/, '')}/api`,
+        headers,
+        timeout: CALL_TIMEOUT,
+        responseType: 'text',
+        validateStatus: null,
+      }),
+    );
   return {
     createSession: (data) =>
       ask(client({}), sessionReplySchema, { method: 'POST', url: '/auth/session', data }),

@@ -7,7 +7,6 @@ import {
   type LocalBookmark,
   NEW_PROFILE,
   type Profile,
-  profileSchema,
 } from '@/domain/study/learnerData';
 
 import { decodeCards, decodeLogs, encodeCards, parseList } from './encoding';
@@ -22,9 +21,10 @@ import {
   UNSYNCED_PREFIX,
 } from './layout';
 
+/** Validated before it was stored, so only a write that was cut off can have damaged it. */
 function parseProfile(text: string | null | undefined): Profile {
   try {
-    return profileSchema.parse(JSON.parse(text ?? ''));
+    return { ...NEW_PROFILE, ...JSON.parse(text ?? '') };
   } catch {
     return NEW_PROFILE;
   }

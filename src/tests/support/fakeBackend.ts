@@ -3,9 +3,10 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 
 import { type Entitlement, LOCAL_STORE_PLANS } from '@/domain/account/entitlement';
-import { settingsSchema } from '@/domain/account/settings';
+import { settingsSchema } from '@/domain/account/schemas';
 import { afterCancelling, afterPurchase, entitlementOf } from '@/domain/account/subscription';
-import { type Deck, type DeckFile, deckFileSchema } from '@/domain/content/decks';
+import type { Deck, DeckFile } from '@/domain/content/decks';
+import { deckFileSchema } from '@/domain/content/schemas';
 import { type AccountApi, type Backend, BackendError } from '@/domain/ports/backend';
 import type { Weights } from '@/domain/scheduling/memoryModel';
 import type { CardState, ReviewLog, StudyDay } from '@/domain/scheduling/records';

@@ -3,9 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import type { AppPlatform } from '@/domain/ports/platform';
 import { NewerFormatError } from '@/domain/ports/storage';
 import { serialQueue } from '@/domain/serialQueue';
+import { hasArrived } from '@/domain/study/learnerData';
 import type { SessionReply } from '@/domain/sync/api';
 
 import { Account } from './account';
+
+const FIRST_SCREEN_MS = 500;
 
 export type SessionState =
   | { phase: 'starting' }
@@ -103,7 +106,9 @@ export class AppSession {
 
   private enter(account: Account): void {
     this.show({ phase: 'signedIn', account });
-    account.wake();
+    // With something to show, the first screen does not wait for the sync's code to load.
+    if (hasArrived(account.learner.data)) setTimeout(() => account.wake(), FIRST_SCREEN_MS);
+    else account.wake();
   }
 
   private leave(account: Account, notice?: 'expired'): Promise<void> {

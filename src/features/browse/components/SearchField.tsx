@@ -8,7 +8,13 @@ import { usePalette } from '@/theme/usePalette';
 
 const { browse } = strings;
 
-export function SearchField({ query, onChange }: { query: string; onChange(query: string): void }) {
+interface Props {
+  query: string;
+  onChange(query: string): void;
+  onFocus(): void;
+}
+
+export function SearchField({ query, onChange, onFocus }: Props) {
   const { muted } = usePalette();
   return (
     <Box className="flex-row items-center gap-2 rounded-xl border border-border bg-surface pl-3">
@@ -20,6 +26,7 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
         placeholderTextColor={muted}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         maxLength={100}
         autoCapitalize="none"
         autoCorrect={false}

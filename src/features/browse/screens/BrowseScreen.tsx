@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Choice } from '@/components/Choice';
 import { Copy } from '@/components/Copy';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
 import { Box } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
-import { DECK_KINDS, type DeckKind } from '@/domain/content/decks';
+import type { DeckKind } from '@/domain/content/decks';
 import { isGrammar, isKana, isVocab, type Item, levelOf } from '@/domain/content/items';
-import { type Level, LEVELS } from '@/domain/content/levels';
+import type { Level } from '@/domain/content/levels';
 import { createSearch } from '@/domain/japanese/search';
+import { Filters, JLPT_LEVELS, type LevelFilter } from '@/features/browse/components/Filters';
 import { ItemList } from '@/features/browse/components/ItemList';
 import { SearchField } from '@/features/browse/components/SearchField';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
@@ -28,8 +28,6 @@ const IS_OF_KIND: Record<DeckKind, (item: Item) => boolean> = {
   grammar: isGrammar,
   kana: isKana,
 };
-const JLPT_LEVELS = LEVELS.filter((level) => level !== 'KANA');
-const LEVEL_FILTERS = ['all', ...JLPT_LEVELS] as const;
 const KANA_LEVELS = ['KANA'] as const;
 
 function renderRow({ item }: { item: Item }) {
@@ -46,7 +44,7 @@ function renderRow({ item }: { item: Item }) {
 
 export function BrowseScreen() {
   const [kind, setKind] = useState<DeckKind>('vocab');
-  const [filter, setFilter] = useState<(typeof LEVEL_FILTERS)[number]>('all');
+  const [filter, setFilter] = useState<LevelFilter>('all');
   const [query, setQuery] = useState('');
   const hasShelf = useLearner(({ shelf }) => shelf.length > 0);
   const items = useItems();
@@ -88,23 +86,8 @@ export function BrowseScreen() {
               onPress={() => router.push('/bookmarks')}
             />
           </Heading>
-          <SearchField query={query} onChange={setQuery} />
-          <Choice
-            label={browse.kind}
-            options={DECK_KINDS}
-            labelOf={(option) => browse.kinds[option]}
-            chosen={kind}
-            onPress={setKind}
-          />
-          {kind !== 'kana' && (
-            <Choice
-              label={browse.level}
-              options={LEVEL_FILTERS}
-              labelOf={(option) => (option === 'all' ? browse.allLevels : option)}
-              chosen={filter}
-              onPress={setFilter}
-            />
-          )}
+          <SearchField query={query} onChange={setQuery} onFocus={search.prepare} />
+          <Filters kind={kind} filter={filter} onKind={setKind} onFilter={setFilter} />
         </Box>
       }
     >

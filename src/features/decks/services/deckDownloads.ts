@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { unlockedUntil } from '@/domain/account/entitlement';
-import { type Deck, deckFileSchema } from '@/domain/content/decks';
+import type { Deck } from '@/domain/content/decks';
 import type { Level } from '@/domain/content/levels';
+import { deckFileSchema } from '@/domain/content/schemas';
 import {
   deckByItem,
   decksOfLevel,

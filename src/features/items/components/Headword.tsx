@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 import { Ruby } from '@/components/Ruby';
-import { isKana, type Item, readingOf, writtenForm } from '@/domain/content/items';
-import { alignReading } from '@/domain/japanese/ruby';
+import { isKana, type Item, writtenForm } from '@/domain/content/items';
+import { itemRuby } from '@/domain/japanese/ruby';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/sizes';
 
 const SMALLEST = 26;
@@ -24,7 +24,7 @@ export function Headword({ item, largest, hidesReading }: Props) {
     Math.max(SMALLEST * fontScale, Math.min(largest * (isKana(item) ? 1.75 : fontScale), fitting)),
   );
   // A word too long for one line may break at any kana.
-  const parts = alignReading(written, readingOf(item)).flatMap((part) =>
+  const parts = itemRuby(item).flatMap((part) =>
     part.reading || size <= fitting ? part : [...part.text].map((text) => ({ ...part, text })),
   );
   return <Ruby words={[parts]} size={size} hidesReadings={hidesReading} />;

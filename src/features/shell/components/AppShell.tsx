@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useIconFont } from '@/components/Icon';
 import { ToastOutlet } from '@/components/Toast';
 import type { AppPlatform } from '@/domain/ports/platform';
 import { AppSession } from '@/features/account/services/appSession';
@@ -13,9 +14,12 @@ import { GuardedRoutes } from './GuardedRoutes';
 
 // Most reads are local, so none may wait for a network.
 const local = { networkMode: 'always', retry: false } as const;
+// One element, so that the routes are not drawn again when the font arrives.
+const routes = <GuardedRoutes />;
 
 export function AppShell({ platform }: { platform: AppPlatform }) {
   const { background } = usePalette();
+  const canDrawIcons = useIconFont();
   const [queries] = useState(
     () => new QueryClient({ defaultOptions: { queries: local, mutations: local } }),
   );
@@ -31,7 +35,7 @@ export function AppShell({ platform }: { platform: AppPlatform }) {
       <QueryClientProvider client={queries}>
         <SessionContext value={session}>
           <StatusBar style="auto" />
-          <GuardedRoutes />
+          {canDrawIcons && routes}
           <ToastOutlet />
         </SessionContext>
       </QueryClientProvider>

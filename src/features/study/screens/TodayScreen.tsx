@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { Copy } from '@/components/Copy';
+import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
 import { Meter } from '@/components/Meter';
@@ -45,20 +46,22 @@ function Overview({ overview }: { overview: HomeOverview }) {
         />
       </Box>
       <Section title={home.levels}>
-        <ActiveLevels />
-        {activeLevels.map(({ level, started, total }) => (
-          <Panel key={level}>
-            <Row label={common.level(level)}>
-              <Copy variant="secondary" tone="muted">
-                {home.started(started, total)}
-              </Copy>
-            </Row>
-            <Meter
-              label={`${common.level(level)}: ${home.started(started, total)}`}
-              share={total && started / total}
-            />
-          </Panel>
-        ))}
+        <DrawnLater>
+          <ActiveLevels />
+          {activeLevels.map(({ level, started, total }) => (
+            <Panel key={level}>
+              <Row label={common.level(level)}>
+                <Copy variant="secondary" tone="muted">
+                  {home.started(started, total)}
+                </Copy>
+              </Row>
+              <Meter
+                label={`${common.level(level)}: ${home.started(started, total)}`}
+                share={total && started / total}
+              />
+            </Panel>
+          ))}
+        </DrawnLater>
       </Section>
     </>
   );
