@@ -39,7 +39,8 @@ export interface AppPlatform {
   vault: SessionVault;
   signInPage: SignInPage;
   notifier: Notifier;
-  widgets: WidgetBoard;
+  /** Null in a browser, which has none. */
+  widgets: WidgetBoard | null;
   speaker: Speaker;
   clock: Clock;
   newId(): string;

@@ -112,7 +112,7 @@ export interface RoundResult {
   missedFirst: RoundAnswer[];
 }
 
-export function resultOf({ answers }: Round): RoundResult {
+export function resultOf(answers: readonly RoundAnswer[]): RoundResult {
   const missed = answers.filter(({ log }) => log.rating === AGAIN);
   const known = answers.filter(({ log }) => log.rating !== AGAIN);
   return {

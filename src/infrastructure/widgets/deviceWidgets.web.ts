@@ -1,4 +1,1 @@
-import type { WidgetBoard } from '@/domain/ports/widgets';
-
-/** A browser has no widgets. */
-export const deviceWidgets: WidgetBoard = { publish: async () => undefined };
+export const deviceWidgets = null;

@@ -31,7 +31,7 @@ export class AppSession {
         if (session) return this.enter(await this.open(session));
         this.show({ phase: 'signedOut' });
         // A widget has nothing to draw until the app has published once.
-        await this.platform.widgets.publish(null).catch(() => undefined);
+        await this.platform.widgets?.publish(null).catch(() => undefined);
       } catch (error) {
         this.show({ phase: 'unreadable', isNewerFormat: error instanceof NewerFormatError });
       }

@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import type { DeckKind } from '@/domain/content/decks';
 import { isGrammar, isKana, isVocab, type Item, levelOf } from '@/domain/content/items';
 import type { Level } from '@/domain/content/levels';
+import { decksOfLevel, type Shelf } from '@/domain/content/shelf';
 import { createSearch } from '@/domain/japanese/search';
 import { Filters, JLPT_LEVELS, type LevelFilter } from '@/features/browse/components/Filters';
 import { ItemList } from '@/features/browse/components/ItemList';
@@ -30,6 +31,16 @@ const IS_OF_KIND: Record<DeckKind, (item: Item) => boolean> = {
 };
 const KANA_LEVELS = ['KANA'] as const;
 
+const OPENING_ROWS = 20;
+
+/** The first words of the list, which can show while the other decks are still being read. */
+function openingIds(shelf: Shelf): string[] {
+  const deck = JLPT_LEVELS.flatMap((level) => decksOfLevel(shelf, level)).find(
+    ({ latest, installed }) => installed && latest.kind === 'vocab',
+  );
+  return deck?.itemIds.slice(0, OPENING_ROWS) ?? [];
+}
+
 function renderRow({ item }: { item: Item }) {
   return (
     <Box className="border-b border-border">
@@ -46,8 +57,11 @@ export function BrowseScreen() {
   const [kind, setKind] = useState<DeckKind>('vocab');
   const [filter, setFilter] = useState<LevelFilter>('all');
   const [query, setQuery] = useState('');
-  const hasShelf = useLearner(({ shelf }) => shelf.length > 0);
-  const items = useItems();
+  const shelf = useLearner((data) => data.shelf);
+  const isSearching = query.trim() !== '';
+  const opening = useItems(openingIds(shelf));
+  const all = useItems();
+  const items = all ?? (isSearching || kind !== 'vocab' || filter !== 'all' ? undefined : opening);
 
   const levels = useMemo<readonly Level[]>(
     () => (kind === 'kana' ? KANA_LEVELS : filter === 'all' ? JLPT_LEVELS : [filter]),
@@ -58,7 +72,6 @@ export function BrowseScreen() {
     [items, kind, levels],
   );
   const search = useMemo(() => createSearch(listed), [listed]);
-  const isSearching = query.trim() !== '';
   const shown = useMemo(
     () => (isSearching ? search(query) : listed),
     [isSearching, search, query, listed],
@@ -70,7 +83,7 @@ export function BrowseScreen() {
     [query, kind, filter],
   );
 
-  const downloads = hasShelf ? <MissingLevels levels={levels} /> : <AwaitingSchedule />;
+  const downloads = shelf.length ? <MissingLevels levels={levels} /> : <AwaitingSchedule />;
   return (
     <Screen
       inTabs

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { isSameForStudy, type LearnerData } from '@/domain/study/learnerData';
@@ -7,43 +7,45 @@ import { MINUTE } from '@/domain/time';
 
 import { useAccount } from './useSession';
 
-/** A view that has a `nextDue` is also brought up to date at that time. */
-const nextDueOf = (view: unknown): number =>
-  (view as { nextDue?: number | null } | null)?.nextDue ?? Infinity;
+type Compute<View> = (data: LearnerData, now: number) => View;
+
+/** A view holds until the minute ends, or until its `nextDue` if it has one. */
+function look<View>(compute: Compute<View>, data: LearnerData) {
+  const now = Date.now();
+  const view = compute(data, now);
+  const nextDue = (view as { nextDue?: number | null } | null)?.nextDue ?? Infinity;
+  return { compute, data, view, until: Math.min(now - (now % MINUTE) + MINUTE, nextDue) };
+}
 
 /**
- * Figures that stay true as the schedule changes and as each minute passes. A covered screen
- * rests, so that it adds nothing to the cost of an answer. `compute` must keep its identity.
+ * Figures that stay true as the schedule changes and time passes. A covered screen rests, so that
+ * it adds nothing to the cost of an answer. `compute` must keep its identity between renders.
  */
-export function useLiveView<View>(compute: (data: LearnerData, now: number) => View): View {
+export function useLiveView<View>(compute: Compute<View>): View {
   const { learner } = useAccount();
-  const [view, setView] = useState(() => compute(learner.data, Date.now()));
-  const atMount = useRef<{ view: View; data: LearnerData } | null>({ view, data: learner.data });
+  // Not useFocusEffect, which draws every screen twice as it opens.
+  const navigation = useNavigation();
+  const [shown, setShown] = useState(() => look(compute, learner.data));
 
-  useFocusEffect(
-    useCallback(() => {
-      let timer: ReturnType<typeof setTimeout>;
-      const show = (next: View): void => {
-        setView(next);
-        const now = Date.now();
-        clearTimeout(timer);
-        timer = setTimeout(refresh, Math.min(MINUTE - (now % MINUTE), nextDueOf(next) - now));
-      };
-      const refresh = (): void => show(compute(learner.data, Date.now()));
-
-      if (atMount.current?.data === learner.data) show(atMount.current.view);
-      else refresh();
-      atMount.current = null;
-      const unsubscribe = learner.store.subscribe((data, before) => {
-        if (!isSameForStudy(data, before)) refresh();
-      });
-      const appState = AppState.addEventListener('change', refresh);
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-        appState.remove();
-      };
-    }, [learner, compute]),
-  );
-  return view;
+  useEffect(() => {
+    const refresh = (): void => {
+      if (navigation.isFocused()) setShown(look(compute, learner.data));
+    };
+    const refreshIfStale = (): void => {
+      const isCurrent = compute === shown.compute && Date.now() < shown.until;
+      if (!isCurrent || !isSameForStudy(learner.data, shown.data)) refresh();
+    };
+    refreshIfStale();
+    const timer = setTimeout(refresh, shown.until - Date.now());
+    const appState = AppState.addEventListener('change', refresh);
+    const stopFocus = navigation.addListener('focus', refreshIfStale);
+    const stopData = learner.store.subscribe(refreshIfStale);
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+      stopFocus();
+      stopData();
+    };
+  }, [learner, navigation, compute, shown]);
+  return shown.view;
 }

@@ -1,54 +1,11 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue } from 'react';
 
 import { Box } from '@/components/primitives';
-import type { Item } from '@/domain/content/items';
 import { AGAIN } from '@/domain/scheduling/records';
-import { ItemAnswer } from '@/features/items/components/ItemAnswer';
-import { useAccount } from '@/features/shell/hooks/useSession';
-import { answerWithHaptic } from '@/features/study/answerWithHaptic';
 import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
 import { useRound } from '@/features/study/hooks/useRound';
 
-import { CardFront } from './CardFront';
-import { FlipSurface } from './FlipSurface';
-import { SwipeCard } from './SwipeCard';
-
-interface CardProps {
-  item: Item;
-  aids: ReadingAids;
-  exit: number;
-  isFlipped: boolean;
-}
-
-const StudyCard = memo(function StudyCard({ item, aids, exit, isFlipped }: CardProps) {
-  const { rounds } = useAccount();
-  // A card flies off with the face that it had.
-  const [showsBack, setShowsBack] = useState(isFlipped);
-  if (!exit && showsBack !== isFlipped) setShowsBack(isFlipped);
-
-  const answer = useCallback(
-    (known: boolean) => answerWithHaptic(rounds, item.id, known),
-    [rounds, item.id],
-  );
-  const face = useMemo(() => {
-    const flip = (): void => rounds.flip();
-    return (
-      <FlipSurface key={String(showsBack)} onFlip={flip}>
-        {showsBack ? (
-          <ItemAnswer item={item} showsRomaji={aids.showsRomaji} />
-        ) : (
-          <CardFront item={item} aids={aids} onFlip={flip} onAnswer={answer} />
-        )}
-      </FlipSurface>
-    );
-  }, [rounds, item, aids, showsBack, answer]);
-
-  return (
-    <SwipeCard name={item.id} exit={exit} showsBack={showsBack} onSwipe={answer}>
-      {face}
-    </SwipeCard>
-  );
-});
+import { StudyCard } from './StudyCard';
 
 /** The card in hand, the one flying off above it, and the next, already drawn underneath. */
 export function CardStack({ aids }: { aids: ReadingAids }) {

@@ -10,7 +10,7 @@ import { Box } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Item } from '@/domain/content/items';
-import { resultOf, type Round } from '@/domain/round/round';
+import { resultOf, type RoundAnswer } from '@/domain/round/round';
 import type { LearnerData } from '@/domain/study/learnerData';
 import { poolOf, workloadAt } from '@/domain/study/selection';
 import { ItemRow } from '@/features/items/components/ItemRow';
@@ -30,15 +30,15 @@ function outlook(data: LearnerData, now: number) {
 }
 
 interface Props {
-  round: Round;
+  answers: readonly RoundAnswer[];
   items: readonly Item[];
   strip: ReactNode;
   onNextRound(): void;
 }
 
-export function RoundSummary({ round, items, strip, onNextRound }: Props) {
+export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
   const { now, next, hasMore } = useLiveView(outlook);
-  const { accuracy, counts, missedFirst } = resultOf(round);
+  const { accuracy, counts, missedFirst } = resultOf(answers);
   return (
     <Screen
       footer={
@@ -59,7 +59,7 @@ export function RoundSummary({ round, items, strip, onNextRound }: Props) {
       }
     >
       <Box className="gap-3">
-        <Hero glyph="done" title={summary.answered(round.answers.length)} detail={summary.title} />
+        <Hero glyph="done" title={summary.answered(answers.length)} detail={summary.title} />
         <Panel className="pb-1 pt-3">{strip}</Panel>
         <Figures
           figures={[
@@ -101,7 +101,7 @@ export function RoundSummary({ round, items, strip, onNextRound }: Props) {
           <Box>
             {missedFirst.map(({ log, card }) => (
               <Box key={log.id} className="border-t border-border">
-                <ItemRow item={items[round.itemIds.indexOf(log.itemId)] as Item}>
+                <ItemRow item={items.find(({ id }) => id === log.itemId) as Item}>
                   <Box className="items-end">
                     <Copy variant="label" tone={RATING_ACCENT[log.rating]}>
                       {common.ratings[log.rating]}

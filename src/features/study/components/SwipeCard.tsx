@@ -109,8 +109,3 @@ const MovingCard = memo(function MovingCard({
 export function SwipeCard({ name, exit, onSwipe, ...face }: SwipeOptions & Face) {
   return <MovingCard {...useSwipe({ name, exit, onSwipe })} {...face} />;
 }
-
-/** Modules run when first used, so naming these runs the gesture and animation code ahead of need. */
-export function warmUpSwipe(): unknown {
-  return [Animated.View, GestureDetector, useAnimatedStyle, useSharedValue, useSwipe, withTiming];
-}

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -15,11 +14,11 @@ import { goBack } from '@/features/shell/navigation';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
 import { AnswerStrip } from '@/features/study/components/AnswerStrip';
 import { Guide } from '@/features/study/components/Guide';
+import { RoundFocus } from '@/features/study/components/RoundFocus';
 import { RoundPlay } from '@/features/study/components/RoundPlay';
 import { RoundSummary } from '@/features/study/components/RoundSummary';
 import { useReadingAids } from '@/features/study/hooks/useReadingAids';
 import { useRound } from '@/features/study/hooks/useRound';
-import { useRoundKeys } from '@/features/study/hooks/useRoundKeys';
 import { strings } from '@/strings';
 
 const { guide } = strings.round;
@@ -29,9 +28,8 @@ export function RoundScreen() {
   const { rounds } = useAccount();
   const items = useRound((state) => state.items);
   const serial = useRound((state) => state.serial);
-  const finished = useRound(({ round }) => (round && isFinished(round) ? round : null));
+  const finished = useRound(({ round }) => (round && isFinished(round) ? round.answers : null));
   const aids = useReadingAids();
-  const isFocused = useIsFocused();
   const [sheet, setSheet] = useState<'guide' | Item | null>(null);
 
   const start = useCallback(async () => (await rounds.start()) || goBack(), [rounds]);
@@ -40,22 +38,11 @@ export function RoundScreen() {
     if (!rounds.store.getState().round) start();
     return () => void rounds.leave();
   }, [rounds, start]);
-  useEffect(() => rounds.setPaused('offScreen', !isFocused), [rounds, serial, isFocused]);
-  useEffect(() => rounds.setPaused('sheet', sheet !== null), [rounds, sheet]);
 
   const answer = (known: boolean): void => {
     const itemId = rounds.itemInHand;
     if (itemId) answerWithHaptic(rounds, itemId, known);
   };
-  useRoundKeys(isFocused && !sheet, {
-    ...(!finished && {
-      arrowright: () => answer(true),
-      arrowleft: () => answer(false),
-      ' ': () => rounds.flip(),
-    }),
-    z: () => rounds.undo(),
-    w: () => rounds.markWrong(),
-  });
 
   if (!items.length)
     return (
@@ -67,8 +54,9 @@ export function RoundScreen() {
 
   return (
     <>
+      <RoundFocus hasSheet={sheet !== null} onAnswer={finished ? undefined : answer} />
       {finished ? (
-        <RoundSummary round={finished} items={items} strip={strip} onNextRound={start} />
+        <RoundSummary answers={finished} items={items} strip={strip} onNextRound={start} />
       ) : (
         <RoundPlay
           key={serial}

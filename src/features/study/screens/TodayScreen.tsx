@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { Copy } from '@/components/Copy';
 import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
@@ -14,15 +12,13 @@ import type { Level } from '@/domain/content/levels';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
 import { useLiveView } from '@/features/shell/hooks/useLiveView';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { RoundWarmUp } from '@/features/study/components/RoundWarmUp';
 import { StartHero } from '@/features/study/components/StartHero';
-import { warmUpSwipe } from '@/features/study/components/SwipeCard';
 import { type HomeOverview, homeOverview } from '@/features/study/services/homeOverview';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { strings } from '@/strings';
 
 const { home, common } = strings;
-const WARM_UP_DELAY_MS = 100;
 
 function Overview({ overview }: { overview: HomeOverview }) {
   const { due, dueElsewhere, fresh, doneToday, streak, activeLevels, neededLevels } = overview;
@@ -68,20 +64,12 @@ function Overview({ overview }: { overview: HomeOverview }) {
 }
 
 export function TodayScreen() {
-  const { rounds } = useAccount();
   const overview = useLiveView(homeOverview);
-  const shelf = useLearner((data) => data.shelf);
-  // Home needs neither the round's decks nor the gesture code. Loading them once it has shown makes
-  // Start immediate.
-  useEffect(() => {
-    const timer = setTimeout(() => rounds.prepare().then(warmUpSwipe), WARM_UP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [rounds, shelf]);
-
   return (
     <Screen inTabs>
       <Heading title={home.title} />
       {overview ? <Overview overview={overview} /> : <AwaitingSchedule />}
+      <RoundWarmUp />
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export class WidgetKeeper {
     clearTimeout(this.timer);
     const { widgets, clock } = this.platform;
     return this.inTurn(async () => {
+      if (!widgets) return;
       const snapshot = this.isStopped
         ? null
         : await widgetSnapshot(this.learner.data, this.library, clock.now());

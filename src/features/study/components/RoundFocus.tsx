@@ -1,0 +1,34 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useAccount } from '@/features/shell/hooks/useSession';
+import { useRound } from '@/features/study/hooks/useRound';
+import { useRoundKeys } from '@/features/study/hooks/useRoundKeys';
+
+interface Props {
+  hasSheet: boolean;
+  /** Absent once the round is finished. */
+  onAnswer?(known: boolean): void;
+}
+
+/**
+ * Runs the answer timer and takes keys while the round is in front. It draws nothing, so that
+ * opening another screen does not redraw the round.
+ */
+export function RoundFocus({ hasSheet, onAnswer }: Props) {
+  const { rounds } = useAccount();
+  const serial = useRound((state) => state.serial);
+  const isFocused = useIsFocused();
+  useEffect(() => rounds.setPaused('offScreen', !isFocused), [rounds, serial, isFocused]);
+  useEffect(() => rounds.setPaused('sheet', hasSheet), [rounds, hasSheet]);
+  useRoundKeys(isFocused && !hasSheet, {
+    ...(onAnswer && {
+      arrowright: () => onAnswer(true),
+      arrowleft: () => onAnswer(false),
+      ' ': () => rounds.flip(),
+    }),
+    z: () => rounds.undo(),
+    w: () => rounds.markWrong(),
+  });
+  return null;
+}
