@@ -1,9 +1,5 @@
 module.exports = (api) => {
   api.cache(true);
-  return {
-    presets: [
-      ['babel-preset-expo', { jsxImportSource: 'nativewind', web: { lazyImports: () => true } }],
-      'nativewind/babel',
-    ],
-  };
+  const expo = { jsxImportSource: 'nativewind', web: { lazyImports: () => true } };
+  return { presets: [['babel-preset-expo', expo], 'nativewind/babel'] };
 };

@@ -92,6 +92,8 @@ export class Phone {
     });
     this.session = new AppSession(this.platform);
     await this.session.resume();
+    // Past the pause before the first sync.
+    jest.advanceTimersByTime(500);
     await settle();
   }
 }

@@ -5,6 +5,7 @@ import { itemIdOf, withValues } from '@/domain/collections';
 import { type AccountApi, failedAs } from '@/domain/ports/backend';
 import type { BillingService } from '@/domain/ports/billing';
 import type { AppPlatform, DeviceEvent } from '@/domain/ports/platform';
+import { hasArrived } from '@/domain/study/learnerData';
 import type { SessionReply } from '@/domain/sync/api';
 import { editStamp } from '@/domain/sync/lastWrite';
 import { DeckDownloads } from '@/features/decks/services/deckDownloads';
@@ -15,6 +16,8 @@ import { exchangeChanges, pullHistoryPage } from '@/features/sync/services/excha
 import { SyncRunner } from '@/features/sync/services/syncRunner';
 import { WidgetKeeper } from '@/features/widgets/services/widgetKeeper';
 import { Learner } from '@/state/learner';
+
+const FIRST_SCREEN_MS = 500;
 
 /** The same routes, with every 401 also reported to `onUnauthorized`. */
 function watchedApi(api: AccountApi, onUnauthorized: () => void): AccountApi {
@@ -94,6 +97,13 @@ export class Account {
       learner,
       deviceId,
     );
+  }
+
+  /** When there is something to show, the first screen does not wait for the sync's code to load. */
+  wakeOnceShown(): void {
+    if (!hasArrived(this.learner.data)) return void this.wake();
+    const timer = setTimeout(() => this.wake(), FIRST_SCREEN_MS);
+    this.subscriptions.push(() => clearTimeout(timer));
   }
 
   /** What the app does on starting and on coming back to the foreground. */

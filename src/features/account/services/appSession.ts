@@ -3,12 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { AppPlatform } from '@/domain/ports/platform';
 import { NewerFormatError } from '@/domain/ports/storage';
 import { serialQueue } from '@/domain/serialQueue';
-import { hasArrived } from '@/domain/study/learnerData';
 import type { SessionReply } from '@/domain/sync/api';
 
 import { Account } from './account';
-
-const FIRST_SCREEN_MS = 500;
 
 export type SessionState =
   | { phase: 'starting' }
@@ -28,7 +25,7 @@ export class AppSession {
     return this.inTurn(async () => {
       try {
         const session = await this.platform.vault.read();
-        if (session) return this.enter(await this.open(session));
+        if (session) return this.enter(await this.open(session)).wakeOnceShown();
         this.show({ phase: 'signedOut' });
         // A widget has nothing to draw until the app has published once.
         await this.platform.widgets?.publish(null).catch(() => undefined);
@@ -65,7 +62,7 @@ export class AppSession {
         const account = await this.open(session);
         // Read before any screen shows, so that a subscriber never sees the Paywall. Restore covers a failure.
         await account.refreshEntitlement().catch(() => undefined);
-        this.enter(account);
+        this.enter(account).wake();
       } catch {
         this.show({ phase: 'signedOut', notice: 'failed' });
       }
@@ -104,11 +101,9 @@ export class AppSession {
     return account;
   }
 
-  private enter(account: Account): void {
+  private enter(account: Account): Account {
     this.show({ phase: 'signedIn', account });
-    // With something to show, the first screen does not wait for the sync's code to load.
-    if (hasArrived(account.learner.data)) setTimeout(() => account.wake(), FIRST_SCREEN_MS);
-    else account.wake();
+    return account;
   }
 
   private leave(account: Account, notice?: 'expired'): Promise<void> {

@@ -23,7 +23,8 @@ export function RoundWarmUp() {
   useEffect(() => {
     const timer = setTimeout(async () => {
       const [first] = await rounds.prepare();
-      startTransition(() => setItem(first));
+      // Under another id, nothing done to it could answer the real card.
+      startTransition(() => setItem(first && { ...first, id: 'warm-up' }));
     }, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [rounds, shelf]);

@@ -56,8 +56,7 @@ export async function press(role: string, name: string | RegExp): Promise<void> 
   await wait();
 }
 
-export const openTab = (title: string) =>
-  press(Platform.OS === 'ios' ? 'button' : 'tab', new RegExp(`${title}(, tab|$)`));
+export const openTab = (title: string) => press(Platform.OS === 'ios' ? 'button' : 'tab', title);
 
 /** Opens the app signed in, on the Paywall. `store` replaces parts of the local store. */
 export async function openApp(store: Partial<BillingService> = {}): Promise<FakeBackend> {
@@ -68,7 +67,7 @@ export async function openApp(store: Partial<BillingService> = {}): Promise<Fake
   const backend = new FakeBackend({ decks: [N5_DECK] });
   mockPlatform = await signedInPhone(backend, store);
   renderRouter('src/app');
-  await wait();
+  await screen.findByRole('radio', { name: /Monthly/ });
   return backend;
 }
 

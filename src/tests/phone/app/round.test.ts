@@ -19,10 +19,10 @@ const haptics = () => jest.mocked(impactAsync).mock.calls.flat();
 
 let backend: FakeBackend;
 
-async function swipe(translationX: number): Promise<void> {
+async function swipe(itemId: string, translationX: number): Promise<void> {
   const drag = { translationX, translationY: 0, velocityX: 0 };
   act(() =>
-    fireGestureHandler(getByGestureTestId('swipe'), [
+    fireGestureHandler(getByGestureTestId(itemId), [
       { state: State.BEGAN },
       { state: State.ACTIVE, ...drag },
       { state: State.END, ...drag },
@@ -54,12 +54,12 @@ beforeEach(async () => {
 });
 
 it('plays a round by swiping, with a haptic for each answer', async () => {
-  await swipe(300);
-  await swipe(-300);
+  await swipe('cat', 300);
+  await swipe('dog', -300);
   await wait(4 * SECOND);
-  await swipe(300);
+  await swipe('bird', 300);
   await press('button', 'Flip');
-  await swipe(300);
+  await swipe('fish', 300);
 
   expect(screen.getByText('Round complete')).toBeOnTheScreen();
   expect(haptics()).toEqual([Light, Medium, Light, Light]);
@@ -67,7 +67,7 @@ it('plays a round by swiping, with a haptic for each answer', async () => {
 });
 
 it('keeps the card after a short drag', async () => {
-  await swipe(20);
+  await swipe('cat', 20);
 
   expect(screen.getByText('1 / 4')).toBeOnTheScreen();
   expect(haptics()).toEqual([]);
