@@ -1,3 +1,5 @@
+import { DAY } from '@/domain/time';
+
 import { expect, test } from './support/fixtures';
 
 test('no link passes the Paywall', async ({ newLearner, openDevice }) => {
@@ -8,13 +10,21 @@ test('no link passes the Paywall', async ({ newLearner, openDevice }) => {
   }
 });
 
-test('the manage link cancels the subscription', async ({ app, learner }) => {
+test('the manage link cancels the subscription, which then ends at the Paywall', async ({
+  app,
+  learner,
+}) => {
   await app.openTab('Settings');
   await app.button('Manage subscription').click();
   const pageOfLink = () => app.page.context().pages().at(-1)!;
   await expect.poll(() => pageOfLink().url()).toContain('manage');
   await pageOfLink().getByRole('button', { name: 'Cancel subscription' }).click();
   await expect.poll(() => learner.api.getEntitlement()).toMatchObject({ renews: false });
+  await app.setOffline(true);
+  await app.passTime(20 * DAY);
+  await app.passTime(15 * DAY);
+  await app.setOffline(false);
+  await expect(app.button('Subscribe')).toBeVisible();
 });
 
 for (const buttons of [['Sign out'], ['Delete account', 'Delete everything']]) {

@@ -12,6 +12,16 @@ test('a failed download offers Retry', async ({ app }) => {
   await expect(app.group('N4 download')).toContainText('On this device');
 });
 
+test('a server with no decks says so', async ({ learner, openDevice }) => {
+  const app = await openDevice();
+  await app.page.route('**/api/decks', (route) => route.fulfill({ json: { decks: [] } }));
+  await app.signInThroughPopUp(learner.user.email);
+  await expect(app.text('The server has no decks yet')).toBeVisible();
+  await app.page.unrouteAll();
+  await app.button('Retry').click();
+  await expect(app.start).toBeVisible();
+});
+
 test('a word is found, explained and bookmarked', async ({ learner, openDevice }) => {
   await learner.api.uploadReviews([aLog({ itemId: n5Word('食べる').id, reviewedAt: NOON })]);
   const app = await openDevice({ as: learner });

@@ -18,6 +18,19 @@ test('short and mostly vertical drags answer nothing', async ({ app }) => {
   await expect(app.strip).toContainText('Again');
 });
 
+test('a card answered by key in the middle of a drag does not spring back', async ({ app }) => {
+  await app.startRound();
+  const word = app.card.getByText('N5 word');
+  const { x, y } = (await word.boundingBox())!;
+  await app.page.mouse.move(x + 50, y);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 90, y, { steps: 4 });
+  await app.answerByKey('ArrowRight');
+  await app.page.mouse.up();
+  await expect(app.page.getByText('N5 word').first()).not.toBeInViewport();
+  await app.expectPosition(2);
+});
+
 test('a finger answers with a long drag or a short flick', async ({
   server,
   openDevice,
@@ -101,4 +114,30 @@ test('a learner studies for 30 days', async ({ app, learner }) => {
   }
   const first = (await allCards(learner.api)).find(({ itemId }) => itemId === FIRST_WORD.id);
   expect(first).toMatchObject({ state: 'review', lapses: 0 });
+});
+
+test('a learner back after a month is not asked to subscribe again, and meets the backlog first', async ({
+  app,
+}) => {
+  await app.openTab('Settings');
+  await app.page.getByRole('textbox', { name: 'New cards a day' }).fill('30');
+  await app.openTab('Study');
+  await app.startRound(20);
+  await app.answerByKey('ArrowRight', 20);
+  await app.button('Next round').click();
+  await app.expectPosition(1);
+  await app.answerByKey('ArrowLeft', 10);
+  await app.button('Done').click();
+  await app.setOffline(true);
+  // In two steps, since Playwright's clock cannot jump 25 days.
+  await app.passTime(20 * DAY);
+  await app.passTime(15 * DAY);
+  await expect(app.heading('Welcome back')).toBeVisible();
+  await expect(app.button('Subscribe')).toHaveCount(0);
+  await app.setOffline(false);
+  await app.expectFigures({ 'Due now': 30, 'Day streak': 0 });
+  await app.startRound(20);
+  await app.answerByKey('ArrowRight', 20);
+  await app.button('Done').click();
+  await app.expectFigures({ 'Due now': 10, 'New available': 30, 'Day streak': 1 });
 });

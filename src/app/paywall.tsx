@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '@/features/account/screens/PaywallScreen';
+export { LockedScreen as default } from '@/features/account/screens/LockedScreen';

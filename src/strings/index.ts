@@ -1,4 +1,4 @@
-import { account, paywall, welcome } from './en/account';
+import { account, paywall, renewal, welcome } from './en/account';
 import { browse, downloads } from './en/browse';
 import { common } from './en/common';
 import { item, memory } from './en/item';
@@ -19,6 +19,7 @@ export const strings = {
   partsOfSpeech,
   paywall,
   progress,
+  renewal,
   round,
   settings,
   summary,

@@ -13,6 +13,10 @@ export function unlockedUntil(entitlement: Entitlement | null): number {
   return entitlement?.active ? entitlement.expiresAt + OFFLINE_GRACE : 0;
 }
 
+/** The store has probably renewed it since it was cached. */
+export const isRenewalExpected = (entitlement: Entitlement | null): boolean =>
+  entitlement !== null && entitlement.active && entitlement.renews;
+
 export interface Plan {
   productId: string;
   period: 'month' | 'year';

@@ -39,6 +39,14 @@ export const paywall = {
   storeError: 'The store cannot be reached. Check your connection and try again.',
 };
 
+export const renewal = {
+  title: 'Welcome back',
+  checking: 'Checking your subscription…',
+  unconfirmed: 'Your subscription needs checking',
+  unconfirmedDetail:
+    'Connect to the internet once, and make sure that this device’s date is right. Your answers are safe.',
+};
+
 export const account = {
   title: 'Account',
   signedInAs: 'Signed in as',

@@ -44,8 +44,8 @@ export const memory = {
     firstGood: 'You knew it at first sight, so it gets one check the next day.',
     longest: 'You know it so well that it waits the longest gap, a year.',
   },
-  fades: (days: number): string =>
-    `It returns ${count(days, 'day')} after your last answer, by when your chance of recalling it has fallen to about 90%.`,
+  fades: (days: number, recall: string): string =>
+    `It returns ${count(days, 'day')} after your last answer, by when your chance of recalling it has fallen to ${recall}.`,
   curve: (answers: number, recall: string): string =>
     `Forgetting curve over ${count(answers, 'answer')}. The chance of recall is now ${recall}.`,
   today: 'Now',

@@ -14,6 +14,8 @@ export const home = {
   fetching: 'Fetching your schedule…',
   fetchFailed: 'Your schedule has not arrived yet',
   fetchFailedDetail: 'Connect to the internet once, and you can study offline from then on.',
+  noDecks: 'The server has no decks yet',
+  noDecksDetail: 'There will be something to study once its editor has published them.',
   dueElsewhere: (cards: number): string => `${count(cards, 'review')} due in this level`,
   due: 'Due now',
   fresh: 'New available',

@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/domain/account/entitlement';
+import { type Entitlement, unlockedUntil } from '@/domain/account/entitlement';
 import type { Settings } from '@/domain/account/settings';
 import type { User } from '@/domain/account/user';
 import { itemIdOf, withValues } from '@/domain/collections';
@@ -101,7 +101,9 @@ export class Account {
 
   /** When there is something to show, the first screen does not wait for the sync's code to load. */
   wakeOnceShown(): void {
-    if (!hasArrived(this.learner.data)) return void this.wake();
+    const { data } = this.learner;
+    const isLocked = unlockedUntil(data.profile.entitlement) <= this.platform.clock.now();
+    if (isLocked || !hasArrived(data)) return void this.wake();
     const timer = setTimeout(() => this.wake(), FIRST_SCREEN_MS);
     this.subscriptions.push(() => clearTimeout(timer));
   }

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Heading } from '@/components/Heading';
+import { Notice, Waiting } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { isRenewalExpected } from '@/domain/account/entitlement';
+import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { strings } from '@/strings';
+
+import { PaywallScreen } from './PaywallScreen';
+
+const { renewal, common } = strings;
+
+function RenewalCheck() {
+  const { sync } = useAccount();
+  const { isRunning, failures } = useStore(sync.status);
+  return (
+    <Screen>
+      <Heading title={renewal.title}>
+        <Button
+          compact
+          look="tinted"
+          label={strings.account.title}
+          onPress={() => router.push('/account')}
+        />
+      </Heading>
+      {isRunning && !failures ? (
+        <Waiting label={renewal.checking} />
+      ) : (
+        <Notice glyph="offline" title={renewal.unconfirmed} detail={renewal.unconfirmedDetail}>
+          <Button
+            look="tinted"
+            label={common.retry}
+            busy={isRunning}
+            onPress={() => sync.request()}
+          />
+        </Notice>
+      )}
+    </Screen>
+  );
+}
+
+/** A subscriber who has been away past the offline grace is not asked to subscribe again. */
+export function LockedScreen() {
+  const isExpected = useLearner(({ profile }) => isRenewalExpected(profile.entitlement));
+  return isExpected ? <RenewalCheck /> : <PaywallScreen />;
+}
