@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { strings } from '@/strings';
@@ -19,12 +19,16 @@ interface Props {
 
 export function NumberRow({ label, detail, value, max, onChange }: Props) {
   const [typed, setTyped] = useState<string | null>(null);
+  const beforeTyping = useRef(value);
   const isValid = (text: string): boolean => /^\d+$/.test(text) && Number(text) <= max;
   const type = (text: string): void => {
     // A Japanese keyboard types full-width digits.
     const digits = text.normalize('NFKC').trim();
+    if (typed === null) beforeTyping.current = value;
     setTyped(digits);
-    if (isValid(digits)) onChange(Number(digits));
+    // Each keystroke is saved, so a number that turns out too large takes back its first digits.
+    const next = isValid(digits) ? Number(digits) : beforeTyping.current;
+    onChange(next);
   };
   const step = (by: number): void => {
     setTyped(null);

@@ -100,7 +100,9 @@ export function MemoryPanel({ itemId }: { itemId: string }) {
       />
       <Panel>
         <Copy>
-          {reason.kind === 'fades' ? memory.fades(reason.days) : memory.reasons[reason.kind]}
+          {reason.kind === 'fades'
+            ? memory.fades(reason.days, strings.common.percent(retrievability(card, card.due)))
+            : memory.reasons[reason.kind]}
         </Copy>
         {isWhole && <ForgettingCurve card={card} answers={answers} weights={weights} now={now} />}
       </Panel>

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { Notice, Waiting } from '@/components/Notice';
-import { useAccount } from '@/features/shell/hooks/useSession';
+import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
 import { strings } from '@/strings';
 
 const { home, common } = strings;
@@ -11,9 +11,14 @@ const { home, common } = strings;
 export function AwaitingSchedule() {
   const { sync } = useAccount();
   const { failures, isRunning } = useStore(sync.status);
-  if (!failures) return <Waiting label={home.fetching} />;
+  const hasSynced = useLearner(({ profile }) => profile.lastSyncAt !== null);
+  if (!failures && (isRunning || !hasSynced)) return <Waiting label={home.fetching} />;
   return (
-    <Notice glyph="offline" title={home.fetchFailed} detail={home.fetchFailedDetail}>
+    <Notice
+      glyph="offline"
+      title={failures ? home.fetchFailed : home.noDecks}
+      detail={failures ? home.fetchFailedDetail : home.noDecksDetail}
+    >
       <Button look="tinted" label={common.retry} busy={isRunning} onPress={() => sync.request()} />
     </Notice>
   );

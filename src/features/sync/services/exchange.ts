@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { itemIdOf, withValues } from '@/domain/collections';
 import type { AccountApi } from '@/domain/ports/backend';
 import { type ChangesPage, MAX_BATCH } from '@/domain/sync/api';
@@ -8,9 +10,12 @@ function withServerSchedule(
   data: LearnerData,
   { cards, days }: Pick<ChangesPage, 'cards' | 'days'>,
 ): Partial<LearnerData> {
+  // What an upload's receipt brought comes again with the changes, and is not stored twice.
+  const newCards = cards.filter((card) => !shallow(card, data.cards.get(card.itemId)));
+  const newDays = days.filter((day) => !shallow(day, data.days.get(day.date)));
   return {
-    cards: withValues(data.cards, cards, itemIdOf),
-    days: withValues(data.days, days, ({ date }) => date),
+    cards: withValues(data.cards, newCards, itemIdOf),
+    days: withValues(data.days, newDays, ({ date }) => date),
   };
 }
 
