@@ -20,6 +20,8 @@ test('the manage link cancels the subscription, which then ends at the Paywall',
   await expect.poll(() => pageOfLink().url()).toContain('manage');
   await pageOfLink().getByRole('button', { name: 'Cancel subscription' }).click();
   await expect.poll(() => learner.api.getEntitlement()).toMatchObject({ renews: false });
+  await app.page.goto('/');
+  await expect(app.start).toBeVisible();
   await app.setOffline(true);
   await app.passTime(20 * DAY);
   await app.passTime(15 * DAY);
