@@ -15,6 +15,7 @@ export class ReminderKeeper {
   private readonly inTurn = serialQueue();
   private applied = '';
   private isStopped = false;
+  private knowsPermission = false;
 
   constructor(
     private readonly learner: Learner,
@@ -24,13 +25,11 @@ export class ReminderKeeper {
 
   /** The learner may have changed it in system settings while the app was away. */
   async readPermission(): Promise<void> {
-    this.permission.setState(await this.notifier.permissionState());
-    await this.refresh();
+    await this.follow(await this.notifier.permissionState());
   }
 
   async askPermission(): Promise<boolean> {
-    this.permission.setState(await this.notifier.requestPermission());
-    await this.refresh();
+    await this.follow(await this.notifier.requestPermission());
     return this.permission.getState() === 'granted';
   }
 
@@ -44,7 +43,15 @@ export class ReminderKeeper {
     return this.refresh();
   }
 
+  private follow(permission: NotificationPermission): Promise<void> {
+    this.knowsPermission = true;
+    this.permission.setState(permission);
+    return this.refresh();
+  }
+
   private async apply(): Promise<void> {
+    // Just after start-up, a change must not cancel reminders for want of a permission not yet read.
+    if (!this.knowsPermission && !this.isStopped) return;
     const { profile, days, unsynced } = this.learner.data;
     const { reminderEnabled, reminderHour } = profile.settings;
     const now = this.clock.now();
@@ -59,6 +66,8 @@ export class ReminderKeeper {
 
     const plan = isOn ? [reminderHour, today, utcOffsetAt(now), hasStudied].join() : 'off';
     if (plan === this.applied) return;
+    // A failure halfway leaves neither plan in place.
+    this.applied = '';
     await (isOn ? this.notifier.schedule(reminderHour) : this.notifier.cancelAll());
     if (isOn && hasStudied) await this.notifier.cancelToday();
     this.applied = plan;
