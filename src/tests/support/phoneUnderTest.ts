@@ -15,7 +15,11 @@ export function withStillTimers(): void {
   beforeEach(() =>
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask', 'Date'] }),
   );
-  afterEach(() => jest.useRealTimers());
+  afterEach(async () => {
+    // A sync still under way would otherwise set a real timer, which keeps Jest's worker alive.
+    await settle();
+    jest.useRealTimers();
+  });
 }
 
 /** The app's real services on a test platform, driven as its screens drive them. */
