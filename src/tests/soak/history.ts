@@ -98,12 +98,10 @@ export async function playHistory(seed: number): Promise<number> {
     (device) => (device.skew = pick(SKEWS)),
     (device) => device.crashAfter(below(25)),
     () => clock.advance(pick([11 * MINUTE, 5 * HOUR, DAY, 9 * DAY])),
-    async () => {
-      // The server fits under the account lock, so never in the middle of an upload.
-      await settle();
+    () => {
       const scale = 0.7 + below(60) / 100;
       const weights = DEFAULT_WEIGHTS.map((weight, index) => (index < 4 ? weight * scale : weight));
-      backend.setWeights(TEST_EMAIL, below(3) ? weights : null);
+      return backend.setWeights(TEST_EMAIL, below(3) ? weights : null);
     },
   ];
 

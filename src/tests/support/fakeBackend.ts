@@ -95,9 +95,9 @@ export class FakeBackend implements Backend {
     account.subscription &&= afterCancelling(account.subscription, this.now());
   }
 
-  /** What a fit does: every card is replayed with the weights. */
-  setWeights(email: string, weights: Weights | null): void {
-    this.accountOf(email).retune(weights, this.now());
+  /** What a fit does: every card is replayed with the weights, under the account lock. */
+  setWeights(email: string, weights: Weights | null): Promise<void> {
+    return this.inTurn(() => this.accountOf(email).retune(weights, this.now()));
   }
 
   /** Empty for an address with no account. */
