@@ -25,8 +25,7 @@ const light = {
 };
 
 export type Palette = typeof light;
-export const ACCENTS = ['primary', 'teal', 'green', 'amber', 'red'] as const;
-export type Accent = (typeof ACCENTS)[number];
+export type Accent = 'primary' | 'teal' | 'green' | 'amber' | 'red';
 
 const dark: Palette = {
   ...light,

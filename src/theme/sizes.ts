@@ -1,9 +1,9 @@
-const STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 9, 11, 12, 14, 16, 20];
+const STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 9, 11, 12, 14];
 
 /** In px, so that larger text does not also widen the gutters. */
 export const spacing = Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`]));
 
-export const radius = { md: '6px', xl: '12px', '2xl': '16px', full: '9999px' };
+export const radius = { xl: '12px', '2xl': '16px', full: '9999px' };
 
 /** In rem, so that the web build follows the browser's text size as phones follow the system's. */
 const type = (size: number, lineHeight: number): [string, string] => [

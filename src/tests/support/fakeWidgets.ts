@@ -10,7 +10,7 @@ export type WidgetFamily = (typeof IOS_FAMILIES)[number] | 'android';
 /** The widgets of the platform under test. */
 export const WIDGET_FAMILIES: WidgetFamily[] = Platform.OS === 'ios' ? IOS_FAMILIES : ['android'];
 
-export interface AndroidNode {
+interface AndroidNode {
   type: string;
   props: Record<string, unknown> & { text?: string };
   children?: AndroidNode[];

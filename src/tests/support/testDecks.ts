@@ -27,7 +27,7 @@ export function wordDeck(level: Level, count: number, version = 1): DeckFile {
 }
 
 /** Its items are `n5-pattern-1` and so on. */
-export function grammarDeck(level: Level, count: number): DeckFile {
+function grammarDeck(level: Level, count: number): DeckFile {
   const prefix = level.toLowerCase();
   const items = numbered<GrammarItem>(count, (number) => ({
     id: `${prefix}-pattern-${number}`,
@@ -41,7 +41,7 @@ export function grammarDeck(level: Level, count: number): DeckFile {
   return { format: 1, id: `${prefix}-grammar`, level, version: 1, kind: 'grammar', items };
 }
 
-export const KANA_DECK: DeckFile = {
+const KANA_DECK: DeckFile = {
   format: 1,
   id: 'kana',
   level: 'KANA',
