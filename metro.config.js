@@ -11,7 +11,8 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
 
 /** What a library's index pulls in and the app never uses, since Metro drops nothing by itself. */
 const UNUSED = [
-  // Messages in every language, the schema compiler, and JSON Schema.
+  // Messages in every language, the schema compiler, and JSON Schema. Getters such as
+  // `minValue` need the last of these.
   { library: 'zod', imports: /\/(locales\/index|compile|from-json-schema|json-schema-\w+)\.c?js$/ },
   // Ready-made layout animations.
   {

@@ -24,7 +24,7 @@ export function Icon({ glyph, tone = 'text', size = 20 }: Props) {
   return (
     <Words
       aria-hidden
-      maxFontSizeMultiplier={1}
+      allowFontScaling={false}
       className={`web:select-none ${TONE_CLASS[tone]}`}
       style={{ fontFamily: Feather.getFontFamily(), fontSize: size, lineHeight: size }}
     >

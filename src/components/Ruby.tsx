@@ -20,7 +20,7 @@ interface Props {
 export function Ruby({ words, size, hidesReadings }: Props) {
   const sized = (fontSize: number | undefined) =>
     fontSize
-      ? { style: { fontSize, lineHeight: Math.round(fontSize * 1.25) }, maxFontSizeMultiplier: 1 }
+      ? { style: { fontSize, lineHeight: Math.round(fontSize * 1.25) }, allowFontScaling: false }
       : null;
   const centred = size ? 'justify-center' : '';
   return (

@@ -31,7 +31,7 @@ export interface BoxProps
 }
 
 export interface WordsProps
-  extends SharedProps, Pick<TextProps, 'accessibilityLanguage' | 'maxFontSizeMultiplier'> {
+  extends SharedProps, Pick<TextProps, 'accessibilityLanguage' | 'allowFontScaling'> {
   'aria-level'?: number;
   style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>;
 }

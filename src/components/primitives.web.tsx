@@ -1,5 +1,5 @@
-// Bare elements, styled in public/index.html. react-native-web's own run a dozen hooks each and
-// turn class names into styles and back, which doubles the time that a screen takes to appear.
+// Bare elements, styled in public/index.html. react-native-web's own run a dozen hooks each, and
+// turn class names into styles and back, which slows every screen as it opens.
 import type { CSSProperties } from 'react';
 
 import type { BoxProps, TappableProps, WordsProps } from './primitives';
@@ -27,7 +27,7 @@ export function Words({
   className = '',
   style,
   accessibilityLanguage,
-  maxFontSizeMultiplier,
+  allowFontScaling,
   ...aria
 }: WordsProps) {
   return (

@@ -1,8 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 const minutesUntil = (time: number, now: number): number => Math.ceil((time - now) / 60_000);
-const clock = (time: number): string => format(time, 'HH:mm');
+// Home shows this one, and so starts without loading a locale.
+const clock = (time: number): string => lightFormat(time, 'HH:mm');
 const date = (time: number): string => format(time, 'd MMM yyyy');
 
 export const when = {

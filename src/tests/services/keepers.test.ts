@@ -32,6 +32,14 @@ describe('the reminder', () => {
     expect(newCalls()).toEqual(['schedule 20', 'cancelToday', 'schedule 20']);
   });
 
+  it('is left alone by a change made just after start-up', async () => {
+    await phone.session.suspend();
+    await phone.session.resume();
+    await phone.account.learner.updateProfile({ showsFurigana: false });
+    await settle();
+    expect(newCalls()).toEqual([]);
+  });
+
   it('is cancelled for good by signing out', async () => {
     await phone.session.signOut();
     expect(newCalls()).toEqual(['cancelAll']);

@@ -6,6 +6,7 @@ import { upgradeFormat } from '@/infrastructure/storage/migrations';
 import { aLog } from '../../../server/tests/support/fixtures';
 import { MemoryStore } from '../support/memoryStore';
 import { Phone, withStillTimers } from '../support/phoneUnderTest';
+import deviceFormat1 from './deviceFormat1.json';
 
 withStillTimers();
 
@@ -36,6 +37,29 @@ it('waits for the server when the logs are damaged too', async () => {
   await phone.sync();
   expect([phone.cards, phone.home.doneToday]).toEqual([cards, 10]);
   expect(await phone.account.learner.syncedHistoryOf('n5-word-1')).toHaveLength(1);
+});
+
+it('opens whole what release 1.0.0 stored', async () => {
+  const entries = Object.entries(deviceFormat1).map(([key, text]) => [`learner/mika/${key}`, text]);
+  const archive = openLearnerArchive(new MemoryStore(new Map(entries)), 'mika');
+  const data = await archive.load();
+  expect(data.profile).toEqual(JSON.parse(deviceFormat1.profile));
+  expect(data.shelf).toEqual(JSON.parse(deviceFormat1.shelf));
+  expect([...data.cards.values()]).toEqual([
+    replay(await archive.historyOf('n5-word-1')),
+    replay(await archive.historyOf('n5-word-2')),
+  ]);
+  expect(data.unsynced).toMatchObject([{ itemId: 'n5-word-3', rating: 1 }]);
+  expect(data.days.get('2027-03-01').reviews).toBe(2);
+  expect(data.bookmarks.get('n5-word-1').deleted).toBe(false);
+});
+
+it('fetches the settings again when the profile is half written', async () => {
+  const { phone, cards } = await studiedThenDamaged(/\/profile$/, cutOff);
+  expect(phone.home).toBeNull();
+  phone.backend.offline = false;
+  await phone.sync();
+  expect([phone.cards, phone.home.doneToday]).toEqual([cards, 10]);
 });
 
 it('does not open data in a newer format', async () => {

@@ -1,7 +1,6 @@
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
+import { Circle, Line, Polyline } from 'react-native-svg';
 
-import { ChartText } from '@/components/ChartText';
-import { Box } from '@/components/primitives';
+import { Chart, ChartText } from '@/components/Chart';
 import { type CurvePoint, recallOverTime } from '@/domain/scheduling/explain';
 import { retrievability, TARGET_RETENTION, type Weights } from '@/domain/scheduling/memoryModel';
 import type { CardState, ReviewLog } from '@/domain/scheduling/records';
@@ -38,65 +37,61 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
   const { percent } = strings.common;
 
   return (
-    <Box
-      accessible
-      role="img"
-      aria-label={strings.memory.curve(answers.length, percent(retrievability(card, now)))}
-      style={{ aspectRatio: BOX.width / BOX.height }}
+    <Chart
+      label={strings.memory.curve(answers.length, percent(retrievability(card, now)))}
+      size={BOX}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
-        {[1, TARGET_RETENTION, floor].map((recall) => (
-          <Line
-            key={recall}
-            x1={BOX.left}
-            x2={BOX.right}
-            y1={y(recall)}
-            y2={y(recall)}
-            stroke={palette.border}
-            strokeDasharray={recall === TARGET_RETENTION ? '4 4' : undefined}
-          />
-        ))}
-        {[1, TARGET_RETENTION, floor].map((recall) => (
-          <ChartText key={recall} x={BOX.left - 8} y={y(recall) + 4} anchor="end">
-            {percent(recall)}
-          </ChartText>
-        ))}
+      {[1, TARGET_RETENTION, floor].map((recall) => (
         <Line
-          x1={x(now)}
-          x2={x(now)}
-          y1={BOX.top - 6}
-          y2={BOX.bottom}
-          stroke={palette.muted}
-          strokeDasharray="2 3"
+          key={recall}
+          x1={BOX.left}
+          x2={BOX.right}
+          y1={y(recall)}
+          y2={y(recall)}
+          stroke={palette.border}
+          strokeDasharray={recall === TARGET_RETENTION ? '4 4' : undefined}
         />
-        <ChartText x={Math.min(x(now), BOX.right - 6)} y={11}>
-          {strings.memory.today}
+      ))}
+      {[1, TARGET_RETENTION, floor].map((recall) => (
+        <ChartText key={recall} x={BOX.left - 8} y={y(recall) + 4} anchor="end">
+          {percent(recall)}
         </ChartText>
-        <Polyline
-          points={points.map(at).join(' ')}
-          fill="none"
-          stroke={palette.primary}
-          strokeWidth={2}
-          strokeLinejoin="round"
+      ))}
+      <Line
+        x1={x(now)}
+        x2={x(now)}
+        y1={BOX.top - 6}
+        y2={BOX.bottom}
+        stroke={palette.muted}
+        strokeDasharray="2 3"
+      />
+      <ChartText x={Math.min(x(now), BOX.right - 6)} y={11}>
+        {strings.memory.today}
+      </ChartText>
+      <Polyline
+        points={points.map(at).join(' ')}
+        fill="none"
+        stroke={palette.primary}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      {answers.map(({ id, rating, reviewedAt }) => (
+        <Circle
+          key={id}
+          cx={x(reviewedAt)}
+          cy={y(1)}
+          r={5}
+          fill={palette[RATING_ACCENT[rating]]}
+          stroke={palette.surface}
+          strokeWidth={1.5}
         />
-        {answers.map(({ id, rating, reviewedAt }) => (
-          <Circle
-            key={id}
-            cx={x(reviewedAt)}
-            cy={y(1)}
-            r={5}
-            fill={palette[RATING_ACCENT[rating]]}
-            stroke={palette.surface}
-            strokeWidth={1.5}
-          />
-        ))}
-        <ChartText x={BOX.left} y={BOX.height - 6} anchor="start">
-          {strings.when.date(start)}
-        </ChartText>
-        <ChartText x={BOX.right} y={BOX.height - 6} anchor="end">
-          {strings.when.date(end)}
-        </ChartText>
-      </Svg>
-    </Box>
+      ))}
+      <ChartText x={BOX.left} y={BOX.height - 6} anchor="start">
+        {strings.when.date(start)}
+      </ChartText>
+      <ChartText x={BOX.right} y={BOX.height - 6} anchor="end">
+        {strings.when.date(end)}
+      </ChartText>
+    </Chart>
   );
 }

@@ -1,7 +1,6 @@
-import Svg, { G, Rect } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
 
-import { ChartText } from '@/components/ChartText';
-import { Box } from '@/components/primitives';
+import { Chart, ChartText } from '@/components/Chart';
 import type { ForecastDay } from '@/domain/study/progress';
 import { strings } from '@/strings';
 import { usePalette } from '@/theme/usePalette';
@@ -21,39 +20,36 @@ export function ForecastChart({ days }: { days: readonly ForecastDay[] }) {
     progress.forecastDay(index ? when.weekday(start) : progress.today, count),
   );
   return (
-    <Box
-      accessible
-      role="img"
-      aria-label={`${progress.forecast}. ${spoken.join('; ')}`}
-      style={{ aspectRatio: BOX.width / BOX.height }}
-    >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
-        {days.map(({ start, count }, index) => {
-          const centre = ((index + 0.5) * BOX.width) / days.length;
-          const height = Math.max(3, ((BOX.bottom - BOX.top) * count) / tallest);
-          return (
-            <G key={start} testID={`forecast-day-${index + 1}`}>
-              <Rect
-                x={centre - BAR_WIDTH / 2}
-                y={BOX.bottom - height}
-                width={BAR_WIDTH}
-                height={height}
-                rx={Math.min(4, height / 2)}
-                fill={count ? palette.primary : palette.border}
-              />
-              <ChartText strong={count > 0} x={centre} y={BOX.bottom - height - 5}>
-                {shortCount(count)}
-              </ChartText>
-              <ChartText strong={index === 0} x={centre} y={BOX.bottom + 16}>
-                {when.weekdayLetter(start)}
-              </ChartText>
-              <ChartText strong={index === 0} x={centre} y={BOX.bottom + 31}>
-                {when.dayOfMonth(start)}
-              </ChartText>
-            </G>
-          );
-        })}
-      </Svg>
-    </Box>
+    <Chart label={`${progress.forecast}. ${spoken.join('; ')}`} size={BOX}>
+      {days.map(({ start, count }, index) => {
+        const centre = ((index + 0.5) * BOX.width) / days.length;
+        const height = Math.max(3, ((BOX.bottom - BOX.top) * count) / tallest);
+        return (
+          <G key={start} testID={`forecast-day-${index + 1}`}>
+            <Rect
+              x={centre - BAR_WIDTH / 2}
+              y={BOX.bottom - height}
+              width={BAR_WIDTH}
+              height={height}
+              rx={Math.min(4, height / 2)}
+              fill={count ? palette.primary : palette.border}
+            />
+            <ChartText
+              emphasis={count ? palette.text : undefined}
+              x={centre}
+              y={BOX.bottom - height - 5}
+            >
+              {shortCount(count)}
+            </ChartText>
+            <ChartText emphasis={index ? undefined : palette.text} x={centre} y={BOX.bottom + 16}>
+              {when.weekdayLetter(start)}
+            </ChartText>
+            <ChartText emphasis={index ? undefined : palette.text} x={centre} y={BOX.bottom + 31}>
+              {when.dayOfMonth(start)}
+            </ChartText>
+          </G>
+        );
+      })}
+    </Chart>
   );
 }

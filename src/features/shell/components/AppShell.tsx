@@ -1,4 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +12,9 @@ import { SessionContext } from '@/features/shell/hooks/useSession';
 import { usePalette } from '@/theme/usePalette';
 
 import { GuardedRoutes } from './GuardedRoutes';
+
+// It stays until there is a screen to show in its place.
+SplashScreen.preventAutoHideAsync();
 
 // Most reads are local, so none may wait for a network.
 const local = { networkMode: 'always', retry: false } as const;

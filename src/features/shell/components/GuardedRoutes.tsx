@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
-import { useState } from 'react';
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useIsUnlocked } from '@/features/shell/hooks/useIsUnlocked';
@@ -20,7 +20,12 @@ export function GuardedRoutes() {
   const [shownAccount, setShownAccount] = useState(account);
   if (account && account !== shownAccount) setShownAccount(account);
 
-  if (state.phase === 'starting') return null;
+  const isStarting = state.phase === 'starting';
+  useEffect(() => {
+    if (!isStarting) SplashScreen.hideAsync();
+  }, [isStarting]);
+
+  if (isStarting) return null;
   if (state.phase === 'unreadable') {
     const { unreadable, newerFormat, unreadableDetail } = strings.welcome;
     return (

@@ -13,7 +13,7 @@ const TABS = [
   { name: 'progress', title: strings.progress.title, glyph: 'progress' },
   { name: 'settings', title: strings.settings.title, glyph: 'settings' },
 ] as const;
-// iOS has no tab role, and announces the buttons of a tab list as tabs.
+// VoiceOver ignores the tab role, and reads a selected button as the open one.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
@@ -36,7 +36,7 @@ const Tab = memo(function Tab({ tab: { name, title, glyph }, isOpen, navigation 
         tone={tone}
         className="font-semibold"
         style={{ fontSize: 12, lineHeight: 16 }}
-        maxFontSizeMultiplier={1.3}
+        allowFontScaling={false}
       >
         {title}
       </Copy>

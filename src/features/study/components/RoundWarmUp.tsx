@@ -22,6 +22,7 @@ export function RoundWarmUp() {
 
   useEffect(() => {
     const timer = setTimeout(async () => {
+      if (rounds.itemInHand) return;
       const [first] = await rounds.prepare();
       // Under another id, nothing done to it could answer the real card.
       startTransition(() => setItem(first && { ...first, id: 'warm-up' }));

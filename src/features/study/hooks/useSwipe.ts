@@ -44,8 +44,10 @@ export function useSwipe({ name, exit, onSwipe }: SwipeOptions): Swipe {
   const rest = useSharedValue(exit * away);
 
   useEffect(() => {
+    // A correction changes the side of a card that has gone, which must not cross the screen.
+    if (exit && rest.get()) offset.set(exit * away);
+    else if (exit || offset.get()) offset.set(withTiming(exit * away, FLY));
     rest.set(exit * away);
-    if (exit || offset.get()) offset.set(withTiming(exit * away, FLY));
   }, [exit, away, offset, rest]);
 
   const pan = useMemo(() => {
