@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { isRenewalExpected } from '@/domain/account/entitlement';
+import { LockedHeading } from '@/features/account/components/LockedHeading';
 import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
 import { strings } from '@/strings';
 
@@ -18,14 +17,7 @@ function RenewalCheck() {
   const { isRunning, failures } = useStore(sync.status);
   return (
     <Screen>
-      <Heading title={renewal.title}>
-        <Button
-          compact
-          look="tinted"
-          label={strings.account.title}
-          onPress={() => router.push('/account')}
-        />
-      </Heading>
+      <LockedHeading title={renewal.title} />
       {isRunning && !failures ? (
         <Waiting label={renewal.checking} />
       ) : (

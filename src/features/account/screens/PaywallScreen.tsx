@@ -1,16 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
-import { Heading } from '@/components/Heading';
 import { Icon } from '@/components/Icon';
 import { Notice, Problem, Waiting } from '@/components/Notice';
 import { type Point, PointList } from '@/components/PointList';
 import { Box, Tappable } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import type { Plan } from '@/domain/account/entitlement';
+import { LockedHeading } from '@/features/account/components/LockedHeading';
 import { useStoreActions } from '@/features/account/hooks/useStoreActions';
 import { useAccount } from '@/features/shell/hooks/useSession';
 import { strings } from '@/strings';
@@ -74,14 +73,7 @@ export function PaywallScreen() {
         </>
       }
     >
-      <Heading title={paywall.title}>
-        <Button
-          compact
-          look="tinted"
-          label={strings.account.title}
-          onPress={() => router.push('/account')}
-        />
-      </Heading>
+      <LockedHeading title={paywall.title} />
       <PointList points={POINTS} />
       {plans.isPending && <Waiting />}
       {plans.isError && (
