@@ -89,6 +89,8 @@ export function keyboardMatcher(query: string): Matcher | undefined {
   const keys = query
     .normalize('NFD')
     .replace(/[\u0304\u0302]/g, '-')
+    // An n that ends a word is ん, whatever follows.
+    .replace(/n (?=[aeiouy])/g, "n'")
     .replace(/ /g, '');
   const [, kana, consonants] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(keys)) ?? [];
   if (!kana) return undefined;
@@ -105,10 +107,16 @@ export function keyboardMatcher(query: string): Matcher | undefined {
 }
 
 const ASIDE = '(?: ?\\([^)\\n]*\\) ?)?';
+const WORD_BREAK = `\\)?${ASIDE} \\(?`;
 
-/** Matches English from the start of a word. "wake up" is all of "to wake (someone) up". */
+const acrossBrackets = (word: string): string => [...word].map(escapeRegExp).join('[()]?');
+
+/**
+ * Matches English from the start of a word, with or without what is in brackets: "wake up" is all
+ * of "to wake (someone) up", and "train station" finds "(train) station".
+ */
 export function meaningMatcher(query: string): Matcher {
-  const source = query.replace(/^to /, '').split(' ').map(escapeRegExp).join(`${ASIDE} `);
+  const source = query.replace(/^to /, '').split(' ').map(acrossBrackets).join(WORD_BREAK);
   const sense = `${ASIDE}(?:to (?:be )?|an? |the )?${source}[.!?]?${ASIDE}(?:$|[;,])`;
   const word = new RegExp(`\\b${source}\\b`, 'i');
   // Most texts that a short query finds fail this, and need no further test.
@@ -121,5 +129,7 @@ export function meaningMatcher(query: string): Matcher {
     if (laterSense.test(meaning)) return Match.close;
     return word.test(meaning) ? Match.start : Match.wordStart;
   };
-  return { finder: new RegExp(`\\b${source}`, 'gi'), rank };
+  // There is no word boundary before the sign in "-ness".
+  const boundary = /^\w/.test(source) ? '\\b' : '';
+  return { finder: new RegExp(boundary + source, 'gi'), rank };
 }
