@@ -3,11 +3,17 @@ import type { SessionReply } from '@/domain/sync/api';
 
 import { readSecret, writeSecret } from './secrets';
 
+/** Checks what opening an account needs, without the schema, which start-up does not load. */
+function parseSession(text: string | null): SessionReply | null {
+  const session = JSON.parse(text ?? 'null') as Partial<SessionReply> | null;
+  return session?.token && session.user?.id ? { token: session.token, user: session.user } : null;
+}
+
 export const sessionVault: SessionVault = {
   read: () =>
     readSecret('session')
-      .then((text) => JSON.parse(text ?? '') as SessionReply)
-      // Missing or unreadable, as after a restore to another phone: the learner signs in again.
+      .then(parseSession)
+      // Unreadable, as after a restore to another phone: the learner signs in again.
       .catch(() => null),
   write: (session) => writeSecret('session', session && JSON.stringify(session)),
 };
