@@ -1,3 +1,4 @@
+import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -12,7 +13,11 @@ import {
 import { DEFAULT_RATE_LIMITS } from './limits';
 import { StartupError } from './StartupError';
 
-const folder = z.string().transform((value) => path.resolve(value));
+const location = z.string().transform((value) => path.resolve(value));
+const folder = location.refine(
+  (value) => !existsSync(value) || statSync(value).isDirectory(),
+  'must be a folder',
+);
 const wholeNumber = z.coerce.number('must be a number').int();
 const count = wholeNumber.min(1);
 const url = (protocol: RegExp, example: string): z.ZodURL =>
@@ -27,7 +32,8 @@ const proxies = z
   .refine(
     (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
     'must look like 127.0.0.1 or 10.0.0.0/8,192.0.2.7',
-  );
+  )
+  .refine((list) => !/\/0\b/.test(list), "a /0 range trusts every sender; give the proxies' own");
 const countOf = (what: string, standard: number): typeof count =>
   count.describe(`${what} (${standard})`);
 
@@ -35,7 +41,8 @@ const countOf = (what: string, standard: number): typeof count =>
 const variables = {
   HOST: z.string().describe(`Address to listen on (${DEFAULT_HOST})`),
   PORT: wholeNumber.min(0).max(65535).describe(`Port to listen on; 0 picks one (${DEFAULT_PORT})`),
-  DATA_DIR: folder.describe(`Built-in database and mail outbox (${defaultDataDir()})`),
+  // Checked only when opened: a server with PostgreSQL and SMTP never uses it.
+  DATA_DIR: location.describe(`Built-in database and mail outbox (${defaultDataDir()})`),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')

@@ -11,12 +11,21 @@ import type { Connection, Database } from './connection';
 
 const connectionTimeoutMillis = 10 * SECOND;
 
+async function connect(connectionString: string): Promise<Client> {
+  try {
+    // The constructor throws on an address that it cannot parse.
+    const client = new Client({ connectionString, connectionTimeoutMillis });
+    await client.connect();
+    return client;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot connect to the database at DATABASE_URL: ${message || code}`);
+  }
+}
+
 /** Processes that start together take turns, and all but the first find nothing to do. */
 async function migrateAlone(connectionString: string, migrationsFolder: string): Promise<void> {
-  const client = new Client({ connectionString, connectionTimeoutMillis });
-  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
-    throw new StartupError(`Cannot connect to the database at DATABASE_URL: ${message || code}`);
-  });
+  const client = await connect(connectionString);
   try {
     const db = drizzle(client);
     await db.execute(MIGRATION_LOCK);

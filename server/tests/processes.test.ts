@@ -50,6 +50,12 @@ describe('the command', () => {
     expect(shown!.output).toBe(`${version}\n`);
     expect(unknown!.output).toContain('--help');
   });
+
+  it('names DATABASE_URL, and not the password that breaks it', async () => {
+    const server = run({ databaseUrl: 'postgres://jlpt:se/cret@127.0.0.1/jlpt' });
+    expect(await server.exitCode).toBe(1);
+    expect(server.output).toBe('Cannot connect to the database at DATABASE_URL: Invalid URL\n');
+  });
 });
 
 describe.each(DATABASES)('a process on %s', (kind) => {

@@ -40,6 +40,9 @@ describe('the environment', () => {
     ['DATABASE_URL', 'mysql://db.example.com'],
     ['EDITOR_TOKEN', 'short'],
     ['TRUST_PROXY', 'true'],
+    ['TRUST_PROXY', '0.0.0.0/0'],
+    ['DECKS_DIR', 'package.json'],
+    ['WEB_DIR', 'package.json'],
     ['LOCAL_STORE_PURCHASES', 'perhaps'],
     ['CODES_PER_EMAIL_PER_HOUR', '0'],
   ])('names %s when it is %s', (name, value) => {
@@ -53,6 +56,10 @@ describe('the environment', () => {
     ['PUBLIC_URL', 'http://study.example.com'],
   ])('is unfit for production with %s=%s', (name, value) => {
     expect(() => configOf({ ...production, [name]: value })).toThrow(new RegExp(`needs .*${name}`));
+  });
+
+  it('takes any DATA_DIR in production, which does not use it', () => {
+    expect(configOf({ ...production, DATA_DIR: __filename }).dataDir).toBe(__filename);
   });
 
   it('gives purchases away in production only when told to', () => {
