@@ -1,48 +1,29 @@
-import { type ChildProcess, execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 
+import { EDITOR_TOKEN as TOKEN } from '../../server/tests/support/fixtures';
+import { ServerProcess } from '../../server/tests/support/serverProcess';
 import { connectEditorApi } from '../tool/editorApi';
 import { COFFEE, EAT, HEADER, OPEN, tsv, withoutRow, wordFolder, WORDS } from './contentFolder';
 
-const TOKEN = 'an-editor-token-for-tests';
+const TOOL = ['--import', 'tsx', 'content/tool/main.ts'];
 const ROOT = join(__dirname, '../..');
-const node = (script: string) => ['--import', 'tsx', script];
 
 const folder = wordFolder(EAT, COFFEE);
-const servers: ChildProcess[] = [];
+const servers: ServerProcess[] = [];
 let url: string;
 
-function startServer(name: string, EDITOR_TOKEN: string): Promise<string> {
-  const scratch = join(folder.dir, '..', name);
-  const server = spawn(process.execPath, node('server/main.ts'), {
-    cwd: ROOT,
-    env: {
-      NODE_ENV: 'test',
-      PORT: '0',
-      DATA_DIR: scratch,
-      DECKS_DIR: join(scratch, 'none'),
-      EDITOR_TOKEN,
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+async function startServer(name: string, EDITOR_TOKEN: string): Promise<string> {
+  const server = new ServerProcess({ dataDir: join(folder.dir, '..', name) }, { EDITOR_TOKEN });
   servers.push(server);
-  return new Promise((resolve, reject) => {
-    server.on('exit', () => reject(new Error('The server stopped.')));
-    server.stdout.on('data', (chunk) => {
-      const address = /ready at (\S+)/.exec(String(chunk))?.[1];
-      if (address) resolve(address);
-    });
-  });
+  return (await server.ready()).url;
 }
 
-async function stopServers() {
-  await Promise.all(servers.splice(0).map((server) => server.kill() && once(server, 'exit')));
-}
+const stopServers = () => Promise.all(servers.splice(0).map((server) => server.stop()));
 
 /** Runs the command as an editor does. */
 function publish(options: string[] = ['--server', url], EDITOR_TOKEN = TOKEN) {
-  const command = [...node('content/tool/main.ts'), 'publish', '--content', folder.dir, ...options];
+  const command = [...TOOL, 'publish', '--content', folder.dir, ...options];
   const env = { NODE_ENV: 'test', EDITOR_TOKEN } as const;
   return new Promise<{ ok: boolean; output: string }>((resolve) =>
     execFile(process.execPath, command, { cwd: ROOT, env }, (error, stdout, stderr) =>
