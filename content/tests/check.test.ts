@@ -119,6 +119,13 @@ describe('the whole check', () => {
     expect(() => checkDecks(folder.dir)).toThrow(cause);
   });
 
+  it('reads a manifest that was saved with a byte-order mark', () => {
+    const folder = expecting(2, 2);
+    const decks = folder.build();
+    folder.edit('manifest.json', (text) => `\ufeff${text}`);
+    expect(checkDecks(folder.dir)).toEqual(decks);
+  });
+
   it('explains a broken manifest', () => {
     const { dir } = contentFolder({ 'manifest.json': '<<<<<<< HEAD' });
     expect(() => checkDecks(dir)).toThrow('manifest.json cannot be read');

@@ -30,7 +30,8 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export function readManifest(contentDir: string): Manifest {
   const path = join(contentDir, MANIFEST_FILE);
   try {
-    return manifestSchema.parse(existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {});
+    const text = existsSync(path) ? new TextDecoder().decode(readFileSync(path)) : '{}';
+    return manifestSchema.parse(JSON.parse(text));
   } catch (error) {
     const cause = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
     throw new Refusal(`${MANIFEST_FILE} cannot be read: ${cause}`);
