@@ -68,8 +68,8 @@ it('writes a deck file of each kind, with everything derived', () => {
   expect(deck('kana').items).toMatchObject([{ script: 'hiragana' }, { script: 'katakana' }]);
 });
 
-it('lets a column override romaji', () => {
-  const folder = contentFolder({ [WORDS]: tsv([...HEADER, 'romaji'], [...COFFEE, '', 'kouhii']) });
+it.each(['romaji', 'Rōmaji', 'ｒｏｍａｊｉ'])('lets a column named %s override romaji', (name) => {
+  const folder = contentFolder({ [WORDS]: tsv([...HEADER, name], [...COFFEE, '', 'kouhii']) });
   expect(folder.words()[0]?.romaji).toBe('kouhii');
 });
 

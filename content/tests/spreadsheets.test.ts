@@ -61,7 +61,7 @@ const SHIFT_JIS = Buffer.from([0x90, 0x48, 0x82, 0xd7, 0x82, 0xe9]);
 
 it.each<[string, string | Buffer, string]>([
   ['Shift JIS', Buffer.concat([Buffer.from(tsv(HEADER)), SHIFT_JIS]), ': not UTF-8'],
-  ['UTF-16', Buffer.from(tsv(HEADER), 'utf16le'), ': not UTF-8'],
+  ['UTF-16', Buffer.from(`\ufeff${tsv(HEADER)}`, 'utf16le'), ': not UTF-8'],
   ['no header', tsv(EAT), ': no header row'],
   ['nothing', '', ': no header row'],
   ['a missing column', tsv(HEADER.slice(1)), ':1: the header has no "word" column'],

@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -39,8 +38,9 @@ const tidy = (cell: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** Rōmaji and ｒｏｍａｊｉ are the column romaji. */
 const namesIn = (record: readonly string[]): string[] =>
-  record.map((cell) => tidy(cell).toLowerCase());
+  record.map((cell) => tidy(cell).normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase());
 
 /** The delimiter under which some line names most of the required columns. */
 function findDelimiter(text: string, { required }: Columns): string | undefined {
@@ -88,9 +88,12 @@ export function readSheet(
     faults: [{ file, row, cause }],
   });
   const bytes = readFileSync(join(folder, file));
-  // UTF-16 without a byte-order mark can be valid UTF-8, but is full of zero bytes.
-  if (!isUtf8(bytes) || bytes.includes(0)) return refuse('not UTF-8; save it as "CSV UTF-8"');
-  const text = bytes.toString();
+  let text: string;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes);
+  } catch {
+    return refuse('not UTF-8; save it as "CSV UTF-8"');
+  }
 
   const noHeader = `no header row with the columns ${columns.required.join(', ')}, separated by tabs, commas or semicolons`;
   const delimiter = findDelimiter(text, columns);
