@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 
-import { COFFEE, contentFolder, EAT, HEADER, tsv, wordFolder } from './contentFolder';
+import { COFFEE, contentFolder, EAT, edited, HEADER, tsv, wordFolder } from './contentFolder';
 
 const FILE = 'sources/n5-vocab/words.csv';
 const ROWS = [HEADER, [...EAT, ''], [...COFFEE, '']];
@@ -55,6 +55,35 @@ it('keeps the title, notes and line endings when it fills in an id', () => {
 it('joins the lines of a cell', () => {
   const folder = contentFolder({ [FILE]: stringify(ROWS).replace('to eat', '"to\r\neat"') });
   expect(folder.words()[0]?.meaning).toBe('to eat');
+});
+
+it.each([
+  ['a NUL', '\0'],
+  ['a direction mark', '\u200e'],
+  ['a soft hyphen', '\u00ad'],
+  ['a zero-width space', '\u200b'],
+])('drops %s that was pasted into the cells', (_name, unseen) => {
+  const rows = [HEADER, EAT, COFFEE].map((row) => row.map((cell) => cell + unseen));
+  expect(withoutIds(contentFolder({ [FILE]: tsv(...rows) }).words())).toEqual(expected);
+});
+
+it.each([
+  'Ichidan-verb, Transitive',
+  'ichidan-verb、transitive',
+  'ｉｃｈｉｄａｎ－ｖｅｒｂ，ｔｒａｎｓｉｔｉｖｅ',
+])('reads the labels %s', (labels) => {
+  expect(withoutIds(wordFolder(edited(EAT, { labels }), COFFEE).words())).toEqual(expected);
+});
+
+it('reads romaji with full-width letters or a curly apostrophe', () => {
+  const folder = contentFolder({
+    'sources/kana/01.tsv': tsv(['char', 'romaji'], ['か', 'Ｋａ']),
+    [FILE]: tsv([...HEADER, 'romaji'], [...COFFEE, '', 'ｋｏｏ’hii']),
+  });
+  expect(folder.build()).toMatchObject([
+    { items: [{ romaji: 'ka' }] },
+    { items: [{ romaji: "koo'hii" }] },
+  ]);
 });
 
 const SHIFT_JIS = Buffer.from([0x90, 0x48, 0x82, 0xd7, 0x82, 0xe9]);

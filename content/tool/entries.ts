@@ -24,6 +24,9 @@ export interface Entry {
 /** Keyboards give ～ or ~ for 〜, depending on the system. */
 const withStandardGaps = (text: string): string => text.replace(/[~～]/g, GAP);
 
+/** A Japanese keyboard types full-width letters, and a spreadsheet curls apostrophes. */
+const inPlainLatin = (text: string): string => text.normalize('NFKC').replace(/[‘’]/g, "'");
+
 type TaughtFields = Pick<VocabItem, 'meaning' | 'hint' | 'exampleJa' | 'exampleRuby' | 'exampleEn'>;
 
 const taughtFields = ({ cell }: Row): TaughtFields => ({
@@ -38,10 +41,9 @@ function toWord(row: Row, level: Level): VocabItem {
   const written = withStandardGaps(row.cell('word'));
   const kana = withStandardGaps(row.cell('reading'));
   const labels =
-    row
-      .cell('labels')
+    inPlainLatin(row.cell('labels'))
       .toLowerCase()
-      .match(/[^ ,;]+/g) ?? [];
+      .match(/[^ ,;、]+/g) ?? [];
   const word = {
     kanji: written === kana ? undefined : written,
     kana,
@@ -52,7 +54,7 @@ function toWord(row: Row, level: Level): VocabItem {
     id: row.cell('id'),
     level,
     ...word,
-    romaji: row.cell('romaji') || wordRomaji(kana, written),
+    romaji: inPlainLatin(row.cell('romaji')) || wordRomaji(kana, written),
     plainForm: plainFormOf(word),
     ...taughtFields(row),
   };
@@ -71,7 +73,7 @@ const toKana = ({ cell }: Row): KanaItem => ({
   id: cell('id'),
   script: /[ァ-ヶ]/.test(cell('char')) ? 'katakana' : 'hiragana',
   char: cell('char'),
-  romaji: cell('romaji').toLowerCase(),
+  romaji: inPlainLatin(cell('romaji')).toLowerCase(),
 });
 
 const CONVERTERS = { vocab: toWord, grammar: toPattern, kana: toKana };

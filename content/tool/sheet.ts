@@ -31,12 +31,11 @@ export interface Sheet {
 const DELIMITERS = ['\t', ',', ';'];
 const NEWLINES = ['\r\n', '\n', '\r'];
 
+/** What pasted text brings along unseen. The zero-width joiner stays, as part of an emoji. */
+const INVISIBLE = /(?![\t-\r\u200d])[\p{Cc}\p{Cf}]/gu;
+
 const tidy = (cell: string): string =>
-  cell
-    .normalize('NFC')
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  cell.normalize('NFC').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 
 /** Rōmaji and ｒｏｍａｊｉ are the column romaji. */
 const namesIn = (record: readonly string[]): string[] =>
