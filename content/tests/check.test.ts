@@ -84,6 +84,7 @@ describe('across rows', () => {
   it.each([
     [['開く ひらく', '開ける あける'], 'the intransitive verb "開く ひらく" is in no deck'],
     [['開く あく', '開く あく'], '開く あく is not labelled transitive'],
+    [['開く あく', ''], 'no transitive verb'],
   ])('checks the verb pair %j', (pair, cause) => {
     const file = 'sources/verb-pairs.tsv';
     const folder = wordFolder(OPEN, OPEN_IT);
@@ -117,6 +118,18 @@ describe('the whole check', () => {
     const folder = expecting(total, size);
     folder.build();
     expect(() => checkDecks(folder.dir)).toThrow(cause);
+  });
+
+  it('blames an unreadable sheet, and not the counts or pairs that miss its rows', () => {
+    const folder = expecting(2, 2);
+    folder.write(WORDS, tsv(HEADER, OPEN, OPEN_IT).replace('labels', 'tags'));
+    folder.write(
+      'sources/verb-pairs.tsv',
+      tsv(['intransitive', 'transitive'], ['開く あく', '開ける あける']),
+    );
+    expect(() => checkDecks(folder.dir)).toThrow(
+      new Error(`${WORDS}:1: the header has no "labels" column\n1 fault.`),
+    );
   });
 
   it('reads a manifest that was saved with a byte-order mark', () => {

@@ -23,16 +23,17 @@ function* countCauses({ decks, manifest: { expected } }: Compilation): Generator
 }
 
 /** A fault when the ids and versions on disk are behind the sources. */
-export const unbuiltFaults = ({ faults, rewrites }: Compilation): Fault[] =>
-  rewrites.size && !faults.length
+export const unbuiltFaults = ({ rewrites }: Compilation): Fault[] =>
+  rewrites.size
     ? [{ file: MANIFEST_FILE, cause: 'the sources have changed; run "npm run decks:build"' }]
     : [];
 
 /** The decks, if the sources are faultless, of the expected size, and as last built. */
 export function checkDecks(contentDir: string): DeckFile[] {
   const compilation = compile(contentDir);
+  // Counts mean nothing while rows are unread or repeated.
+  refuseIfAny(compilation.faults);
   refuseIfAny([
-    ...compilation.faults,
     ...[...countCauses(compilation)].map((cause) => ({ file: MANIFEST_FILE, cause })),
     ...unbuiltFaults(compilation),
   ]);

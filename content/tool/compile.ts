@@ -74,7 +74,8 @@ export function compile(contentDir: string): Compilation {
     ...read.flatMap((entry) => rowCauses(entry).map((cause) => faultAt(entry.row, cause))),
     ...duplicateFaults(read),
     ...idFaults(read, before),
-    ...pairs.faults,
+    // A verb may be in a sheet or row that could not be read.
+    ...(sources.faults.length ? [] : pairs.faults),
   ].sort(byPlace);
 
   const { decks, versions } = versionDecks(entries, pairs.partners, before.decks);

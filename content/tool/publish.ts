@@ -18,7 +18,8 @@ export async function publishDecks(
 ): Promise<void> {
   // Compiled afresh, so that a stale deck file can never be what gets published.
   const compilation = compile(contentDir);
-  refuseIfAny([...compilation.faults, ...unbuiltFaults(compilation)]);
+  refuseIfAny(compilation.faults);
+  refuseIfAny(unbuiltFaults(compilation));
 
   const changes = compareDecks(await api.publishedDecks(), compilation.decks);
   if (!changes.length) return print('The server already has these decks.');

@@ -21,7 +21,7 @@ export function pairVerbs(
     const cause = namesakes.length
       ? `${name} is not labelled ${label}`
       : `the ${label} verb "${name}" is in no deck; give its word, a space and its reading`;
-    faults.push(faultAt(row, cause));
+    faults.push(faultAt(row, name ? cause : `no ${label} verb`));
     return undefined;
   }
 
