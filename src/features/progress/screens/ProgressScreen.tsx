@@ -2,24 +2,17 @@ import { DrawnLater } from '@/components/DrawnLater';
 import { Copy } from '@/components/Copy';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
-import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
 import { Box } from '@/components/primitives';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TARGET_RETENTION } from '@/domain/scheduling/memoryModel';
 import { hasArrived, type LearnerData } from '@/domain/study/learnerData';
-import {
-  forecastAt,
-  type LevelProgress,
-  progressByLevel,
-  recallRecord,
-  streakAt,
-} from '@/domain/study/progress';
+import { forecastAt, recallRecord, streakAt } from '@/domain/study/progress';
 import { scheduleOf } from '@/domain/study/schedule';
 import { poolOf } from '@/domain/study/selection';
 import { ForecastChart } from '@/features/progress/components/ForecastChart';
+import { Mastery } from '@/features/progress/components/Mastery';
 import { useLiveView } from '@/features/shell/hooks/useLiveView';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { strings } from '@/strings';
@@ -29,35 +22,16 @@ const RECALL_DAYS = 30;
 
 function figuresAt(data: LearnerData, now: number) {
   if (!hasArrived(data)) return null;
-  const pool = poolOf(data);
   const { days } = scheduleOf(data);
   return {
-    forecast: forecastAt(pool, now),
-    levels: progressByLevel(pool),
+    forecast: forecastAt(poolOf(data), now),
     streak: streakAt(days, now),
     ...recallRecord(days, now, RECALL_DAYS),
   };
 }
 
-function Mastery({ level, mastered, total }: LevelProgress) {
-  const share = total && mastered / total;
-  return (
-    <Box className="gap-1">
-      <Row label={common.level(level)}>
-        {/* Rounded down, so that 100% means every card. */}
-        <Copy
-          variant="secondary"
-          tone="muted"
-        >{`${progress.mastered(mastered, total)} · ${common.percent(total && Math.floor((mastered * 100) / total) / 100)}`}</Copy>
-      </Row>
-      <Meter label={progress.masteryOf(common.level(level))} share={share} />
-    </Box>
-  );
-}
-
 function Report({
   forecast,
-  levels,
   streak,
   recallTests,
   recalled,
@@ -94,16 +68,7 @@ function Report({
         </Copy>
       </Box>
       <DrawnLater>
-        <Section title={progress.mastery}>
-          <Panel>
-            {levels.map((level) => (
-              <Mastery key={level.level} {...level} />
-            ))}
-            <Copy variant="secondary" tone="muted">
-              {progress.masteryDetail}
-            </Copy>
-          </Panel>
-        </Section>
+        <Mastery />
       </DrawnLater>
     </>
   );

@@ -1,17 +1,14 @@
-import { Copy } from '@/components/Copy';
 import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
-import { Meter } from '@/components/Meter';
-import { Panel } from '@/components/Panel';
 import { Box } from '@/components/primitives';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Level } from '@/domain/content/levels';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
 import { useLiveView } from '@/features/shell/hooks/useLiveView';
+import { LevelsStarted } from '@/features/study/components/LevelsStarted';
 import { RoundWarmUp } from '@/features/study/components/RoundWarmUp';
 import { StartHero } from '@/features/study/components/StartHero';
 import { type HomeOverview, homeOverview } from '@/features/study/services/homeOverview';
@@ -21,7 +18,7 @@ import { strings } from '@/strings';
 const { home, common } = strings;
 
 function Overview({ overview }: { overview: HomeOverview }) {
-  const { due, dueElsewhere, fresh, doneToday, streak, activeLevels, neededLevels } = overview;
+  const { due, dueElsewhere, fresh, doneToday, streak, neededLevels } = overview;
   const dueCount = [...dueElsewhere.values()].reduce((sum, count) => sum + count, due.length);
   const reasonFor = (level: Level): string | undefined => {
     const count = dueElsewhere.get(level);
@@ -44,19 +41,7 @@ function Overview({ overview }: { overview: HomeOverview }) {
       <Section title={home.levels}>
         <DrawnLater>
           <ActiveLevels />
-          {activeLevels.map(({ level, started, total }) => (
-            <Panel key={level}>
-              <Row label={common.level(level)}>
-                <Copy variant="secondary" tone="muted">
-                  {home.started(started, total)}
-                </Copy>
-              </Row>
-              <Meter
-                label={`${common.level(level)}: ${home.started(started, total)}`}
-                share={total && started / total}
-              />
-            </Panel>
-          ))}
+          <LevelsStarted />
         </DrawnLater>
       </Section>
     </>

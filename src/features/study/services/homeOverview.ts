@@ -1,11 +1,6 @@
 import { type Level, LEVELS } from '@/domain/content/levels';
 import { hasArrived, type LearnerData } from '@/domain/study/learnerData';
-import {
-  type LevelProgress,
-  progressByLevel,
-  reviewsToday,
-  streakAt,
-} from '@/domain/study/progress';
+import { reviewsToday, streakAt } from '@/domain/study/progress';
 import { scheduleOf } from '@/domain/study/schedule';
 import { poolOf, type Workload, workloadAt } from '@/domain/study/selection';
 
@@ -13,7 +8,6 @@ export interface HomeOverview extends Workload {
   now: number;
   doneToday: number;
   streak: number;
-  activeLevels: LevelProgress[];
   /** Levels that the learner needs on the device: those active, and those with reviews due. */
   neededLevels: Level[];
 }
@@ -29,7 +23,6 @@ export function homeOverview(data: LearnerData, now: number): HomeOverview | nul
     now,
     doneToday: reviewsToday(days, now),
     streak: streakAt(days, now),
-    activeLevels: progressByLevel(pool, activeLevels),
     neededLevels: LEVELS.filter(
       (level) => activeLevels.includes(level) || workload.dueElsewhere.has(level),
     ),
