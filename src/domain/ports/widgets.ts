@@ -13,6 +13,8 @@ export interface WidgetWord {
 export interface WidgetSnapshot {
   words: WidgetWord[];
   source: Settings['widgetSource'];
+  /** Some of the source's words are in levels that are not on the device. */
+  lacksLevels?: boolean;
   intervalMin: Settings['widgetIntervalMin'];
   style: Settings['widgetStyle'];
   /** From this time the widgets show "Subscription needed". */

@@ -26,7 +26,8 @@ export function faceAt(
 ): WidgetFace {
   if (!snapshot) return { ...NO_WORD, message: widgets.signedOut };
   if (time >= snapshot.unlockedUntil) return { ...NO_WORD, message: widgets.locked };
-  const { words, source, intervalMin } = snapshot;
+  const { words, source, lacksLevels, intervalMin } = snapshot;
   const word = words[turnAt(time, Math.max(intervalMin, shortestIntervalMin)) % words.length];
-  return word ? { ...word, message: '' } : { ...NO_WORD, message: widgets.empty[source] };
+  if (word) return { ...word, message: '' };
+  return { ...NO_WORD, message: widgets.empty[lacksLevels ? 'all' : source] };
 }

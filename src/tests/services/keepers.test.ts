@@ -1,4 +1,5 @@
 import { DAY } from '@/domain/time';
+import { faceAt } from '@/infrastructure/widgets/widgetFace';
 
 import { Phone, settle, withStillTimers } from '../support/phoneUnderTest';
 
@@ -64,5 +65,22 @@ describe('the widgets', () => {
     expect(phone.platform.published.at(-1)!.words).toEqual([
       { word: '水', reading: 'みず', romaji: '', meaning: 'N5 word 1' },
     ]);
+  });
+
+  it.each([
+    ['due', 'Nothing due today'],
+    ['bookmarks', 'No bookmarks yet'],
+  ])('tell an empty %s source from one whose level was removed', async (widgetSource, empty) => {
+    const message = async () => {
+      await phone.account.widgets.refresh();
+      return faceAt(phone.platform.published.at(-1), phone.clock.now()).message;
+    };
+    await phone.account.changeSettings(() => ({ widgetSource }));
+    expect(await message()).toBe(empty);
+
+    await phone.study(1, false);
+    await phone.account.setBookmarked([...phone.cards.keys()][0], true);
+    await phone.account.downloads.removeLevel('N5');
+    expect(await message()).toBe('Download a level to see words');
   });
 });

@@ -49,11 +49,13 @@ export async function widgetSnapshot(
 ): Promise<WidgetSnapshot> {
   const { settings, entitlement } = data.profile;
   const decks = deckByItem(data.shelf);
-  const onDevice = sourceIds(data, now).filter((id) => decks.get(id)?.installed);
+  const wanted = sourceIds(data, now).filter((id) => decks.has(id));
+  const onDevice = wanted.filter((id) => decks.get(id)?.installed);
   const items = await library.find(sample(onDevice, dayNumberAt(now)));
   return {
     words: items.map((item) => widgetWord(item, settings.romajiDefault)),
     source: settings.widgetSource,
+    lacksLevels: onDevice.length < wanted.length,
     intervalMin: settings.widgetIntervalMin,
     style: settings.widgetStyle,
     unlockedUntil:
