@@ -4,9 +4,9 @@ import { expoExport, main, stage } from './lib/run.mjs';
 // The Hermes compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 const platforms = ['--platform', 'ios', '--platform', 'android'];
+// As in a release, where the line numbers go to a map and not into the app.
+const output = ['--output-dir', 'dist/native', '--source-maps'];
 
 await main(() =>
-  stage('Bundling for iOS and Android', () =>
-    expoExport([...platforms, '--output-dir', 'dist/native', ...bytecode]),
-  ),
+  stage('Bundling for iOS and Android', () => expoExport([...platforms, ...output, ...bytecode])),
 );
