@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -21,6 +21,8 @@ export function ReminderSettings() {
   const [wasRefused, setWasRefused] = useState(false);
   // A browser has no permission to ask for: there the switch only sets what the phone does.
   const isAllowed = permission === 'granted' || permission === 'unsupported';
+  // Start-up puts this off, and Settings may be the first screen.
+  useEffect(() => void reminder.readPermission().catch(() => undefined), [reminder]);
 
   const toggle = async (isOn: boolean): Promise<void> => {
     if (!isOn || isAllowed || (await reminder.askPermission())) change({ reminderEnabled: isOn });
