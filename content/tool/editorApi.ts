@@ -1,8 +1,7 @@
 import axios, { isAxiosError } from 'axios';
-import { z } from 'zod';
 
 import type { DeckFile } from '@/domain/content/decks';
-import { deckFileSchema } from '@/domain/content/schemas';
+import { deckFilesSchema } from '@/domain/content/schemas';
 import { errorReplySchema } from '@/domain/sync/api';
 
 import { Refusal } from './faults';
@@ -15,7 +14,6 @@ export interface EditorApi {
 
 const ROUTE = '/api/editor/decks';
 const TIMEOUT_MS = 120_000;
-const deckListSchema = z.object({ decks: z.array(deckFileSchema) });
 
 function explain(error: unknown, server: string): string {
   if (!isAxiosError(error)) throw error;
@@ -40,7 +38,7 @@ export function connectEditorApi(server: string, token: string): EditorApi {
   });
   return {
     async publishedDecks() {
-      const { data } = deckListSchema.safeParse((await http.get(ROUTE)).data);
+      const { data } = deckFilesSchema.safeParse((await http.get(ROUTE)).data);
       if (!data) throw new Refusal(`${server} did not answer with decks. Is it the app's server?`);
       return data.decks;
     },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { deckFileSchema } from '@/domain/content/schemas';
+import { deckFilesSchema } from '@/domain/content/schemas';
 import { deckListReplySchema } from '@/domain/sync/api';
 
 import { bearerTokenOf, hashOf } from '../auth/secrets';
@@ -11,7 +11,6 @@ import { replies } from '../http/openApi';
 import { latestDeckFiles } from './deckStore';
 import { candidateOf, publishDecks } from './publishing';
 
-const deckFilesSchema = z.object({ decks: z.array(deckFileSchema) });
 const security = [{ editor: [] }];
 
 export const editorRoutes: Routes = async (app, { context: { db, config } }) => {

@@ -62,3 +62,6 @@ export const deckFileSchema = z.discriminatedUnion('kind', [
   z.object({ ...header, kind: z.literal('grammar'), items: z.array(grammarItemSchema) }),
   z.object({ ...header, kind: z.literal('kana'), items: z.array(kanaItemSchema) }),
 ]);
+
+/** As the editor's tool and the server exchange them. */
+export const deckFilesSchema = z.object({ decks: z.array(deckFileSchema) });

@@ -14,7 +14,7 @@ const noun = (meaning: string, kanji: string, kana: string, romaji: string): Voc
   exampleEn: `It is a ${meaning}.`,
 });
 
-export const WORDS = [
+const WORDS = [
   noun('cat', '猫', 'ねこ', 'neko'),
   noun('dog', '犬', 'いぬ', 'inu'),
   noun('bird', '鳥', 'とり', 'tori'),
