@@ -1,11 +1,11 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, gt } from 'drizzle-orm';
 
 import { type ChangesPage, type HistoryPage, PAGE_SIZE } from '@/domain/sync/api';
 import { cutPage, type Revised, revisionAfter } from '@/domain/sync/cursor';
 
 import type { Account } from '../account/accountTransaction';
 import { bookmarks, cardStates, reviewLogs, studyDays } from '../database/schema';
-import { recordOf, type RecordOf, type RecordTable } from './readRecords';
+import { isOwnedBy, recordOf, type RecordOf, type RecordTable } from './readRecords';
 
 async function changesSince<Table extends RecordTable>(
   { tx, userId, revision: latest }: Account,
@@ -18,7 +18,7 @@ async function changesSince<Table extends RecordTable>(
   return tx
     .select({ revision: table.revision, record: recordOf(table) })
     .from(table as RecordTable)
-    .where(and(eq(table.userId, userId), gt(table.revision, after)))
+    .where(and(isOwnedBy(table, userId), gt(table.revision, after)))
     .orderBy(table.revision)
     .limit(PAGE_SIZE + 1);
 }

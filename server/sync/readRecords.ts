@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../database/connection';
@@ -24,6 +24,13 @@ export function recordOf<Table extends RecordTable>(table: Table): SQL<RecordOf<
 }
 
 /**
+ * The subquery hides the account from the planner. It takes one that its statistics have not met
+ * for empty, and would then read all of it through whichever index is smallest.
+ */
+export const isOwnedBy = (table: RecordTable, userId: string | Placeholder): SQL =>
+  sql`${table.userId} = (select ${userId}::uuid)`;
+
+/**
  * Probes the index once for each key; `offset 0` stops the planner from making a join of that.
  * With `= any(keys)` it expects a small account, and may read through all of a large one.
  */
@@ -33,7 +40,7 @@ function lookUp<Table extends RecordTable>(name: string, table: Table, column: P
       unnest(${sql.placeholder('keys')}::${sql.raw(column.getSQLType())}[]) as wanted,
       lateral (
         select ${recordOf(table)} as record from ${table}
-        where ${table.userId} = ${sql.placeholder('userId')} and ${column} = wanted
+        where ${isOwnedBy(table, sql.placeholder('userId'))} and ${column} = wanted
         offset 0
       ) as found`),
   );

@@ -9,7 +9,7 @@ import type { CardState, Tuning } from '@/domain/scheduling/records';
 import type { LockedAccount } from '../account/accountTransaction';
 import type { Database } from '../database/connection';
 import { cardStates, users } from '../database/schema';
-import { logsOfItems } from '../sync/readRecords';
+import { isOwnedBy, logsOfItems } from '../sync/readRecords';
 import { storeRecords } from '../sync/storeRecords';
 import { replayAll } from './replayAll';
 
@@ -39,7 +39,7 @@ export async function replaySince(
   const changed = await db
     .select({ itemId: cardStates.itemId })
     .from(cardStates)
-    .where(and(eq(cardStates.userId, userId), gt(cardStates.revision, revision)));
+    .where(and(isOwnedBy(cardStates, userId), gt(cardStates.revision, revision)));
   const cards: CardState[] = [];
   for await (const itemIds of inBatches(changed.map(itemIdOf))) {
     cards.push(...replayAll(await logsOfItems(db, userId, itemIds), weights));

@@ -1,6 +1,6 @@
 import { setImmediate as letRequestsThrough } from 'node:timers/promises';
 
-import { and, eq, gt } from 'drizzle-orm';
+import { and, gt } from 'drizzle-orm';
 
 import type { Answer } from '@/domain/scheduling/replay';
 
@@ -8,6 +8,7 @@ import { readAccount, writeAccount } from '../account/accountTransaction';
 import type { Config } from '../config/config';
 import type { Database } from '../database/connection';
 import { reviewLogs } from '../database/schema';
+import { isOwnedBy } from '../sync/readRecords';
 import { type Claim, finishJob, queueIfDue, recallTestsOf } from './fitJobs';
 import { fitInThread } from './fitThread';
 import { reschedule } from './reschedule';
@@ -20,7 +21,7 @@ async function* answerPages(db: Database, userId: string): AsyncGenerator<Answer
     const page = await db
       .select({ revision, id, itemId, rating, reviewedAt, utcOffsetMin })
       .from(reviewLogs)
-      .where(and(eq(reviewLogs.userId, userId), gt(revision, after)))
+      .where(and(isOwnedBy(reviewLogs, userId), gt(revision, after)))
       .orderBy(revision)
       .limit(ANSWERS_AT_A_TIME);
     if (!page.length) return;
