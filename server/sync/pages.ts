@@ -1,11 +1,9 @@
-import { and, gt } from 'drizzle-orm';
-
 import { type ChangesPage, type HistoryPage, PAGE_SIZE } from '@/domain/sync/api';
 import { cutPage, type Revised, revisionAfter } from '@/domain/sync/cursor';
 
 import type { Account } from '../account/accountTransaction';
 import { bookmarks, cardStates, reviewLogs, studyDays } from '../database/schema';
-import { isOwnedBy, recordOf, type RecordOf, type RecordTable } from './readRecords';
+import { type RecordOf, recordsAfter, type RecordTable } from './readRecords';
 
 async function changesSince<Table extends RecordTable>(
   { tx, userId, revision: latest }: Account,
@@ -13,14 +11,7 @@ async function changesSince<Table extends RecordTable>(
   table: Table,
 ): Promise<Revised<RecordOf<Table>>[]> {
   const after = revisionAfter(since, latest);
-  if (after === latest) return [];
-  // Not prepared: one plan would not suit both a few changes and a whole history.
-  return tx
-    .select({ revision: table.revision, record: recordOf(table) })
-    .from(table as RecordTable)
-    .where(and(isOwnedBy(table, userId), gt(table.revision, after)))
-    .orderBy(table.revision)
-    .limit(PAGE_SIZE + 1);
+  return after === latest ? [] : recordsAfter(tx, userId, table, after, PAGE_SIZE + 1);
 }
 
 export async function changesPage(account: Account, since?: string): Promise<ChangesPage> {

@@ -1,6 +1,8 @@
 import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
+import type { Revised } from '@/domain/sync/cursor';
+
 import type { Database } from '../database/connection';
 import { prepared } from '../database/prepared';
 import type { studyDays } from '../database/schema';
@@ -29,6 +31,27 @@ export function recordOf<Table extends RecordTable>(table: Table): SQL<RecordOf<
  */
 export const isOwnedBy = (table: RecordTable, userId: string | Placeholder): SQL =>
   sql`${table.userId} = (select ${userId}::uuid)`;
+
+/**
+ * The oldest records after a revision. With `size` hidden too, the planner walks the index in order;
+ * otherwise it expects an account of less than a page, and sorts all the rest for each one.
+ */
+export function recordsAfter<Table extends RecordTable>(
+  db: Database,
+  userId: string,
+  table: Table,
+  revision: number,
+  size: number,
+): Promise<Revised<RecordOf<Table>>[]> {
+  return db.select({
+    revision: sql`revision`.mapWith(Number),
+    record: sql<RecordOf<Table>>`record`,
+  }).from(sql`(
+      select ${table.revision}, ${recordOf(table)} as record from ${table}
+      where ${isOwnedBy(table, userId)} and ${table.revision} > ${revision}
+      order by ${table.revision} limit (select ${size}::integer)
+    ) as page order by revision`);
+}
 
 /**
  * Probes the index once for each key; `offset 0` stops the planner from making a join of that.

@@ -1,14 +1,12 @@
 import { setImmediate as letRequestsThrough } from 'node:timers/promises';
 
-import { and, gt } from 'drizzle-orm';
-
 import type { Answer } from '@/domain/scheduling/replay';
 
 import { readAccount, writeAccount } from '../account/accountTransaction';
 import type { Config } from '../config/config';
 import type { Database } from '../database/connection';
 import { reviewLogs } from '../database/schema';
-import { isOwnedBy } from '../sync/readRecords';
+import { recordsAfter } from '../sync/readRecords';
 import { type Claim, finishJob, queueIfDue, recallTestsOf } from './fitJobs';
 import { fitInThread } from './fitThread';
 import { reschedule } from './reschedule';
@@ -16,17 +14,11 @@ import { reschedule } from './reschedule';
 const ANSWERS_AT_A_TIME = 1000;
 
 async function* answerPages(db: Database, userId: string): AsyncGenerator<Answer[]> {
-  const { revision, id, itemId, rating, reviewedAt, utcOffsetMin } = reviewLogs;
   for (let after = 0; ;) {
-    const page = await db
-      .select({ revision, id, itemId, rating, reviewedAt, utcOffsetMin })
-      .from(reviewLogs)
-      .where(and(isOwnedBy(reviewLogs, userId), gt(revision, after)))
-      .orderBy(revision)
-      .limit(ANSWERS_AT_A_TIME);
+    const page = await recordsAfter(db, userId, reviewLogs, after, ANSWERS_AT_A_TIME);
     if (!page.length) return;
     after = page.at(-1)!.revision;
-    yield page;
+    yield page.map(({ record: { responseMs, flipped, deviceId, ...answer } }) => answer);
     await letRequestsThrough();
   }
 }
