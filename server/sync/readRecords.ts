@@ -26,8 +26,8 @@ export function recordOf<Table extends RecordTable>(table: Table): SQL<RecordOf<
 }
 
 /**
- * The subquery hides the account from the planner. It takes one that its statistics have not met
- * for empty, and would then read all of it through whichever index is smallest.
+ * The subquery hides the account from the planner, which takes an account missing from its
+ * statistics for empty, and would then read all of it through whichever index is smallest.
  */
 export const isOwnedBy = (table: RecordTable, userId: string | Placeholder): SQL =>
   sql`${table.userId} = (select ${userId}::uuid)`;
