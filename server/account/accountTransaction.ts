@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Settings } from '@/domain/account/settings';
 import type { Tuning } from '@/domain/scheduling/records';
+import { storedSettings, type TimedSettings } from '@/domain/sync/timedSettings';
 
 import type { Database } from '../database/connection';
 import { prepared } from '../database/prepared';
@@ -9,10 +9,9 @@ import { users } from '../database/schema';
 import { notSignedIn } from '../http/HttpError';
 
 /** One account, inside a transaction. */
-export interface Account {
+export interface Account extends TimedSettings {
   tx: Database;
   userId: string;
-  settings: Settings;
   tuning: Tuning;
   revision: number;
 }
@@ -24,15 +23,25 @@ export interface LockedAccount extends Account {
 }
 
 function accountRow(db: Database) {
-  const { id, settings, tuning, revision } = users;
+  const { id, settings, settingsChangedAt, tuning, revision } = users;
   return db
-    .select({ settings, tuning, revision })
+    .select({ settings, settingsChangedAt, tuning, revision })
     .from(users)
     .where(eq(id, sql.placeholder('userId')));
 }
 
 const selectAccount = prepared('select_account', accountRow);
 const lockAccount = prepared('lock_account', (db) => accountRow(db).for('no key update'));
+
+async function accountFrom(
+  select: typeof selectAccount,
+  tx: Database,
+  userId: string,
+): Promise<Account> {
+  const [row] = await select(tx, { userId });
+  if (!row) throw notSignedIn();
+  return { ...row, ...storedSettings(row.settings, row.settingsChangedAt), tx, userId };
+}
 
 /**
  * Writers of one account take turns on its row, in every process. So revisions become visible in
@@ -44,11 +53,9 @@ export function writeAccount<Result>(
   now: number,
   work: (account: LockedAccount) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    const [row] = await lockAccount(tx, { userId });
-    if (!row) throw notSignedIn();
-    return work({ ...row, tx, userId, now });
-  });
+  return db.transaction(async (tx) =>
+    work({ ...(await accountFrom(lockAccount, tx, userId)), now }),
+  );
 }
 
 /** Everything that `work` reads comes from one snapshot. */
@@ -57,12 +64,8 @@ export function readAccount<Result>(
   userId: string,
   work: (account: Account) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(
-    async (tx) => {
-      const [row] = await selectAccount(tx, { userId });
-      if (!row) throw notSignedIn();
-      return work({ ...row, tx, userId });
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  return db.transaction(async (tx) => work(await accountFrom(selectAccount, tx, userId)), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
 }

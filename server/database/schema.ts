@@ -18,6 +18,7 @@ import type { Settings } from '@/domain/account/settings';
 import type { DeckKind } from '@/domain/content/decks';
 import type { Level } from '@/domain/content/levels';
 import type { CardState, Rating, Tuning } from '@/domain/scheduling/records';
+import type { SettingTimes } from '@/domain/sync/timedSettings';
 
 /** Epoch milliseconds, as in the domain. */
 const instant = () => bigint({ mode: 'number' });
@@ -37,7 +38,9 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   createdAt: instant().notNull(),
   timezone: text().notNull(),
-  settings: jsonb().$type<Settings>().notNull(),
+  /** Lacks the settings that are newer than the row. `storedSettings` reads both columns. */
+  settings: jsonb().$type<Partial<Settings>>().notNull(),
+  settingsChangedAt: jsonb().$type<SettingTimes>(),
   tuning: jsonb().$type<Tuning>().notNull(),
   /** The highest revision given to any of the account's records. */
   revision: revision().default(0),

@@ -20,8 +20,8 @@ export async function changesPage(account: Account, since?: string): Promise<Cha
     days: await changesSince(account, since, studyDays),
     bookmarks: await changesSince(account, since, bookmarks),
   };
-  const { settings, tuning, revision } = account;
-  return { ...cutPage(changes, PAGE_SIZE, revision), settings, tuning };
+  const { settings, settingsChangedAt, tuning, revision } = account;
+  return { ...cutPage(changes, PAGE_SIZE, revision), settings, settingsChangedAt, tuning };
 }
 
 export async function historyPage(account: Account, since?: string): Promise<HistoryPage> {

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import type { Settings } from '@/domain/account/settings';
 import { UNTUNED } from '@/domain/scheduling/records';
-import { lastWrite } from '@/domain/sync/lastWrite';
+import type { SettingsUpload } from '@/domain/sync/api';
+import { takeSettings, type TimedSettings } from '@/domain/sync/timedSettings';
 
 import { readAccount } from '../account/accountTransaction';
 import type { Context } from '../context';
@@ -18,33 +18,35 @@ import { writeAndTune } from '../tuning/writeAndTune';
 async function replayIfTurningOff(
   { db, now }: Context,
   userId: string,
-  sent: Settings,
+  sent: SettingsUpload,
 ): Promise<Replayed | undefined> {
-  if (sent.tuneToMemory) return undefined;
-  const { settings, tuning, revision } = await readAccount(db, userId, async (account) => account);
-  if (!tuning.weights || lastWrite(settings, sent, now()) === settings) return undefined;
-  return { revision, cards: await replaySince(db, userId, 0, null) };
+  if (sent.tuneToMemory !== false) return undefined;
+  const account = await readAccount(db, userId, async (stored) => stored);
+  const staysOn = takeSettings(account, sent, now()).settings.tuneToMemory;
+  if (!account.tuning.weights || staysOn) return undefined;
+  return { revision: account.revision, cards: await replaySince(db, userId, 0, null) };
 }
 
 /** Returns the stored settings, whether or not the upload won. The tuning follows its switch. */
 export async function saveSettings(
   context: Context,
   userId: string,
-  sent: Settings,
-): Promise<Settings> {
+  sent: SettingsUpload,
+): Promise<TimedSettings> {
   const replayed = await replayIfTurningOff(context, userId, sent);
   return writeAndTune(context, userId, async (account) => {
-    const stored = account.settings;
-    const settings = lastWrite(stored, sent, account.now);
-    if (settings === stored) return stored;
-    await account.tx.update(users).set({ settings }).where(eq(users.id, userId));
-    account.settings = settings;
+    const stored = { settings: account.settings, settingsChangedAt: account.settingsChangedAt };
+    const kept = takeSettings(stored, sent, account.now);
+    if (kept === stored) return stored;
+    await account.tx.update(users).set(kept).where(eq(users.id, userId));
+    Object.assign(account, kept);
 
-    if (settings.tuneToMemory && !stored.tuneToMemory) await addJob(account);
-    if (stored.tuneToMemory && !settings.tuneToMemory) {
+    const [wasOn, isOn] = [stored, kept].map(({ settings }) => settings.tuneToMemory);
+    if (isOn && !wasOn) await addJob(account);
+    if (wasOn && !isOn) {
       await removeJob(account);
       await reschedule(account, UNTUNED, replayed);
     }
-    return settings;
+    return kept;
   });
 }

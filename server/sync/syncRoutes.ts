@@ -7,9 +7,12 @@ import {
   historyPageSchema,
   reviewReceiptSchema,
   reviewUploadSchema,
+  settingsReplySchema,
+  settingsUploadSchema,
 } from '@/domain/sync/api';
 import { cursorSchema } from '@/domain/sync/cursor';
 import { takeReviews } from '@/domain/sync/reviewIntake';
+import { replyTo } from '@/domain/sync/timedSettings';
 
 import { readAccount, writeAccount } from '../account/accountTransaction';
 import type { Routes } from '../context';
@@ -37,12 +40,12 @@ export const syncRoutes: Routes = async (app, { context }) => {
     '/settings',
     {
       schema: {
-        summary: 'Store settings unless newer ones are stored; replies with the stored copy',
-        body: settingsSchema,
-        response: replies(settingsSchema),
+        summary: 'Store the named settings unless newer ones are stored; replies with all',
+        body: settingsUploadSchema,
+        response: replies(settingsReplySchema),
       },
     },
-    ({ userId, body }) => saveSettings(context, userId, body),
+    async ({ userId, body }) => replyTo(body, await saveSettings(context, userId, body)),
   );
 
   app.put(

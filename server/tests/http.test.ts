@@ -23,7 +23,7 @@ describe('the server', () => {
       ['POST /reviews', '{"logs":', 400, 'not valid JSON'],
       ['POST /reviews', {}, 400, 'body/logs'],
       ['POST /reviews', { logs: Array(501).fill(0) }, 400, '500'],
-      ['PUT /settings', { dailyNewLimit: 5 }, 400, 'body/activeLevels'],
+      ['PUT /settings', { dailyNewLimit: 5 }, 400, 'body/updatedAt'],
       ['POST /reviews', { logs: ['x'.repeat(1024 * 1024)] }, 413, 'limit of 1048576 bytes'],
       ['GET /decks/kana/item-ids?version=99999999999', undefined, 400, 'version'],
       ['GET /decks/%00/item-ids', undefined, 400, 'params/id'],

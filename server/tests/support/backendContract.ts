@@ -148,6 +148,30 @@ export function backendContract(subject: Subject): void {
       expect((await (await device(email)).getChanges(null)).settings).toEqual(later);
     });
 
+    it('changes only the settings that an upload names', async () => {
+      await api.putSettings({ dailyNewLimit: 12, updatedAt: START });
+      const both = { dailyNewLimit: 12, romajiDefault: true, updatedAt: START + 1 };
+      expect(await api.putSettings({ romajiDefault: true, updatedAt: START + 1 })).toEqual({
+        ...DEFAULT_SETTINGS,
+        ...both,
+      });
+    });
+
+    it('keeps the last change of each setting, in whatever order they arrive', async () => {
+      await api.putSettings({ ...DEFAULT_SETTINGS, dailyNewLimit: 12, updatedAt: START });
+      const changedAt = { dailyNewLimit: START - 2, romajiDefault: START - 1 };
+      const earlier = { dailyNewLimit: 3, romajiDefault: true, updatedAt: START - 1, changedAt };
+      const settings = {
+        ...DEFAULT_SETTINGS,
+        dailyNewLimit: 12,
+        romajiDefault: true,
+        updatedAt: START,
+      };
+      const settingsChangedAt = { ...changedAt, dailyNewLimit: START };
+      expect(await api.putSettings(earlier)).toEqual({ ...settings, changedAt: settingsChangedAt });
+      expect(await api.getChanges(null)).toMatchObject({ settings, settingsChangedAt });
+    });
+
     it('stamps an edit from the future with its arrival', async () => {
       const updatedAt = START + HOUR;
       expect((await api.putSettings({ ...DEFAULT_SETTINGS, updatedAt })).updatedAt).toBe(START);

@@ -8,8 +8,9 @@ export const WIDGET_INTERVALS_MIN = [15, 60, 360, 1440] as const;
 export const WIDGET_STYLES = ['meaning', 'japaneseOnly'] as const;
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type SettingName = Exclude<keyof Settings, 'updatedAt'>;
 
-/** Stamped 0, so they lose to any edit and are never uploaded. */
+/** A new setting needs a line here and one in `settingsSchema`. Stored data without it takes this. */
 export const DEFAULT_SETTINGS: Settings = {
   activeLevels: ['N5'],
   dailyNewLimit: 10,
@@ -22,3 +23,7 @@ export const DEFAULT_SETTINGS: Settings = {
   tuneToMemory: false,
   updatedAt: 0,
 };
+
+export const SETTING_NAMES = Object.keys(DEFAULT_SETTINGS).filter(
+  (name): name is SettingName => name !== 'updatedAt',
+);

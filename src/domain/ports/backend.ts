@@ -1,6 +1,5 @@
 import type { Bookmark } from '@/domain/account/bookmarks';
 import type { Entitlement } from '@/domain/account/entitlement';
-import type { Settings } from '@/domain/account/settings';
 import type { Deck } from '@/domain/content/decks';
 import type { ReviewLog } from '@/domain/scheduling/records';
 import type {
@@ -9,6 +8,8 @@ import type {
   ReviewReceipt,
   SessionReply,
   SessionRequest,
+  SettingsReply,
+  SettingsUpload,
 } from '@/domain/sync/api';
 
 /** `unreachable` covers no network, a timeout, a 429 and a 5xx: all worth another try. */
@@ -37,7 +38,7 @@ export interface AccountApi {
   getDeckItemIds(deck: Deck): Promise<string[]>;
   /** The file's text, not yet validated. `onProgress` gets a share from 0 to 1. */
   getDeckFile(deck: Deck, onProgress: (share: number) => void): Promise<string>;
-  putSettings(settings: Settings): Promise<Settings>;
+  putSettings(upload: SettingsUpload): Promise<SettingsReply>;
   putBookmarks(bookmarks: Bookmark[]): Promise<Bookmark[]>;
   uploadReviews(logs: ReviewLog[]): Promise<ReviewReceipt>;
   getChanges(since: string | null): Promise<ChangesPage>;

@@ -1,6 +1,6 @@
 import type { Bookmark } from '@/domain/account/bookmarks';
 import type { Entitlement } from '@/domain/account/entitlement';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/account/settings';
+import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import type { Shelf } from '@/domain/content/shelf';
 import {
   type CardState,
@@ -9,9 +9,9 @@ import {
   type Tuning,
   UNTUNED,
 } from '@/domain/scheduling/records';
+import type { TimedSettings } from '@/domain/sync/timedSettings';
 
-export interface Profile {
-  settings: Settings;
+export interface Profile extends TimedSettings {
   settingsUnsent: boolean;
   tuning: Tuning;
   entitlement: Entitlement | null;
@@ -28,6 +28,7 @@ export interface Profile {
 
 export const NEW_PROFILE: Profile = {
   settings: DEFAULT_SETTINGS,
+  settingsChangedAt: {},
   settingsUnsent: false,
   tuning: UNTUNED,
   entitlement: null,

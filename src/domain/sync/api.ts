@@ -9,6 +9,7 @@ import {
 import { deckSchema, idSchema } from '@/domain/content/schemas';
 import {
   cardStateSchema,
+  instantSchema,
   reviewLogSchema,
   studyDaySchema,
   tuningSchema,
@@ -43,6 +44,20 @@ export const manageLinkReplySchema = z.object({ url: z.string() });
 export const deckListReplySchema = z.object({ decks: z.array(deckSchema) });
 export const deckItemIdsReplySchema = z.object({ itemIds: z.array(idSchema) });
 
+/** By setting's name. Names that the reader does not know are passed over. */
+const settingTimesSchema = z.record(z.string(), instantSchema);
+
+export const settingsUploadSchema = settingsSchema
+  .partial()
+  .extend({ updatedAt: instantSchema, changedAt: settingTimesSchema.optional() });
+export type SettingsUpload = z.infer<typeof settingsUploadSchema>;
+
+/** `changedAt` is there when the upload had it. */
+export const settingsReplySchema = settingsSchema.extend({
+  changedAt: settingTimesSchema.optional(),
+});
+export type SettingsReply = z.infer<typeof settingsReplySchema>;
+
 /** Each log is validated apart, so that a bad one does not block the rest. */
 export const reviewUploadSchema = z.object({ logs: z.array(z.unknown()).max(MAX_BATCH) });
 
@@ -63,6 +78,7 @@ const page = { cursor: z.string(), more: z.boolean() };
 export const changesPageSchema = z.object({
   ...page,
   settings: settingsSchema,
+  settingsChangedAt: settingTimesSchema,
   tuning: tuningSchema,
   cards: z.array(cardStateSchema),
   days: z.array(studyDaySchema),

@@ -7,13 +7,17 @@ interface Stamped {
   updatedAt: number;
 }
 
+/** A time from a clock that runs ahead becomes the time of arrival. */
+export const believableTime = (time: number, now: number): number =>
+  time > now + CLOCK_TOLERANCE ? now : time;
+
 /** The record that the server keeps. It is `stored` itself when the upload loses or ties. */
 export function lastWrite<Value extends Stamped>(
   stored: Value | undefined,
   sent: Value,
   now: number,
 ): Value {
-  const updatedAt = sent.updatedAt > now + CLOCK_TOLERANCE ? now : sent.updatedAt;
+  const updatedAt = believableTime(sent.updatedAt, now);
   return stored && stored.updatedAt >= updatedAt ? stored : { ...sent, updatedAt };
 }
 

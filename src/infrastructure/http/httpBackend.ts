@@ -1,7 +1,6 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
-import { settingsSchema } from '@/domain/account/schemas';
 import { once } from '@/domain/memoize';
 import {
   type AccountApi,
@@ -20,6 +19,7 @@ import {
   manageLinkReplySchema,
   reviewReceiptSchema,
   sessionReplySchema,
+  settingsReplySchema,
 } from '@/domain/sync/api';
 import { SECOND } from '@/domain/time';
 
@@ -105,7 +105,8 @@ function accountApi(http: Client): AccountApi {
       onProgress(1);
       return text;
     },
-    putSettings: (data) => ask(http, settingsSchema, { method: 'PUT', url: '/settings', data }),
+    putSettings: (data) =>
+      ask(http, settingsReplySchema, { method: 'PUT', url: '/settings', data }),
     async putBookmarks(bookmarks) {
       const request = { method: 'PUT', url: '/bookmarks', data: { bookmarks } };
       return (await ask(http, bookmarkBatchSchema, request)).bookmarks;

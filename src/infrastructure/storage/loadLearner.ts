@@ -8,6 +8,7 @@ import {
   NEW_PROFILE,
   type Profile,
 } from '@/domain/study/learnerData';
+import { storedSettings } from '@/domain/sync/timedSettings';
 
 import { decodeCards, decodeLogs, encodeCards, parseList } from './encoding';
 import { historiesInShards } from './history';
@@ -24,7 +25,12 @@ import {
 /** Validated before it was stored, so only a write that was cut off can have damaged it. */
 function parseProfile(text: string | null | undefined): Profile {
   try {
-    return { ...NEW_PROFILE, ...JSON.parse(text ?? '') };
+    const stored = JSON.parse(text ?? '');
+    return {
+      ...NEW_PROFILE,
+      ...stored,
+      ...storedSettings(stored.settings, stored.settingsChangedAt),
+    };
   } catch {
     return NEW_PROFILE;
   }

@@ -1,5 +1,4 @@
 import type { Bookmark } from '@/domain/account/bookmarks';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/account/settings';
 import type { Subscription } from '@/domain/account/subscription';
 import type { User } from '@/domain/account/user';
 import { groupBy, itemIdOf } from '@/domain/collections';
@@ -17,6 +16,7 @@ import type { ChangesPage, HistoryPage } from '@/domain/sync/api';
 import { cutPage, type Revised, revisionAfter } from '@/domain/sync/cursor';
 import { lastWrite } from '@/domain/sync/lastWrite';
 import type { ReviewLedger } from '@/domain/sync/reviewIntake';
+import { storedSettings } from '@/domain/sync/timedSettings';
 
 /** Records by key, kept in revision order. */
 class Table<Value> {
@@ -52,7 +52,7 @@ class Table<Value> {
 
 /** What the server's tables hold for one learner. */
 export class FakeAccount implements ReviewLedger {
-  settings: Settings = DEFAULT_SETTINGS;
+  timedSettings = storedSettings({});
   tuning: Tuning = UNTUNED;
   subscription: Subscription | null = null;
 
@@ -114,8 +114,7 @@ export class FakeAccount implements ReviewLedger {
       days: this.days.after(after),
       bookmarks: this.bookmarks.after(after),
     };
-    const { settings, tuning } = this;
-    return { ...cutPage(changes, size, this.revision), settings, tuning };
+    return { ...cutPage(changes, size, this.revision), ...this.timedSettings, tuning: this.tuning };
   }
 
   historyPage(since: string | null, size: number): HistoryPage {

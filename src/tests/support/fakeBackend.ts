@@ -3,7 +3,6 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 
 import { type Entitlement, LOCAL_STORE_PLANS } from '@/domain/account/entitlement';
-import { settingsSchema } from '@/domain/account/schemas';
 import { afterCancelling, afterPurchase, entitlementOf } from '@/domain/account/subscription';
 import type { Deck, DeckFile } from '@/domain/content/decks';
 import { deckFileSchema } from '@/domain/content/schemas';
@@ -18,10 +17,11 @@ import {
   type SessionReply,
   type SessionRequest,
   sessionRequestSchema,
+  settingsUploadSchema,
 } from '@/domain/sync/api';
 import { cursorSchema } from '@/domain/sync/cursor';
-import { lastWrite } from '@/domain/sync/lastWrite';
 import { takeReviews } from '@/domain/sync/reviewIntake';
+import { replyTo, takeSettings } from '@/domain/sync/timedSettings';
 
 import { FakeAccount } from './fakeAccount';
 
@@ -151,8 +151,9 @@ export class FakeBackend implements Backend {
         }),
       putSettings: (settings) =>
         route((account) => {
-          const sent = valid(settingsSchema, settings);
-          return (account.settings = lastWrite(account.settings, sent, this.now()));
+          const sent = valid(settingsUploadSchema, settings);
+          account.timedSettings = takeSettings(account.timedSettings, sent, this.now());
+          return replyTo(sent, account.timedSettings);
         }),
       putBookmarks: (bookmarks) =>
         route((account) =>

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "settings_changed_at" jsonb;
