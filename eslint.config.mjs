@@ -26,6 +26,27 @@ const platform = {
   message: 'The domain is plain TypeScript.',
 };
 const presentation = ['components', 'theme', 'strings'];
+const belowFeatures = ['hooks', 'state', 'domain', ...presentation];
+
+// A feature may import only those before it, so features cannot form a cycle.
+const features = [
+  'sync',
+  'decks',
+  'bookmarks',
+  'account',
+  'reminder',
+  'widgets',
+  'settings',
+  'items',
+  'study',
+  'browse',
+  'progress',
+  'home',
+];
+const featureLayers = features.map((feature, index) => {
+  const allowed = features.slice(0, index + 1).map((name) => `features/${name}`);
+  return layer([`src/features/${feature}/**`], [...allowed, ...belowFeatures], [climbing]);
+});
 
 export default typescript.config(
   { ignores: ['dist', 'coverage', '.expo', 'android', 'ios', 'data', 'test-results'] },
@@ -51,9 +72,11 @@ export default typescript.config(
   layer(['src/infrastructure/**'], ['infrastructure', 'domain', 'theme', 'strings'], [climbing]),
   layer(['src/{theme,strings}/**'], ['theme', 'strings'], [climbing]),
   layer(['src/components/**'], presentation, [climbing]),
-  layer(['src/features/**'], ['features', 'domain', 'state', ...presentation], [climbing]),
-  layer(['src/app/**'], ['features'], [climbing]),
-  layer(['src/app/_layout.tsx'], ['features', 'infrastructure'], [climbing]),
+  layer(['src/{hooks,features}/**'], belowFeatures, [climbing]),
+  ...featureLayers,
+  layer(['src/shell/**'], ['features', ...belowFeatures], [climbing]),
+  layer(['src/app/**'], ['shell', 'features'], [climbing]),
+  layer(['src/app/_layout.tsx'], ['shell', 'infrastructure'], [climbing]),
   layer(['server/**', 'content/**'], ['domain']),
   prettier,
 );

@@ -36,7 +36,11 @@ module.exports = {
     onPhone('android'),
   ],
   testTimeout: 60_000,
-  collectCoverageFrom: ['src/domain/**/*.ts', 'src/features/*/services/**/*.ts'],
+  collectCoverageFrom: [
+    'src/domain/**/*.ts',
+    'src/features/*/services/**/*.ts',
+    'src/shell/account.ts',
+  ],
   coverageReporters: ['text-summary'],
   coverageThreshold: { global: { branches: 85, functions: 90, lines: 90, statements: 90 } },
 };

@@ -8,7 +8,7 @@ const variables = (palette: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color]));
 
 export default {
-  content: ['./src/{components,features,theme}/**/*.{ts,tsx}'],
+  content: ['./src/{components,features,shell,theme}/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
   presets: [require('nativewind/preset')],
   theme: {

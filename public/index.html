@@ -19,7 +19,7 @@
         display: flex;
       }
       /* React Native's layout defaults, for src/components/primitives.web.tsx. */
-      :where(.box) {
+      :where(.view) {
         position: relative;
         z-index: 0;
         display: flex;
@@ -31,7 +31,7 @@
         min-height: 0;
         text-align: start;
       }
-      :where(.words) {
+      :where(.text) {
         position: relative;
         min-width: 0;
         max-width: 100%;

@@ -1,9 +1,9 @@
 import '../../global.css';
 
-import { AppShell } from '@/features/shell/components/AppShell';
 import { devicePlatform } from '@/infrastructure/devicePlatform';
+import { AppShell } from '@/shell/AppShell';
 
-export { CrashNotice as ErrorBoundary } from '@/features/shell/components/CrashNotice';
+export { CrashNotice as ErrorBoundary } from '@/shell/CrashNotice';
 
 export default function RootLayout() {
   return <AppShell platform={devicePlatform} />;

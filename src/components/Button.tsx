@@ -7,7 +7,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { Copy } from './Copy';
 import { Icon } from './Icon';
-import { Tappable } from './primitives';
+import { Pressable } from './primitives';
 
 interface Props {
   label: string;
@@ -39,7 +39,7 @@ export function Button({
   const fill = { solid: 'bg-primary', tinted: TINT_CLASS[accent], plain: '' }[look];
   const tone = look === 'solid' ? 'on-primary' : accent;
   return (
-    <Tappable
+    <Pressable
       role="button"
       aria-label={spokenLabel}
       aria-busy={busy}
@@ -57,6 +57,6 @@ export function Button({
       <Copy variant={compact ? 'label' : 'strong'} tone={tone} className="shrink text-center">
         {label}
       </Copy>
-    </Tappable>
+    </Pressable>
   );
 }

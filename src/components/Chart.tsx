@@ -4,7 +4,7 @@ import Svg, { G, Text } from 'react-native-svg';
 
 import { usePalette } from '@/theme/usePalette';
 
-import { Box } from './primitives';
+import { View } from './primitives';
 
 // A browser draws SVG text in a serif unless told otherwise.
 const FONT = Platform.select({ web: 'system-ui, sans-serif' });
@@ -20,13 +20,13 @@ interface ChartProps {
 export function Chart({ label, size: { width, height }, children }: ChartProps) {
   const { muted } = usePalette();
   return (
-    <Box accessible role="img" aria-label={label} style={{ aspectRatio: width / height }}>
+    <View accessible role="img" aria-label={label} style={{ aspectRatio: width / height }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         <G fontFamily={FONT} fontSize={11} fill={muted}>
           {children}
         </G>
       </Svg>
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { Copy } from './Copy';
-import { Box, Tappable } from './primitives';
+import { View, Pressable } from './primitives';
 
 interface ChipProps {
   label: string;
@@ -13,7 +13,7 @@ interface ChipProps {
 export function Chip({ label, role, checked, onPress, quiet }: ChipProps) {
   const on = quiet ? 'border-primary bg-primary-tint' : 'border-primary bg-primary';
   return (
-    <Tappable
+    <Pressable
       role={role}
       aria-checked={checked}
       onPress={onPress}
@@ -24,7 +24,7 @@ export function Chip({ label, role, checked, onPress, quiet }: ChipProps) {
       <Copy variant="label" tone={checked ? (quiet ? 'primary' : 'on-primary') : 'muted'}>
         {label}
       </Copy>
-    </Tappable>
+    </Pressable>
   );
 }
 
@@ -46,7 +46,7 @@ export function Choice<Value extends string | number>({
 }: Props<Value>) {
   const isSeveral = Array.isArray(chosen);
   return (
-    <Box
+    <View
       role={isSeveral ? 'group' : 'radiogroup'}
       aria-label={label}
       className="flex-row flex-wrap gap-1.5"
@@ -60,6 +60,6 @@ export function Choice<Value extends string | number>({
           onPress={() => onPress(option)}
         />
       ))}
-    </Box>
+    </View>
   );
 }

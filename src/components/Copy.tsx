@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { type Tone, TONE_CLASS } from '@/theme/classes';
 
-import { Words, type WordsProps } from './primitives';
+import { Text, type TextProps } from './primitives';
 
 const VARIANT_CLASS = {
   page: 'text-3xl font-bold',
@@ -18,7 +18,7 @@ const VARIANT_CLASS = {
 
 const JAPANESE_FONT = Platform.select({ ios: { fontFamily: 'Hiragino Sans' } });
 
-interface Props extends WordsProps {
+interface Props extends TextProps {
   variant?: keyof typeof VARIANT_CLASS;
   tone?: Tone;
   /** Without a language, an English device draws 直 and 曜 in their Chinese shapes. */
@@ -35,7 +35,7 @@ export function Copy({
   ...words
 }: Props) {
   return (
-    <Words
+    <Text
       accessibilityLanguage={japanese ? 'ja' : undefined}
       className={`${VARIANT_CLASS[variant]} ${TONE_CLASS[tone]} ${className}`}
       style={japanese && JAPANESE_FONT ? { ...JAPANESE_FONT, ...style } : style}

@@ -4,7 +4,7 @@ import type { Accent } from '@/theme/palettes';
 import { Copy } from './Copy';
 import { GlyphChip } from './GlyphChip';
 import { Panel } from './Panel';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 export interface Figure {
   label: string;
@@ -16,7 +16,7 @@ export interface Figure {
 /** Tiles, two to a row. */
 export function Figures({ figures }: { figures: readonly Figure[] }) {
   return (
-    <Box className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {figures.map(({ label, value, glyph, accent }) => (
         <Panel
           key={label}
@@ -26,14 +26,14 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
           className="min-w-[8rem] grow basis-[40%]"
         >
           <GlyphChip glyph={glyph} accent={accent} />
-          <Box>
+          <View>
             <Copy variant="hero">{value}</Copy>
             <Copy variant="secondary" tone="muted">
               {label}
             </Copy>
-          </Box>
+          </View>
         </Panel>
       ))}
-    </Box>
+    </View>
   );
 }

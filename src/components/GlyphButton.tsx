@@ -1,7 +1,7 @@
 import type { Glyph } from '@/theme/glyphs';
 
 import { Icon } from './Icon';
-import { Tappable } from './primitives';
+import { Pressable } from './primitives';
 
 interface Props {
   glyph: Glyph;
@@ -20,7 +20,7 @@ const LOOKS = {
 export function GlyphButton({ glyph, label, onPress, look = 'plain', disabled }: Props) {
   const { fill, tone } = LOOKS[look];
   return (
-    <Tappable
+    <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -28,6 +28,6 @@ export function GlyphButton({ glyph, label, onPress, look = 'plain', disabled }:
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${fill} ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon glyph={glyph} tone={tone} size={22} />
-    </Tappable>
+    </Pressable>
   );
 }

@@ -3,12 +3,12 @@ import type { Glyph } from '@/theme/glyphs';
 import type { Accent } from '@/theme/palettes';
 
 import { Icon } from './Icon';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 export function GlyphChip({ glyph, accent = 'primary' }: { glyph: Glyph; accent?: Accent }) {
   return (
-    <Box className={`h-9 w-9 items-center justify-center rounded-full ${TINT_CLASS[accent]}`}>
+    <View className={`h-9 w-9 items-center justify-center rounded-full ${TINT_CLASS[accent]}`}>
       <Icon glyph={glyph} tone={accent} size={18} />
-    </Box>
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import { strings } from '@/strings';
 
 import { Copy } from './Copy';
 import { GlyphButton } from './GlyphButton';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 interface Props {
   title: string;
@@ -15,12 +15,12 @@ interface Props {
 
 export function Heading({ title, onBack, children }: Props) {
   return (
-    <Box className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+    <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
       {onBack && <GlyphButton glyph="back" label={strings.common.back} onPress={onBack} />}
       <Copy variant={onBack ? 'section' : 'page'} role="heading" className="grow">
         {title}
       </Copy>
       {children}
-    </Box>
+    </View>
   );
 }

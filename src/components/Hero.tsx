@@ -3,7 +3,7 @@ import { shadows } from '@/theme/sizes';
 
 import { Copy } from './Copy';
 import { Icon } from './Icon';
-import { Box, Tappable } from './primitives';
+import { View, Pressable } from './primitives';
 
 export interface HeroProps {
   glyph: Glyph;
@@ -18,27 +18,27 @@ const LAYOUT = 'flex-row items-center gap-4 rounded-2xl bg-primary p-5';
 export function Hero({ glyph, title, detail, onPress }: HeroProps) {
   const content = (
     <>
-      <Box className="h-14 w-14 items-center justify-center rounded-2xl bg-surface">
+      <View className="h-14 w-14 items-center justify-center rounded-2xl bg-surface">
         <Icon glyph={glyph} tone="primary" size={28} />
-      </Box>
-      <Box className="flex-1 gap-1">
+      </View>
+      <View className="flex-1 gap-1">
         <Copy variant="hero" tone="on-primary">
           {title}
         </Copy>
         <Copy variant="label" tone="on-primary">
           {detail}
         </Copy>
-      </Box>
+      </View>
     </>
   );
   if (!onPress)
     return (
-      <Box className={LAYOUT} style={shadows.raised}>
+      <View className={LAYOUT} style={shadows.raised}>
         {content}
-      </Box>
+      </View>
     );
   return (
-    <Tappable
+    <Pressable
       role="button"
       onPress={onPress}
       className={`${LAYOUT} active:opacity-80`}
@@ -46,6 +46,6 @@ export function Hero({ glyph, title, detail, onPress }: HeroProps) {
     >
       {content}
       <Icon glyph="onward" tone="on-primary" size={26} />
-    </Tappable>
+    </Pressable>
   );
 }

@@ -1,4 +1,4 @@
-import { Box } from './primitives';
+import { View } from './primitives';
 
 interface Props {
   label: string;
@@ -8,7 +8,7 @@ interface Props {
 
 export function Meter({ label, share }: Props) {
   return (
-    <Box
+    <View
       accessible
       role="progressbar"
       aria-label={label}
@@ -17,10 +17,10 @@ export function Meter({ label, share }: Props) {
       aria-valuenow={Math.round(share * 100)}
       className="h-2 overflow-hidden rounded-full bg-border"
     >
-      <Box
+      <View
         className={`h-2 rounded-full bg-primary ${share ? 'min-w-2' : ''}`}
         style={{ width: `${share * 100}%` }}
       />
-    </Box>
+    </View>
   );
 }

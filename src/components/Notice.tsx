@@ -8,7 +8,7 @@ import { usePalette } from '@/theme/usePalette';
 import { Copy } from './Copy';
 import { GlyphChip } from './GlyphChip';
 import { Panel } from './Panel';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 interface Props {
   glyph: Glyph;
@@ -22,7 +22,7 @@ interface Props {
 export function Notice({ glyph, title, detail, children }: Props) {
   return (
     <Panel>
-      <Box className="items-center gap-2 py-2">
+      <View className="items-center gap-2 py-2">
         <GlyphChip glyph={glyph} />
         <Copy variant="strong" className="text-center">
           {title}
@@ -32,7 +32,7 @@ export function Notice({ glyph, title, detail, children }: Props) {
             {detail}
           </Copy>
         )}
-      </Box>
+      </View>
       {children}
     </Panel>
   );
@@ -41,21 +41,21 @@ export function Notice({ glyph, title, detail, children }: Props) {
 export function Waiting({ label = strings.common.loading }: { label?: string }) {
   const { primary } = usePalette();
   return (
-    <Box role="status" className="items-center gap-3 p-8">
+    <View role="status" className="items-center gap-3 p-8">
       <ActivityIndicator aria-hidden color={primary} />
       <Copy variant="secondary" tone="muted" className="text-center">
         {label}
       </Copy>
-    </Box>
+    </View>
   );
 }
 
 export function Problem({ message }: { message: string }) {
   return (
-    <Box role="alert" className="rounded-xl bg-red-tint p-3">
+    <View role="alert" className="rounded-xl bg-red-tint p-3">
       <Copy variant="label" tone="red">
         {message}
       </Copy>
-    </Box>
+    </View>
   );
 }

@@ -5,7 +5,7 @@ import { strings } from '@/strings';
 
 import { GlyphButton } from './GlyphButton';
 import { Problem } from './Notice';
-import { Box } from './primitives';
+import { View } from './primitives';
 import { Row } from './Row';
 
 interface Props {
@@ -37,7 +37,7 @@ export function NumberRow({ label, detail, value, max, onChange }: Props) {
   return (
     <>
       <Row label={label} detail={detail}>
-        <Box className="flex-row items-center gap-1">
+        <View className="flex-row items-center gap-1">
           <GlyphButton
             glyph="less"
             look="tinted"
@@ -63,7 +63,7 @@ export function NumberRow({ label, detail, value, max, onChange }: Props) {
             disabled={value >= max}
             onPress={() => step(1)}
           />
-        </Box>
+        </View>
       </Row>
       {typed && !isValid(typed) ? <Problem message={strings.common.wholeNumber(max)} /> : null}
     </>

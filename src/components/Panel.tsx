@@ -1,10 +1,10 @@
 import { shadows } from '@/theme/sizes';
 
-import { Box, type BoxProps } from './primitives';
+import { View, type ViewProps } from './primitives';
 
-export function Panel({ className = '', ...box }: BoxProps) {
+export function Panel({ className = '', ...box }: ViewProps) {
   return (
-    <Box
+    <View
       className={`gap-3 rounded-2xl border border-border bg-surface p-4 ${className}`}
       style={shadows.panel}
       {...box}

@@ -3,7 +3,7 @@ import type { Accent } from '@/theme/palettes';
 
 import { Copy } from './Copy';
 import { GlyphChip } from './GlyphChip';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 export interface Point {
   glyph: Glyph;
@@ -13,15 +13,15 @@ export interface Point {
 
 export function PointList({ points, small }: { points: readonly Point[]; small?: boolean }) {
   return (
-    <Box className={small ? 'gap-2' : 'gap-4'}>
+    <View className={small ? 'gap-2' : 'gap-4'}>
       {points.map(({ glyph, accent, text }) => (
-        <Box key={text} className="flex-row items-center gap-3">
+        <View key={text} className="flex-row items-center gap-3">
           <GlyphChip glyph={glyph} accent={accent} />
           <Copy variant={small ? 'secondary' : 'body'} className="flex-1">
             {text}
           </Copy>
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Copy } from './Copy';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 interface Props {
   label: string;
@@ -12,16 +12,16 @@ interface Props {
 
 export function Row({ label, detail, children }: Props) {
   return (
-    <Box className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-      <Box className="min-w-[7rem] flex-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <View className="min-w-[7rem] flex-1">
         <Copy variant="strong">{label}</Copy>
         {detail && (
           <Copy variant="secondary" tone="muted">
             {detail}
           </Copy>
         )}
-      </Box>
+      </View>
       {children}
-    </Box>
+    </View>
   );
 }

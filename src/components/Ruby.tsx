@@ -1,5 +1,5 @@
 import { Copy } from './Copy';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 export interface RubyPart {
   text: string;
@@ -24,11 +24,11 @@ export function Ruby({ words, size, hidesReadings }: Props) {
       : null;
   const centred = size ? 'justify-center' : '';
   return (
-    <Box className={`flex-row flex-wrap items-end gap-y-1 ${centred}`}>
+    <View className={`flex-row flex-wrap items-end gap-y-1 ${centred}`}>
       {words.map((parts, wordIndex) => (
-        <Box key={wordIndex} className={`max-w-full flex-row flex-wrap items-end ${centred}`}>
+        <View key={wordIndex} className={`max-w-full flex-row flex-wrap items-end ${centred}`}>
           {parts.map(({ text, reading, marked }, partIndex) => (
-            <Box key={partIndex} className="max-w-full items-center">
+            <View key={partIndex} className="max-w-full items-center">
               {reading && (
                 <Copy
                   japanese
@@ -50,10 +50,10 @@ export function Ruby({ words, size, hidesReadings }: Props) {
               >
                 {text}
               </Copy>
-            </Box>
+            </View>
           ))}
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }

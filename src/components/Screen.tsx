@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_CLASS } from '@/theme/classes';
 
-import { Box } from './primitives';
+import { View } from './primitives';
 
 interface Props {
   /** Stay in view, above and below what scrolls. */
@@ -22,13 +22,13 @@ interface Props {
 export function Screen({ header, footer, inTabs, fixed, dense, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Box
+    <View
       className="flex-1 overflow-hidden bg-background"
       style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom }}
     >
-      {header && <Box className={`${COLUMN_CLASS} gap-3 px-4 pt-2`}>{header}</Box>}
+      {header && <View className={`${COLUMN_CLASS} gap-3 px-4 pt-2`}>{header}</View>}
       {fixed ? (
-        <Box className={`${COLUMN_CLASS} flex-1`}>{children}</Box>
+        <View className={`${COLUMN_CLASS} flex-1`}>{children}</View>
       ) : (
         <ScrollView
           tabIndex={0}
@@ -39,7 +39,7 @@ export function Screen({ header, footer, inTabs, fixed, dense, children }: Props
           {children}
         </ScrollView>
       )}
-      {footer && <Box className={`${COLUMN_CLASS} gap-2 px-4 pb-3 pt-2`}>{footer}</Box>}
-    </Box>
+      {footer && <View className={`${COLUMN_CLASS} gap-2 px-4 pb-3 pt-2`}>{footer}</View>}
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/strings';
@@ -7,7 +7,7 @@ import { COLUMN_CLASS } from '@/theme/classes';
 
 import { Copy } from './Copy';
 import { GlyphButton } from './GlyphButton';
-import { Box } from './primitives';
+import { Pressable, View } from './primitives';
 import { ToastOutlet } from './Toast';
 
 interface Props {
@@ -27,23 +27,23 @@ export function Sheet({ title, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Box className="flex-1 justify-end bg-scrim">
-        <Box
+      <View className="flex-1 justify-end bg-scrim">
+        <View
           className={`${COLUMN_CLASS} z-10 max-h-[88%] rounded-t-2xl bg-background`}
           style={{ paddingBottom: bottom }}
         >
-          <Box className="flex-row items-center pl-4 pr-2 pt-2">
+          <View className="flex-row items-center pl-4 pr-2 pt-2">
             <Copy variant="section" role="heading" className="flex-1">
               {title}
             </Copy>
             <GlyphButton glyph="close" label={strings.common.close} onPress={onClose} />
-          </Box>
+          </View>
           <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
             {children}
           </ScrollView>
-        </Box>
+        </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-      </Box>
+      </View>
       <ToastOutlet />
     </Modal>
   );

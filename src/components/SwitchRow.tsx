@@ -3,7 +3,7 @@ import { Platform, Switch } from 'react-native';
 import { palettes } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 
-import { Box } from './primitives';
+import { View } from './primitives';
 import { Row } from './Row';
 
 interface Props {
@@ -20,7 +20,7 @@ export function SwitchRow({ label, detail, value, onChange }: Props) {
   const { primary, muted } = usePalette();
   return (
     <Row label={label} detail={detail}>
-      <Box className="min-h-11 justify-center">
+      <View className="min-h-11 justify-center">
         <Switch
           aria-label={label}
           value={value}
@@ -31,7 +31,7 @@ export function SwitchRow({ label, detail, value, onChange }: Props) {
           className="web:h-6 web:w-12"
           {...WEB_THUMB}
         />
-      </Box>
+      </View>
     </Row>
   );
 }

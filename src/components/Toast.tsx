@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { shadows } from '@/theme/sizes';
 
 import { Copy } from './Copy';
-import { Box } from './primitives';
+import { View } from './primitives';
 
 const SHOWN_MS = 5000;
 
@@ -24,8 +24,8 @@ export function ToastOutlet() {
   const { top } = useSafeAreaInsets();
   if (!message) return null;
   return (
-    <Box className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 60 }}>
-      <Box
+    <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 60 }}>
+      <View
         role="alert"
         className="rounded-xl border border-amber bg-amber-tint px-4 py-3"
         style={shadows.raised}
@@ -33,7 +33,7 @@ export function ToastOutlet() {
         <Copy variant="label" tone="amber">
           {message}
         </Copy>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,47 +1,61 @@
 import type { ComponentType, ReactNode } from 'react';
 import {
-  Pressable,
-  Text,
-  type TextProps,
+  Pressable as NativePressable,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
   type TextStyle,
-  View,
-  type ViewProps,
+  View as NativeView,
+  type ViewProps as NativeViewProps,
   type ViewStyle,
 } from 'react-native';
 
 // The props are narrowed to those that the web twin also honours, or can do without.
 type Aria = 'label' | 'hidden' | 'live' | 'busy' | 'checked' | 'expanded' | 'selected';
 
-interface SharedProps extends Pick<ViewProps, 'role' | `aria-${Aria}`> {
+interface SharedProps extends Pick<NativeViewProps, 'role' | `aria-${Aria}`> {
   className?: string;
   children?: ReactNode;
 }
 
-export interface BoxProps
+export interface ViewProps
   extends
     SharedProps,
     Pick<
-      ViewProps,
-      'testID' | 'accessible' | 'pointerEvents' | `aria-value${'min' | 'max' | 'now'}`
+      NativeViewProps,
+      | 'testID'
+      | 'accessible'
+      | 'pointerEvents'
+      | `aria-value${'min' | 'max' | 'now'}`
+      | 'accessibilityLanguage'
+      | 'accessibilityActions'
+      | 'onAccessibilityAction'
     > {
   style?: Pick<
     ViewStyle,
-    'aspectRatio' | 'boxShadow' | 'paddingBottom' | 'paddingTop' | 'top' | 'width' | 'zIndex'
+    | 'aspectRatio'
+    | 'boxShadow'
+    | 'height'
+    | 'paddingBottom'
+    | 'paddingTop'
+    | 'top'
+    | 'width'
+    | 'zIndex'
   >;
 }
 
-export interface WordsProps
-  extends SharedProps, Pick<TextProps, 'accessibilityLanguage' | 'allowFontScaling'> {
+export interface TextProps
+  extends SharedProps, Pick<NativeTextProps, 'accessibilityLanguage' | 'allowFontScaling'> {
   'aria-level'?: number;
   style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>;
 }
 
-export interface TappableProps extends SharedProps, Pick<ViewProps, 'accessibilityHint'> {
+export interface PressableProps
+  extends SharedProps, Pick<NativeViewProps, 'accessibilityHint' | 'tabIndex'> {
   style?: Pick<ViewStyle, 'boxShadow'>;
   disabled?: boolean;
   onPress(): void;
 }
 
-export const Box = View as ComponentType<BoxProps>;
-export const Words = Text as ComponentType<WordsProps>;
-export const Tappable = Pressable as ComponentType<TappableProps>;
+export const View = NativeView as ComponentType<ViewProps>;
+export const Text = NativeText as ComponentType<TextProps>;
+export const Pressable = NativePressable as ComponentType<PressableProps>;

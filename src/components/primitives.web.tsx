@@ -2,56 +2,59 @@
 // turn class names into styles and back, which slows every screen as it opens.
 import type { CSSProperties } from 'react';
 
-import type { BoxProps, TappableProps, WordsProps } from './primitives';
+import type { ViewProps, PressableProps, TextProps } from './primitives';
 
-export function Box({
+export function View({
   className = '',
   style,
   testID,
   accessible,
+  accessibilityLanguage,
+  accessibilityActions,
+  onAccessibilityAction,
   pointerEvents,
   ...aria
-}: BoxProps) {
+}: ViewProps) {
   return (
     <div
       {...aria}
       inert={pointerEvents === 'none'}
       data-testid={testID}
-      className={`box ${className}`}
+      className={`view ${className}`}
       style={style as CSSProperties}
     />
   );
 }
 
-export function Words({
+export function Text({
   className = '',
   style,
   accessibilityLanguage,
   allowFontScaling,
   ...aria
-}: WordsProps) {
+}: TextProps) {
   return (
     <span
       aria-level={aria.role === 'heading' ? 1 : undefined}
       {...aria}
       lang={accessibilityLanguage}
-      className={`words ${className}`}
+      className={`text ${className}`}
       style={style && ({ ...style, lineHeight: `${style.lineHeight}px` } as CSSProperties)}
     />
   );
 }
 
-export function Tappable({
+export function Pressable({
   className = '',
   style,
   onPress,
   accessibilityHint,
   ...aria
-}: TappableProps) {
+}: PressableProps) {
   return (
     <button
       {...aria}
-      className={`box ${className}`}
+      className={`view ${className}`}
       style={style as CSSProperties}
       onClick={(event) => {
         // As on a phone, only the innermost of nested targets takes a tap.

@@ -5,11 +5,11 @@ import type { ReviewLog } from '@/domain/scheduling/records';
 import { serialQueue } from '@/domain/serialQueue';
 import type { LearnerData, Profile } from '@/domain/study/learnerData';
 
+export type LearnerReader = Pick<Learner, 'store' | 'data' | 'syncedHistoryOf'>;
+
 /** One account's data, in memory and on the device. A change shows only once it is stored. */
 export class Learner {
   readonly store: StoreApi<LearnerData>;
-  /** Ids of answers that can still be undone, and so are not uploaded. A restart releases them. */
-  readonly heldBack = new Set<string>();
   private readonly changes = serialQueue();
   // Apart from the changes, so that an answer never waits behind a page of history.
   private readonly historyAccess = serialQueue();

@@ -1,4 +1,4 @@
-import type { Accent } from './palettes';
+import type { Accent, Palette } from './palettes';
 
 // Spelt out in full, since Tailwind finds class names by reading the source.
 export type Tone = Accent | 'text' | 'muted' | 'on-primary';
@@ -13,6 +13,11 @@ export const TONE_CLASS: Record<Tone, string> = {
   amber: 'text-amber-ink',
   red: 'text-red-ink',
 };
+
+/** The same tones, for what takes a colour and no class. */
+export const TONE_COLOR = Object.fromEntries(
+  Object.entries(TONE_CLASS).map(([tone, name]) => [tone, name.replace('text-', '')]),
+) as Record<Tone, keyof Palette>;
 
 export const TINT_CLASS: Record<Accent, string> = {
   primary: 'bg-primary-tint',

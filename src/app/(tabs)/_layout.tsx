@@ -1,1 +1,1 @@
-export { TabBar as default } from '@/features/shell/components/TabBar';
+export { TabBar as default } from '@/shell/TabBar';

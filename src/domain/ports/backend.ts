@@ -47,5 +47,6 @@ export interface AccountApi {
 
 export interface Backend {
   createSession(request: SessionRequest): Promise<SessionReply>;
-  as(token: string): AccountApi;
+  /** `onUnauthorized` hears of every 401, whichever route met it. */
+  as(token: string, onUnauthorized?: () => void): AccountApi;
 }

@@ -7,6 +7,8 @@ import {
   type ReviewLog,
 } from '@/domain/scheduling/records';
 
+import { turnInHand } from './turns';
+
 /** Why the answer timer stands still. */
 export type Pause = 'offScreen' | 'background' | 'sheet';
 
@@ -22,13 +24,15 @@ export interface RoundAnswer {
 }
 
 export interface Round {
+  /** Tells it from the next round, which may hold the same cards. */
+  serial: number;
   itemIds: readonly string[];
-  /** The card in hand is the one after the last answer. */
+  /** In the order given. `turnsOf` derives the rest from them. */
   answers: readonly RoundAnswer[];
   /** How many answers are released for upload, and so can no longer be changed. */
   released: number;
-  /** By position. Kept through an undo, so that a flip cannot be taken back. */
-  attempts: Readonly<Record<number, Attempt>>;
+  /** By turn. Kept through an undo, so that a flip cannot be taken back. */
+  attempts: Readonly<Record<string, Attempt>>;
   showsBack: boolean;
   pauses: readonly Pause[];
   /** When the attempt in hand was last brought up to date, on the monotonic clock. */
@@ -41,8 +45,9 @@ export type RoundEvent =
   | { type: 'paused' | 'resumed'; pause: Pause };
 
 /** The timer waits for the screen to show the first card. */
-export function beginRound(itemIds: readonly string[]): Round {
+export function beginRound(serial: number, itemIds: readonly string[]): Round {
   return {
+    serial,
     itemIds,
     answers: [],
     released: 0,
@@ -53,26 +58,26 @@ export function beginRound(itemIds: readonly string[]): Round {
   };
 }
 
-export const isFinished = ({ answers, itemIds }: Round): boolean =>
-  answers.length === itemIds.length;
+export const isFinished = (round: Round): boolean => !turnInHand(round);
 
 /** The last answer, while it can still be undone or corrected. */
 export const openAnswer = ({ answers, released }: Round): RoundAnswer | undefined =>
   answers.length > released ? answers.at(-1) : undefined;
 
 export function attemptAt(round: Round, at: number): Attempt {
-  const { flipped = false, responseMs = 0 } = round.attempts[round.answers.length] ?? {};
+  const turn = turnInHand(round);
+  const { flipped = false, responseMs = 0 } = (turn && round.attempts[turn.id]) ?? {};
   const running = round.pauses.length ? 0 : at - round.countedUntil;
   return { flipped, responseMs: Math.min(Math.round(responseMs + running), MAX_RESPONSE_MS) };
 }
 
 /** `at` is on the monotonic clock. */
 export function roundAfter(before: Round, event: RoundEvent, at: number): Round {
-  const position = before.answers.length;
+  const turn = turnInHand(before);
   const attempt = attemptAt(before, at);
   const withAttempt = ({ flipped, responseMs }: Attempt): Round => ({
     ...before,
-    attempts: { ...before.attempts, [position]: { flipped, responseMs } },
+    attempts: { ...before.attempts, ...(turn && { [turn.id]: { flipped, responseMs } }) },
     countedUntil: at,
   });
   const round = withAttempt(attempt);
@@ -88,16 +93,13 @@ export function roundAfter(before: Round, event: RoundEvent, at: number): Round 
         showsBack: false,
       };
     case 'undone':
-      if (!openAnswer(round)) return round;
-      return {
-        ...round,
-        answers: earlier,
-        showsBack: round.attempts[position - 1]?.flipped ?? false,
-      };
+      return openAnswer(round)
+        ? { ...round, answers: earlier, showsBack: round.answers.at(-1)?.log.flipped === true }
+        : round;
     case 'corrected':
       return openAnswer(round) ? { ...round, answers: [...earlier, event.answer] } : round;
     case 'released':
-      return { ...round, released: position };
+      return { ...round, released: round.answers.length };
     case 'paused':
       return { ...round, pauses: [...round.pauses, event.pause] };
     case 'resumed':

@@ -5,12 +5,12 @@ import type { RoundSession } from './services/roundSession';
 /** For every way of answering: swipe, button, key or screen-reader action. */
 export function answerWithHaptic(
   rounds: RoundSession,
-  itemId: string,
+  turnId: string,
   known: boolean,
 ): Promise<boolean> {
   // Not every device can vibrate.
   impactAsync(known ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Medium).catch(
     () => undefined,
   );
-  return rounds.answer(itemId, known);
+  return rounds.answer(turnId, known);
 }

@@ -27,8 +27,11 @@ const CALL_TIMEOUT = 15 * SECOND;
 /** For deck files, uploads and pages of records, which a weak signal takes a while to carry. */
 const TRANSFER_TIMEOUT = 120 * SECOND;
 
-/** Made at the first call, so that start-up loads no HTTP code. */
-type Client = () => AxiosInstance;
+interface Client {
+  /** Made at the first call, so that start-up loads no HTTP code. */
+  instance(): AxiosInstance;
+  onUnauthorized?(): void;
+}
 
 function failureOf(status: number): BackendFailure {
   if (status === 401) return 'unauthorized';
@@ -44,7 +47,8 @@ function parseJson(text: string): unknown {
 }
 
 async function send(http: Client, request: AxiosRequestConfig): Promise<string> {
-  const { status, data } = await http()
+  const { status, data } = await http
+    .instance()
     .request<string>(request)
     .catch((error: Error) => {
       throw new BackendError('unreachable', error.message);
@@ -54,6 +58,7 @@ async function send(http: Client, request: AxiosRequestConfig): Promise<string> 
   // Only the backend's own word counts as a refusal: a proxy's 401 must not sign the learner out.
   const reply = errorReplySchema.safeParse(parseJson(data)).data;
   if (!reply) throw new BackendError('unreachable', `Unexpected reply (${status})`);
+  if (status === 401) http.onUnauthorized?.();
   throw new BackendError(failureOf(status), reply.message);
 }
 
@@ -124,7 +129,7 @@ function accountApi(http: Client): AccountApi {
 }
 
 export function createHttpBackend(origin: string): Backend {
-  const client = (headers: Record<string, string>): Client =>
+  const instanceWith = (headers: Record<string, string>): Client['instance'] =>
     once(() =>
       axios.create({
         baseURL: `${origin.replace(/\/+$/, '')}/api`,
@@ -136,7 +141,12 @@ export function createHttpBackend(origin: string): Backend {
     );
   return {
     createSession: (data) =>
-      ask(client({}), sessionReplySchema, { method: 'POST', url: '/auth/session', data }),
-    as: (token) => accountApi(client({ Authorization: `Bearer ${token}` })),
+      ask({ instance: instanceWith({}) }, sessionReplySchema, {
+        method: 'POST',
+        url: '/auth/session',
+        data,
+      }),
+    as: (token, onUnauthorized) =>
+      accountApi({ instance: instanceWith({ Authorization: `Bearer ${token}` }), onUnauthorized }),
   };
 }

@@ -13,7 +13,7 @@ describe('the reminder', () => {
   const newCalls = () => phone.platform.notifier.calls.splice(0);
   beforeEach(async () => {
     await phone.account.reminder.askPermission();
-    await phone.account.changeSettings(() => ({ reminderEnabled: true, reminderHour: 20 }));
+    await phone.account.settings.change(() => ({ reminderEnabled: true, reminderHour: 20 }));
     await settle();
     newCalls();
   });
@@ -60,7 +60,7 @@ describe('the widgets', () => {
 
   it('show what is due today, when that is the source', async () => {
     await phone.study(1, false);
-    await phone.account.changeSettings(() => ({ widgetSource: 'due' }));
+    await phone.account.settings.change(() => ({ widgetSource: 'due' }));
     await phone.account.widgets.refresh();
     expect(phone.platform.published.at(-1)!.words).toEqual([
       { word: '水', reading: 'みず', romaji: '', meaning: 'N5 word 1' },
@@ -75,11 +75,11 @@ describe('the widgets', () => {
       await phone.account.widgets.refresh();
       return faceAt(phone.platform.published.at(-1), phone.clock.now()).message;
     };
-    await phone.account.changeSettings(() => ({ widgetSource }));
+    await phone.account.settings.change(() => ({ widgetSource }));
     expect(await message()).toBe(empty);
 
     await phone.study(1, false);
-    await phone.account.setBookmarked([...phone.cards.keys()][0], true);
+    await phone.account.bookmarks.set([...phone.cards.keys()][0], true);
     await phone.account.downloads.removeLevel('N5');
     expect(await message()).toBe('Download a level to see words');
   });

@@ -32,8 +32,9 @@ it.each([
 
 describe('answering', () => {
   it('stores one log when two swipe events arrive for one card', async () => {
-    const [itemId] = await phone.start();
-    await Promise.all([phone.rounds.answer(itemId!, true), phone.rounds.answer(itemId!, true)]);
+    await phone.start();
+    const { id } = phone.rounds.turn!;
+    await Promise.all([phone.rounds.answer(id, true), phone.rounds.answer(id, true)]);
     expect(phone.data.unsynced).toHaveLength(1);
   });
 
@@ -65,7 +66,7 @@ describe('answering', () => {
     const [itemId] = await phone.start();
     phone.platform.store.failAfter(0);
     expect(await phone.swipe()).toBe(false);
-    expect([phone.rounds.itemInHand, phone.rounds.store.getState().saveFailed]).toEqual([
+    expect([phone.rounds.turn?.itemId, phone.rounds.store.getState().saveFailed]).toEqual([
       itemId,
       true,
     ]);
@@ -91,7 +92,7 @@ describe('undo', () => {
       phone.home.fresh,
       phone.home.doneToday,
       new Map(phone.platform.store.values),
-      phone.rounds.itemInHand,
+      phone.rounds.turn?.itemId,
     ];
     const swipes = fc.array(fc.boolean(), { minLength: 1, maxLength: 10, size: 'max' });
     const undoing = fc.asyncProperty(swipes, async (knowns) => {
@@ -140,7 +141,7 @@ describe('undo', () => {
 
 describe('what is offered', () => {
   it('is new cards in teaching order, kana first and grammar among the words', async () => {
-    await phone.account.changeSettings(() => ({ activeLevels: ['N5', 'KANA'] }));
+    await phone.account.settings.change(() => ({ activeLevels: ['N5', 'KANA'] }));
     await settle();
     const words = (...numbers: number[]) => numbers.map((number) => `n5-word-${number}`);
     expect(await phone.start()).toEqual([
@@ -154,7 +155,7 @@ describe('what is offered', () => {
   });
 
   it('is due cards first, the least likely to be recalled before the rest, and 20 at most', async () => {
-    await phone.account.changeSettings(() => ({ dailyNewLimit: 50 }));
+    await phone.account.settings.change(() => ({ dailyNewLimit: 50 }));
     const [known, missed] = await phone.start();
     await phone.swipe(true);
     await phone.swipe(false);
@@ -165,7 +166,7 @@ describe('what is offered', () => {
 
   it('is only reviews from a level that is switched off', async () => {
     await phone.study(3);
-    await phone.account.changeSettings(() => ({ activeLevels: [] }));
+    await phone.account.settings.change(() => ({ activeLevels: [] }));
     phone.clock.advance(DAY);
     expect([phone.home.due.length, phone.home.fresh.length]).toEqual([3, 0]);
   });
@@ -195,7 +196,7 @@ describe('days', () => {
 
   it('make a streak of 100 from 100 days of 50 reviews, which lasts until the next day ends', async () => {
     phone.backend.publish(wordDeck('N5', 5000, 2));
-    await phone.account.changeSettings(() => ({ dailyNewLimit: 50 }));
+    await phone.account.settings.change(() => ({ dailyNewLimit: 50 }));
     await settle();
     for (let day = 0; day < 100; day++) {
       for (const count of [20, 20, 10]) await phone.study(count);

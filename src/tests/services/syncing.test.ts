@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 describe('two devices', () => {
   it('share the daily limit and the settings', async () => {
-    await phone.account.changeSettings(() => ({ romajiDefault: true }));
+    await phone.account.settings.change(() => ({ romajiDefault: true }));
     await phone.study(10);
     const other = await Phone.signedIn(phone);
     expect(other.home.fresh).toEqual([]);
@@ -150,7 +150,7 @@ describe('the account', () => {
   it('says where tuning stands, and what it changed', async () => {
     const status = () => tuningStatus(phone.data, phone.clock.now());
     await phone.study(3);
-    await phone.account.changeSettings(() => ({ tuneToMemory: true }));
+    await phone.account.settings.change(() => ({ tuneToMemory: true }));
     expect(status()).toMatch(/^Needs 1,000 more reviews/);
     phone.backend.setWeights(
       TEST_EMAIL,

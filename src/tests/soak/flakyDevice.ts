@@ -1,6 +1,6 @@
 import { type AccountApi, type Backend, BackendError } from '@/domain/ports/backend';
 import type { Clock } from '@/domain/ports/platform';
-import { AppSession } from '@/features/account/services/appSession';
+import { type App, createApp } from '@/shell/createApp';
 import type { FakeBackend } from '@/tests/support/fakeBackend';
 import { MemoryStore } from '@/tests/support/memoryStore';
 import { type TestPlatform, testPlatform } from '@/tests/support/testPlatform';
@@ -19,7 +19,7 @@ export class FlakyDevice {
   skew = 0;
   hasCrashed = false;
   platform!: TestPlatform;
-  session!: AppSession;
+  session!: App['session'];
   private store = new MemoryStore();
 
   constructor(
@@ -43,11 +43,11 @@ export class FlakyDevice {
     const isAlive = () => this.store === store && !this.hasCrashed;
     const network: Backend = {
       createSession: (request) => backend.createSession(request),
-      as: (token) => this.overNetwork(backend.as(token), isAlive),
+      as: (token, onUnauthorized) => this.overNetwork(backend.as(token, onUnauthorized), isAlive),
     };
     const skewed = { now: () => clock.now() + this.skew, monotonic: clock.monotonic };
     this.platform = testPlatform({ backend, store, clock: skewed, deviceId: this.deviceId });
-    this.session = new AppSession({ ...this.platform, backend: network, newId });
+    this.session = createApp({ ...this.platform, backend: network, newId }).session;
     await this.session.resume();
   }
 

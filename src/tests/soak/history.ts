@@ -73,11 +73,11 @@ export async function playHistory(seed: number): Promise<number> {
 
   const study = async ({ account: { rounds } }: FlakyDevice) => {
     const lastId = () => rounds.store.getState().round?.answers.at(-1)?.log.id ?? '';
-    if (!rounds.itemInHand) await rounds.start();
-    for (let left = 1 + below(6); left && rounds.itemInHand; left--) {
+    if (!rounds.turn) await rounds.start();
+    for (let left = 1 + below(6); left && rounds.turn; left--) {
       clock.advance(below(6 * SECOND));
       const known = below(3) > 0;
-      if (!(await rounds.answer(rounds.itemInHand, known))) return;
+      if (!(await rounds.answer(rounds.turn.id, known))) return;
       const id = lastId();
       given.set(id, known);
       if (!below(8) && (await rounds.markWrong())) given.set(id, false);
@@ -91,9 +91,9 @@ export async function playHistory(seed: number): Promise<number> {
     ({ account }) => account.rounds.leave(),
     ({ platform }) =>
       void platform.emit(pick(['reconnected', 'foreground', 'background'] as const)),
-    ({ account }) => account.changeSettings(() => ({ dailyNewLimit: 3 + below(9) })),
-    ({ account }) => account.changeSettings((old) => ({ tuneToMemory: !old.tuneToMemory })),
-    ({ account }) => account.setBookmarked(`n5-word-${1 + below(4)}`, below(2) > 0),
+    ({ account }) => account.settings.change(() => ({ dailyNewLimit: 3 + below(9) })),
+    ({ account }) => account.settings.change((old) => ({ tuneToMemory: !old.tuneToMemory })),
+    ({ account }) => account.bookmarks.set(`n5-word-${1 + below(4)}`, below(2) > 0),
     (device) => (device.isOffline = !below(3)),
     (device) => (device.skew = pick(SKEWS)),
     (device) => device.crashAfter(below(25)),

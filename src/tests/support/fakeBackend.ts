@@ -117,11 +117,14 @@ export class FakeBackend implements Backend {
     });
   }
 
-  as(token: string): AccountApi {
+  as(token: string, onUnauthorized?: () => void): AccountApi {
     const route = <Reply>(handle: (account: FakeAccount) => Reply | Promise<Reply>) =>
       this.serve(() => {
         const account = this.sessions.get(token);
-        if (!account || this.unauthorized) throw new BackendError('unauthorized');
+        if (!account || this.unauthorized) {
+          onUnauthorized?.();
+          throw new BackendError('unauthorized');
+        }
         return handle(account);
       });
     const cursor = (since: string | null) => since && valid(cursorSchema, since);

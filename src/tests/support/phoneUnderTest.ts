@@ -1,7 +1,7 @@
 import { scheduleOf } from '@/domain/study/schedule';
-import type { Account } from '@/features/account/services/account';
-import { AppSession } from '@/features/account/services/appSession';
-import { homeOverview } from '@/features/study/services/homeOverview';
+import { homeOverview } from '@/features/home/services/homeOverview';
+import type { Account } from '@/shell/account';
+import { type App, createApp } from '@/shell/createApp';
 
 import { MemoryStore } from './memoryStore';
 import { TestClock } from './testClock';
@@ -24,13 +24,13 @@ export function withStillTimers(): void {
 
 /** The app's real services on a test platform, driven as its screens drive them. */
 export class Phone {
-  session: AppSession;
+  session: App['session'];
 
   constructor(
     public platform: TestPlatform,
     readonly clock: TestClock,
   ) {
-    this.session = new AppSession(platform);
+    this.session = createApp(platform).session;
   }
 
   /** The subscriber's first phone, or another that shares `other`'s server and clock. */
@@ -64,17 +64,17 @@ export class Phone {
   async start() {
     await this.rounds.start();
     this.rounds.setPaused('offScreen', false);
-    return this.rounds.store.getState().items.map(({ id }) => id);
+    return [...this.rounds.store.getState().items.keys()];
   }
 
   swipe(known = true, afterMs = 4000) {
     this.clock.advance(afterMs);
-    return this.rounds.answer(this.rounds.itemInHand!, known);
+    return this.rounds.answer(this.rounds.turn!.id, known);
   }
 
   async study(count: number, known = true) {
     await this.start();
-    for (let done = 0; done < count && this.rounds.itemInHand; done++) await this.swipe(known);
+    for (let done = 0; done < count && this.rounds.turn; done++) await this.swipe(known);
     await this.rounds.leave();
     await settle();
   }
@@ -94,10 +94,9 @@ export class Phone {
       backend,
       store: new MemoryStore(store.values),
     });
-    this.session = new AppSession(this.platform);
+    this.session = createApp(this.platform).session;
     await this.session.resume();
-    // Past the pause before the first sync.
-    jest.advanceTimersByTime(500);
+    this.session.wake();
     await settle();
   }
 }

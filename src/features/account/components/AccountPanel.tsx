@@ -9,9 +9,11 @@ import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import type { Entitlement } from '@/domain/account/entitlement';
+import { useMembership } from '@/features/account/hooks/useMembership';
+import { useSession } from '@/features/account/hooks/useSession';
 import { useStoreActions } from '@/features/account/hooks/useStoreActions';
-import { useAccount, useLearner, useSession } from '@/features/shell/hooks/useSession';
-import { reportFailure } from '@/features/shell/reportFailure';
+import { reportFailure } from '@/hooks/reportFailure';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const text = strings.account;
@@ -42,12 +44,12 @@ function Confirm({ title, warning, label, action, onClose }: ConfirmProps) {
 
 export function AccountPanel() {
   const session = useSession();
-  const { user, api } = useAccount();
+  const membership = useMembership();
   const entitlement = useLearner(({ profile }) => profile.entitlement);
   const waiting = useLearner(({ unsynced }) => unsynced.length);
   const { restore, running, problem, hasUnlocked } = useStoreActions();
   const manage = useMutation({
-    mutationFn: async () => openURL(await api.createManageLink()),
+    mutationFn: async () => openURL(await membership.manageLink()),
     onError: reportFailure,
   });
   const [confirming, setConfirming] = useState<'signOut' | 'delete' | null>(null);
@@ -55,7 +57,7 @@ export function AccountPanel() {
 
   return (
     <Panel>
-      <Row label={text.signedInAs} detail={user.email} />
+      <Row label={text.signedInAs} detail={membership.user.email} />
       <Row label={text.subscription} detail={statusOf(entitlement)}>
         {entitlement?.active && (
           <Button

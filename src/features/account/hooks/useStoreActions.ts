@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAccount } from '@/features/shell/hooks/useSession';
+import { useMembership } from '@/features/account/hooks/useMembership';
 import { strings } from '@/strings';
 
 const OUTCOMES = { cancelled: strings.paywall.cancelled, none: strings.paywall.noneFound };
@@ -15,15 +15,11 @@ interface StoreActions {
 }
 
 export function useStoreActions(): StoreActions {
-  const account = useAccount();
+  const membership = useMembership();
   const action = useMutation({
     mutationFn: async (productId: string | null) => {
-      const result = await (productId
-        ? account.billing.purchase(productId)
-        : account.billing.restore());
-      if (typeof result === 'string') return OUTCOMES[result];
-      await account.unlock(result);
-      return null;
+      const result = await (productId ? membership.purchase(productId) : membership.restore());
+      return typeof result === 'string' ? OUTCOMES[result] : null;
     },
   });
   return {

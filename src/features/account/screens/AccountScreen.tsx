@@ -1,7 +1,7 @@
 import { Heading } from '@/components/Heading';
 import { Screen } from '@/components/Screen';
 import { AccountPanel } from '@/features/account/components/AccountPanel';
-import { goBack } from '@/features/shell/navigation';
+import { goBack } from '@/hooks/navigation';
 import { strings } from '@/strings';
 
 /** The part of Settings that needs no subscription. */

@@ -5,7 +5,8 @@ import { Notice, Waiting } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { isRenewalExpected } from '@/domain/account/entitlement';
 import { LockedHeading } from '@/features/account/components/LockedHeading';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { useSync } from '@/features/sync/hooks/useSync';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 import { PaywallScreen } from './PaywallScreen';
@@ -13,7 +14,7 @@ import { PaywallScreen } from './PaywallScreen';
 const { renewal, common } = strings;
 
 function RenewalCheck() {
-  const { sync } = useAccount();
+  const sync = useSync();
   const { isRunning, failures } = useStore(sync.status);
   return (
     <Screen>

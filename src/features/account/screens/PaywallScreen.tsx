@@ -6,12 +6,12 @@ import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
 import { Notice, Problem, Waiting } from '@/components/Notice';
 import { type Point, PointList } from '@/components/PointList';
-import { Box, Tappable } from '@/components/primitives';
+import { View, Pressable } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import type { Plan } from '@/domain/account/entitlement';
 import { LockedHeading } from '@/features/account/components/LockedHeading';
+import { useMembership } from '@/features/account/hooks/useMembership';
 import { useStoreActions } from '@/features/account/hooks/useStoreActions';
-import { useAccount } from '@/features/shell/hooks/useSession';
 import { strings } from '@/strings';
 
 const { paywall } = strings;
@@ -31,24 +31,24 @@ function PlanOption({
   onPress(): void;
 }) {
   return (
-    <Tappable
+    <Pressable
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-2xl border-2 p-4 active:opacity-70 ${isChosen ? 'border-primary bg-primary-tint' : 'border-border bg-surface'}`}
     >
-      <Box className="flex-1">
+      <View className="flex-1">
         <Copy variant="section">{paywall.plan[plan.period]}</Copy>
         <Copy tone="muted">{paywall.price(plan.price, plan.period)}</Copy>
-      </Box>
+      </View>
       {isChosen && <Icon glyph="done" tone="primary" size={24} />}
-    </Tappable>
+    </Pressable>
   );
 }
 
 export function PaywallScreen() {
-  const { billing } = useAccount();
-  const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
+  const membership = useMembership();
+  const plans = useQuery({ queryKey: ['plans'], queryFn: () => membership.plans() });
   const [picked, setPicked] = useState<string>();
   const chosen = picked ?? plans.data?.[0]?.productId;
   const { purchase, restore, running, problem } = useStoreActions();
@@ -82,7 +82,7 @@ export function PaywallScreen() {
         </Notice>
       )}
       {plans.data && (
-        <Box role="radiogroup" aria-label={paywall.plans} className="gap-3">
+        <View role="radiogroup" aria-label={paywall.plans} className="gap-3">
           {plans.data.map((plan) => (
             <PlanOption
               key={plan.productId}
@@ -91,7 +91,7 @@ export function PaywallScreen() {
               onPress={() => setPicked(plan.productId)}
             />
           ))}
-        </Box>
+        </View>
       )}
       <Copy variant="secondary" tone="muted">
         {paywall.localStore}

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { Waiting } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { useSession } from '@/features/shell/hooks/useSession';
+import { useSession } from '@/features/account/hooks/useSession';
 
 /** The return link as a route: in the web build's pop-up, or when the app was closed meanwhile. */
 export function SignInReturnScreen() {
@@ -11,7 +11,7 @@ export function SignInReturnScreen() {
   const { code } = useLocalSearchParams<{ code?: string }>();
 
   useEffect(() => {
-    if (session.platform.signInPage.handOverToOpener()) return;
+    if (session.handOverToOpener()) return;
     session.redeem(code ?? '').then(() => {
       if (session.store.getState().phase === 'signedOut') router.replace('/welcome');
     });

@@ -6,10 +6,10 @@ import { Copy } from '@/components/Copy';
 import { Problem } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { type Point, PointList } from '@/components/PointList';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Ruby } from '@/components/Ruby';
 import { Screen } from '@/components/Screen';
-import { useSession } from '@/features/shell/hooks/useSession';
+import { useSession } from '@/features/account/hooks/useSession';
 import { strings } from '@/strings';
 
 const { welcome } = strings;
@@ -48,23 +48,23 @@ export function WelcomeScreen() {
         </>
       }
     >
-      <Box className="grow justify-center gap-8">
-        <Box className="-rotate-3 self-center">
+      <View className="grow justify-center gap-8">
+        <View className="-rotate-3 self-center">
           <Panel className="items-center px-8 py-8">
             <Ruby words={SAMPLE_WORD} size={52} />
             <Copy tone="muted">{welcome.sampleMeaning}</Copy>
           </Panel>
-        </Box>
-        <Box className="gap-1">
+        </View>
+        <View className="gap-1">
           <Copy variant="page" role="heading" className="text-center">
             {strings.common.appName}
           </Copy>
           <Copy tone="muted" className="text-center">
             {welcome.pitch}
           </Copy>
-        </Box>
+        </View>
         <PointList points={POINTS} />
-      </Box>
+      </View>
     </Screen>
   );
 }

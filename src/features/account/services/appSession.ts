@@ -1,31 +1,51 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { User } from '@/domain/account/user';
+import type { AccountApi } from '@/domain/ports/backend';
 import type { AppPlatform } from '@/domain/ports/platform';
 import { NewerFormatError } from '@/domain/ports/storage';
 import { serialQueue } from '@/domain/serialQueue';
 import type { SessionReply } from '@/domain/sync/api';
+import type { LearnerReader } from '@/state/learner';
 
-import { Account } from './account';
+import type { Membership } from './membership';
 
-export type SessionState =
+/** What a session needs of the services that run while a learner is signed in. */
+export interface OpenAccount {
+  user: User;
+  api: AccountApi;
+  learner: LearnerReader;
+  membership: Membership;
+  /** What the app does on starting and on coming back to the foreground. */
+  wake(): Promise<void>;
+  /** Stops working, and leaves the reminders and widgets as they are. */
+  suspend(): Promise<void>;
+  /** Also cancels the reminders and wipes the widgets. Stored answers stay for the next sign-in. */
+  close(): Promise<void>;
+}
+
+export type SessionState<Account> =
   | { phase: 'starting' }
   | { phase: 'unreadable'; isNewerFormat: boolean }
   | { phase: 'signedOut'; notice?: 'expired' | 'deleted' | 'failed' }
   | { phase: 'signedIn'; account: Account };
 
 /** Who is signed in on this device. */
-export class AppSession {
-  readonly store = createStore<SessionState>(() => ({ phase: 'starting' }));
+export class AppSession<Account extends OpenAccount = OpenAccount> {
+  readonly store = createStore<SessionState<Account>>(() => ({ phase: 'starting' }));
   private readonly inTurn = serialQueue();
 
-  constructor(readonly platform: AppPlatform) {}
+  constructor(
+    private readonly platform: AppPlatform,
+    private readonly openAccount: (user: User, api: AccountApi) => Promise<Account>,
+  ) {}
 
-  /** Opens from local data alone. The network is tried afterwards. */
+  /** Opens from local data alone. The network waits for `wake`. */
   resume(): Promise<void> {
     return this.inTurn(async () => {
       try {
         const session = await this.platform.vault.read();
-        if (session) return this.enter(await this.open(session)).wakeOnceShown();
+        if (session) return void this.enter(await this.open(session));
         this.show({ phase: 'signedOut' });
         // A widget has nothing to draw until the app has published once.
         await this.platform.widgets?.publish(null).catch(() => undefined);
@@ -34,6 +54,9 @@ export class AppSession {
       }
     });
   }
+
+  /** For when the first screen has been drawn. */
+  readonly wake = async (): Promise<void> => this.account?.wake();
 
   /** Stops all background work when the app's root goes away. The learner stays signed in. */
   suspend(): Promise<void> {
@@ -49,6 +72,11 @@ export class AppSession {
     }
   }
 
+  /** True in the web build's pop-up, which hands its code to the window that opened it. */
+  handOverToOpener(): boolean {
+    return this.platform.signInPage.handOverToOpener();
+  }
+
   /** Android delivers the return link twice, to `signIn` and as a route. The second finds no verifier. */
   redeem(code: string): Promise<void> {
     return this.inTurn(async () => {
@@ -61,7 +89,7 @@ export class AppSession {
         await vault.write(session);
         const account = await this.open(session);
         // Read before any screen shows, so that a subscriber never sees the Paywall. Restore covers a failure.
-        await account.refreshEntitlement().catch(() => undefined);
+        await account.membership.check().catch(() => undefined);
         this.enter(account).wake();
       } catch {
         this.show({ phase: 'signedOut', notice: 'failed' });
@@ -94,10 +122,9 @@ export class AppSession {
     return state.phase === 'signedIn' ? state.account : null;
   }
 
-  private async open(session: SessionReply): Promise<Account> {
-    const account: Account = await Account.open(this.platform, session, () =>
-      this.leave(account, 'expired'),
-    );
+  private async open({ token, user }: SessionReply): Promise<Account> {
+    const api = this.platform.backend.as(token, () => this.leave(account, 'expired'));
+    const account: Account = await this.openAccount(user, api);
     return account;
   }
 
@@ -115,7 +142,7 @@ export class AppSession {
     });
   }
 
-  private show(state: SessionState): void {
+  private show(state: SessionState<Account>): void {
     this.store.setState(state, true);
   }
 }

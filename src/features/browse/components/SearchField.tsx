@@ -2,7 +2,7 @@ import { TextInput } from 'react-native';
 
 import { GlyphButton } from '@/components/GlyphButton';
 import { Icon } from '@/components/Icon';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { strings } from '@/strings';
 import { usePalette } from '@/theme/usePalette';
 
@@ -17,7 +17,7 @@ interface Props {
 export function SearchField({ query, onChange, onFocus }: Props) {
   const { muted } = usePalette();
   return (
-    <Box className="flex-row items-center gap-2 rounded-xl border border-border bg-surface pl-3">
+    <View className="flex-row items-center gap-2 rounded-xl border border-border bg-surface pl-3">
       <Icon glyph="search" tone="muted" />
       <TextInput
         role="searchbox"
@@ -36,6 +36,6 @@ export function SearchField({ query, onChange, onFocus }: Props) {
       {query !== '' && (
         <GlyphButton glyph="close" label={browse.clearSearch} onPress={() => onChange('')} />
       )}
-    </Box>
+    </View>
   );
 }

@@ -3,25 +3,25 @@ import { useMemo } from 'react';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { bookmarkedIds } from '@/domain/account/bookmarks';
 import { writtenForm } from '@/domain/content/items';
 import { LEVELS } from '@/domain/content/levels';
 import { deckByItem } from '@/domain/content/shelf';
+import { useSetBookmark } from '@/features/bookmarks/hooks/useSetBookmark';
 import { ItemList } from '@/features/browse/components/ItemList';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { useItems } from '@/features/decks/hooks/useItems';
 import { ItemRow } from '@/features/items/components/ItemRow';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
-import { goBack } from '@/features/shell/navigation';
-import { reportFailure } from '@/features/shell/reportFailure';
+import { goBack } from '@/hooks/navigation';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const { browse } = strings;
 
 export function BookmarksScreen() {
-  const account = useAccount();
+  const setBookmark = useSetBookmark();
   const bookmarks = useLearner((data) => data.bookmarks);
   const decks = useLearner(({ shelf }) => deckByItem(shelf));
   const ids = useMemo(() => bookmarkedIds(bookmarks), [bookmarks]);
@@ -32,22 +32,22 @@ export function BookmarksScreen() {
     <Screen
       fixed
       header={
-        <Box className="pb-3">
+        <View className="pb-3">
           <Heading title={browse.bookmarks} onBack={goBack} />
-        </Box>
+        </View>
       }
     >
       <ItemList
         data={items}
         renderItem={({ item }) => (
-          <Box className="flex-row items-center border-b border-border">
+          <View className="flex-row items-center border-b border-border">
             <ItemRow item={item} />
             <GlyphButton
               glyph="remove"
               label={browse.removeBookmark(writtenForm(item))}
-              onPress={() => account.setBookmarked(item.id, false).catch(reportFailure)}
+              onPress={() => setBookmark(item.id, false)}
             />
-          </Box>
+          </View>
         )}
         ListHeaderComponent={
           <MissingLevels levels={levels} reasonFor={() => browse.bookmarksElsewhere} />

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import type { DeckKind } from '@/domain/content/decks';
 import { isGrammar, isKana, isVocab, type Item, levelOf } from '@/domain/content/items';
@@ -19,8 +19,8 @@ import { SearchField } from '@/features/browse/components/SearchField';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { useItems } from '@/features/decks/hooks/useItems';
 import { ItemRow } from '@/features/items/components/ItemRow';
-import { useLearner } from '@/features/shell/hooks/useSession';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const { browse } = strings;
@@ -43,13 +43,13 @@ function openingIds(shelf: Shelf): string[] {
 
 function renderRow({ item }: { item: Item }) {
   return (
-    <Box className="border-b border-border">
+    <View className="border-b border-border">
       <ItemRow item={item}>
         <Copy variant="caption" tone="muted">
           {isKana(item) ? strings.item.captions[item.script] : item.level}
         </Copy>
       </ItemRow>
-    </Box>
+    </View>
   );
 }
 
@@ -89,7 +89,7 @@ export function BrowseScreen() {
       inTabs
       fixed
       header={
-        <Box className="gap-2 py-2">
+        <View className="gap-2 py-2">
           <Heading title={browse.title}>
             <Button
               compact
@@ -101,7 +101,7 @@ export function BrowseScreen() {
           </Heading>
           <SearchField query={query} onChange={setQuery} onFocus={search.prepare} />
           <Filters kind={kind} filter={filter} onKind={setKind} onFilter={setFilter} />
-        </Box>
+        </View>
       }
     >
       <ItemList
@@ -116,7 +116,7 @@ export function BrowseScreen() {
             <Notice glyph="search" title={browse.noMatches} detail={browse.noMatchesDetail} />
           ) : null
         }
-        ListFooterComponent={isSearching ? <Box className="pt-3">{downloads}</Box> : null}
+        ListFooterComponent={isSearching ? <View className="pt-3">{downloads}</View> : null}
       />
     </Screen>
   );

@@ -3,12 +3,13 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Meter } from '@/components/Meter';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Row } from '@/components/Row';
 import type { Level } from '@/domain/content/levels';
 import { levelDownload } from '@/domain/content/shelf';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
-import { reportFailure } from '@/features/shell/reportFailure';
+import { useDownloads } from '@/features/decks/hooks/useDownloads';
+import { reportFailure } from '@/hooks/reportFailure';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const text = strings.downloads;
@@ -26,7 +27,7 @@ interface Props {
 }
 
 export function LevelDownloadRow({ level, reason = text.prompt, removable }: Props) {
-  const { downloads } = useAccount();
+  const downloads = useDownloads();
   const shelf = useLearner((data) => data.shelf);
   const { state, progress, sizeBytes, isInstalled } = levelDownload(
     shelf,
@@ -37,7 +38,7 @@ export function LevelDownloadRow({ level, reason = text.prompt, removable }: Pro
   const action = ACTIONS[state];
 
   return (
-    <Box role="group" aria-label={text.progress(name)} className="gap-2">
+    <View role="group" aria-label={text.progress(name)} className="gap-2">
       <Row
         label={sizeBytes ? `${name} · ${text.size(sizeBytes)}` : name}
         detail={state === 'none' ? reason : text.states[state]}
@@ -61,6 +62,6 @@ export function LevelDownloadRow({ level, reason = text.prompt, removable }: Pro
         )}
       </Row>
       {state === 'downloading' && <Meter label={text.progress(name)} share={progress} />}
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Panel } from '@/components/Panel';
 import type { Level } from '@/domain/content/levels';
 import { isLevelInstalled } from '@/domain/content/shelf';
-import { useLearner } from '@/features/shell/hooks/useSession';
+import { useLearner } from '@/hooks/useLearner';
 
 import { LevelDownloadRow } from './LevelDownloadRow';
 

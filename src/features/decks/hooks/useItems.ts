@@ -1,11 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { Item } from '@/domain/content/items';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { useLibrary } from '@/features/decks/hooks/useLibrary';
+import { useLearner } from '@/hooks/useLearner';
 
 /** The named items that are on the device, or all of them. Undefined while files are being read. */
 export function useItems(itemIds?: readonly string[]): Item[] | undefined {
-  const { library } = useAccount();
+  const library = useLibrary();
   const files = useLearner(({ shelf }) =>
     shelf.map(({ installed }) => installed?.localPath).join(),
   );

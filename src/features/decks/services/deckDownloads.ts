@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { unlockedUntil } from '@/domain/account/entitlement';
@@ -23,15 +24,17 @@ export class DeckDownloads {
     private readonly learner: Learner,
     private readonly api: AccountApi,
     private readonly userId: string,
-    private readonly platform: Pick<AppPlatform, 'deckFiles' | 'clock'>,
+    private readonly services: Pick<AppPlatform, 'deckFiles' | 'clock'> & { queries: QueryClient },
   ) {}
 
   async refreshShelf(): Promise<void> {
     const known = (id: string): ShelfEntry | undefined =>
       this.learner.data.shelf.find(({ latest }) => latest.id === id);
-    const changed = (await this.api.listDecks()).filter(
-      ({ id, version }) => known(id)?.latest.version !== version,
-    );
+    const decks = await this.services.queries.fetchQuery({
+      queryKey: ['decks'],
+      queryFn: () => this.api.listDecks(),
+    });
+    const changed = decks.filter(({ id, version }) => known(id)?.latest.version !== version);
     if (!changed.length) return;
     const itemIds = await Promise.all(changed.map((deck) => this.api.getDeckItemIds(deck)));
     await this.learner.update(({ shelf }) => {
@@ -52,7 +55,7 @@ export class DeckDownloads {
   async downloadWanted(): Promise<void> {
     const { shelf, cards, profile } = this.learner.data;
     const missing = shelf.filter((entry) => !isCurrent(entry) && !entry.removed);
-    if (!missing.length || unlockedUntil(profile.entitlement) <= this.platform.clock.now()) return;
+    if (!missing.length || unlockedUntil(profile.entitlement) <= this.services.clock.now()) return;
     const levels = new Set<Level | undefined>(profile.settings.activeLevels);
     const decks = deckByItem(shelf);
     for (const itemId of cards.keys()) levels.add(decks.get(itemId)?.latest.level);
@@ -93,7 +96,7 @@ export class DeckDownloads {
       if (id !== deck.id || version !== deck.version || items.length !== deck.itemCount) {
         throw new Error(`The file is not version ${deck.version} of ${deck.id}`);
       }
-      await this.platform.deckFiles.write(localPath, text);
+      await this.services.deckFiles.write(localPath, text);
       await this.replaceFile(id, {
         installed: { version, localPath },
         itemIds: items.map((item) => item.id),
@@ -117,6 +120,6 @@ export class DeckDownloads {
 
   /** A file that nothing points to costs only space, so failing to remove it is no error. */
   private removeFile(path: string): Promise<void> {
-    return this.platform.deckFiles.remove(path).catch(() => undefined);
+    return this.services.deckFiles.remove(path).catch(() => undefined);
   }
 }

@@ -1,5 +1,5 @@
 import { Copy } from '@/components/Copy';
-import { Box, Tappable } from '@/components/primitives';
+import { View, Pressable } from '@/components/primitives';
 import { Ruby } from '@/components/Ruby';
 import type { GrammarItem, VocabItem } from '@/domain/content/items';
 import { sentenceRomaji } from '@/domain/japanese/romaji';
@@ -20,26 +20,26 @@ export function Example({
   const speak = useSpeak();
   const spoken = spokenSentence(item);
   return (
-    <Box className="gap-1 border-t border-border pt-3">
-      <Tappable
+    <View className="gap-1 border-t border-border pt-3">
+      <Pressable
         role="button"
         aria-label={strings.item.listenTo(item.exampleJa)}
         onPress={() => speak(spoken)}
         className="min-h-11 justify-center active:opacity-60"
       >
         <Ruby words={parseSentence(item.exampleRuby)} />
-      </Tappable>
-      <Box className="flex-row items-start gap-2">
-        <Box className="flex-1 gap-1">
+      </Pressable>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 gap-1">
           {showsRomaji && (
             <Copy variant="secondary" tone="muted" className="italic">
               {sentenceRomaji(item.exampleRuby)}
             </Copy>
           )}
           <Copy tone="muted">{item.exampleEn}</Copy>
-        </Box>
+        </View>
         <SpeakButton text={spoken} label={strings.item.listenToExample} />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

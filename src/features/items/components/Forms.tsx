@@ -1,6 +1,6 @@
 import { Copy } from '@/components/Copy';
 import { Panel } from '@/components/Panel';
-import { Tappable } from '@/components/primitives';
+import { Pressable } from '@/components/primitives';
 import { Ruby } from '@/components/Ruby';
 import { Section } from '@/components/Section';
 import type { VocabItem } from '@/domain/content/items';
@@ -18,7 +18,7 @@ export function Forms({ item }: { item: VocabItem }) {
     <Section title={strings.item.forms}>
       <Panel>
         {forms.map(({ form, written, reading }) => (
-          <Tappable
+          <Pressable
             key={form}
             role="button"
             aria-label={`${strings.item.formNames[form]}: ${written}`}
@@ -27,7 +27,7 @@ export function Forms({ item }: { item: VocabItem }) {
           >
             <Copy tone="muted">{strings.item.formNames[form]}</Copy>
             <Ruby words={[alignReading(written, reading)]} />
-          </Tappable>
+          </Pressable>
         ))}
       </Panel>
     </Section>

@@ -1,5 +1,5 @@
 import { Copy } from '@/components/Copy';
-import { Box, Tappable } from '@/components/primitives';
+import { View, Pressable } from '@/components/primitives';
 import {
   isGrammar,
   isKana,
@@ -20,14 +20,14 @@ import { SpeakButton } from './SpeakButton';
 
 function Fact({ name, value }: { name: string; value: string }) {
   return (
-    <Box className="flex-row flex-wrap items-baseline justify-center gap-x-2">
+    <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
       <Copy variant="secondary" tone="muted">
         {name}
       </Copy>
       <Copy japanese variant="strong" className="shrink text-center">
         {value}
       </Copy>
-    </Box>
+    </View>
   );
 }
 
@@ -36,26 +36,26 @@ export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boo
   const speak = useSpeak();
   const spoken = spokenWord(item);
   return (
-    <Box className="gap-2">
-      <Tappable
+    <View className="gap-2">
+      <Pressable
         role="button"
         aria-label={strings.item.listenTo(writtenForm(item))}
         onPress={() => speak(spoken)}
         className="self-center active:opacity-60"
       >
         <Headword item={item} largest={44} />
-      </Tappable>
+      </Pressable>
       {showsRomaji && !isKana(item) && (
         <Copy tone="muted" className="text-center italic">
           {itemRomaji(item)}
         </Copy>
       )}
-      <Box className="flex-row items-center justify-center gap-3">
+      <View className="flex-row items-center justify-center gap-3">
         <Copy variant={isKana(item) ? 'page' : 'section'} className="shrink text-center">
           {meaningOf(item)}
         </Copy>
         <SpeakButton text={spoken} />
-      </Box>
+      </View>
       {isVocab(item) && <Labels labels={item.partOfSpeech} />}
       {isVocab(item) && item.plainForm && (
         <Fact name={strings.item.plainForm} value={item.plainForm} />
@@ -63,6 +63,6 @@ export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boo
       {isGrammar(item) && <Fact name={strings.item.structure} value={item.structure} />}
       {!isKana(item) && item.hint && <Fact name={strings.item.hint} value={item.hint} />}
       {!isKana(item) && <Example item={item} showsRomaji={showsRomaji} />}
-    </Box>
+    </View>
   );
 }

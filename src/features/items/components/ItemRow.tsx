@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Copy } from '@/components/Copy';
-import { Box, Tappable } from '@/components/primitives';
+import { View, Pressable } from '@/components/primitives';
 import { type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
-import { openItem } from '@/features/shell/navigation';
+import { openItem } from '@/hooks/navigation';
 
 export function WordWithReading({ item }: { item: Item }) {
   const reading = kanaBeside(item);
   return (
-    <Box className="shrink flex-row flex-wrap items-baseline gap-x-2">
+    <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
       <Copy japanese variant="large">
         {writtenForm(item)}
       </Copy>
@@ -17,25 +17,25 @@ export function WordWithReading({ item }: { item: Item }) {
           {reading}
         </Copy>
       )}
-    </Box>
+    </View>
   );
 }
 
 /** Opens the item. `children` are shown at the end of the row. */
 export function ItemRow({ item, children }: { item: Item; children?: ReactNode }) {
   return (
-    <Tappable
+    <Pressable
       role="link"
       onPress={() => openItem(item.id)}
       className="min-h-14 shrink grow flex-row items-center gap-3 py-2 active:opacity-60"
     >
-      <Box className="flex-1">
+      <View className="flex-1">
         <WordWithReading item={item} />
         <Copy variant="secondary" tone="muted" className="line-clamp-2">
           {meaningOf(item)}
         </Copy>
-      </Box>
+      </View>
       {children}
-    </Tappable>
+    </Pressable>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Copy } from '@/components/Copy';
 import { Pill } from '@/components/Pill';
-import { Box, Tappable } from '@/components/primitives';
+import { View, Pressable } from '@/components/primitives';
 import type { PartOfSpeech } from '@/domain/content/items';
 import { strings } from '@/strings';
 
@@ -10,10 +10,10 @@ import { strings } from '@/strings';
 export function Labels({ labels }: { labels: readonly PartOfSpeech[] }) {
   const [open, setOpen] = useState<PartOfSpeech | null>(null);
   return (
-    <Box>
-      <Box className="flex-row flex-wrap justify-center gap-x-2">
+    <View>
+      <View className="flex-row flex-wrap justify-center gap-x-2">
         {labels.map((label) => (
-          <Tappable
+          <Pressable
             key={label}
             role="button"
             aria-expanded={label === open}
@@ -25,14 +25,14 @@ export function Labels({ labels }: { labels: readonly PartOfSpeech[] }) {
               label={strings.partsOfSpeech[label].name}
               accent={label.endsWith('transitive') ? 'teal' : 'primary'}
             />
-          </Tappable>
+          </Pressable>
         ))}
-      </Box>
+      </View>
       {open && (
-        <Box role="status" className="rounded-xl border border-border bg-background p-3">
+        <View role="status" className="rounded-xl border border-border bg-background p-3">
           <Copy variant="secondary">{strings.partsOfSpeech[open].explanation}</Copy>
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }

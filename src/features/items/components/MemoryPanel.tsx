@@ -13,7 +13,7 @@ import type { LearnerData } from '@/domain/study/learnerData';
 import { cardOf } from '@/domain/study/schedule';
 import { SECOND } from '@/domain/time';
 import { type PastAnswer, useAnswerHistory } from '@/features/items/hooks/useAnswerHistory';
-import { useLiveView } from '@/features/shell/hooks/useLiveView';
+import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 import { ForgettingCurve } from './ForgettingCurve';

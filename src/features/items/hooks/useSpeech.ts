@@ -1,14 +1,17 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { showToast } from '@/components/Toast';
-import { useSession } from '@/features/shell/hooks/useSession';
+import type { Speaker } from '@/domain/ports/speaker';
+import { serviceContext } from '@/hooks/serviceContext';
 import { strings } from '@/strings';
+
+export const [SpeakerContext, useSpeaker] = serviceContext<Speaker>();
 
 const VOICE_KEY = ['japaneseVoice'];
 const LOOK_AGAIN_MS = 5000;
 
 export function useHasVoice(): boolean {
-  const { speaker } = useSession().platform;
+  const speaker = useSpeaker();
   const { data } = useQuery({
     queryKey: VOICE_KEY,
     queryFn: () => speaker.hasJapaneseVoice(),
@@ -21,7 +24,7 @@ export function useHasVoice(): boolean {
 
 /** Reads a text aloud, or says how to install a voice. */
 export function useSpeak(): (text: string) => void {
-  const { speaker } = useSession().platform;
+  const speaker = useSpeaker();
   const queries = useQueryClient();
   return async (text) => {
     const wasSpoken = await speaker.speak(text).catch(() => false);

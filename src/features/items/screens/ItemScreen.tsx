@@ -1,37 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { DrawnLater } from '@/components/DrawnLater';
-import { GlyphButton } from '@/components/GlyphButton';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { isVocab } from '@/domain/content/items';
+import { BookmarkToggle } from '@/features/bookmarks/components/BookmarkToggle';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { useItems } from '@/features/decks/hooks/useItems';
 import { useLevelOfItem } from '@/features/decks/hooks/useLevelOfItem';
+import { captionOf } from '@/features/items/caption';
 import { Forms } from '@/features/items/components/Forms';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
 import { MemoryPanel } from '@/features/items/components/MemoryPanel';
 import { Partner } from '@/features/items/components/Partner';
-import { captionOf } from '@/features/items/caption';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
-import { goBack } from '@/features/shell/navigation';
-import { reportFailure } from '@/features/shell/reportFailure';
+import { goBack } from '@/hooks/navigation';
 import { strings } from '@/strings';
-
-function BookmarkToggle({ itemId }: { itemId: string }) {
-  const account = useAccount();
-  const isOn = useLearner(({ bookmarks }) => bookmarks.get(itemId)?.deleted === false);
-  return (
-    <GlyphButton
-      glyph="bookmark"
-      look={isOn ? 'solid' : 'plain'}
-      label={isOn ? strings.item.removeBookmark : strings.item.addBookmark}
-      onPress={() => account.setBookmarked(itemId, !isOn).catch(reportFailure)}
-    />
-  );
-}
 
 export function ItemScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,13 +1,13 @@
 import { Copy } from '@/components/Copy';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import type { LearnerData } from '@/domain/study/learnerData';
 import { type LevelProgress, progressByLevel } from '@/domain/study/progress';
 import { poolOf } from '@/domain/study/selection';
-import { useLiveView } from '@/features/shell/hooks/useLiveView';
+import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 const { progress, common } = strings;
@@ -18,14 +18,14 @@ function LevelMastery({ level, mastered, total }: LevelProgress) {
   // Rounded down, so that 100% means every card.
   const percent = common.percent(total && Math.floor((mastered * 100) / total) / 100);
   return (
-    <Box className="gap-1">
+    <View className="gap-1">
       <Row label={common.level(level)}>
         <Copy variant="secondary" tone="muted">
           {`${progress.mastered(mastered, total)} · ${percent}`}
         </Copy>
       </Row>
       <Meter label={progress.masteryOf(common.level(level))} share={total && mastered / total} />
-    </Box>
+    </View>
   );
 }
 

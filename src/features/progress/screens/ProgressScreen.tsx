@@ -1,9 +1,9 @@
-import { DrawnLater } from '@/components/DrawnLater';
 import { Copy } from '@/components/Copy';
+import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
 import { Panel } from '@/components/Panel';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TARGET_RETENTION } from '@/domain/scheduling/memoryModel';
@@ -13,8 +13,8 @@ import { scheduleOf } from '@/domain/study/schedule';
 import { poolOf } from '@/domain/study/selection';
 import { ForecastChart } from '@/features/progress/components/ForecastChart';
 import { Mastery } from '@/features/progress/components/Mastery';
-import { useLiveView } from '@/features/shell/hooks/useLiveView';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
+import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 const { progress, common } = strings;
@@ -46,7 +46,7 @@ function Report({
           </Copy>
         </Panel>
       </Section>
-      <Box className="gap-3">
+      <View className="gap-3">
         <Figures
           figures={[
             {
@@ -66,7 +66,7 @@ function Report({
         <Copy variant="secondary" tone="muted">
           {progress.recallDetail(recalled, recallTests, TARGET_RETENTION)}
         </Copy>
-      </Box>
+      </View>
       <DrawnLater>
         <Mastery />
       </DrawnLater>

@@ -8,14 +8,14 @@ import { Problem } from '@/components/Notice';
 import { NumberRow } from '@/components/NumberRow';
 import { Panel } from '@/components/Panel';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useReminder } from '@/features/reminder/hooks/useReminder';
 import { useSettings } from '@/features/settings/hooks/useSettings';
-import { useAccount } from '@/features/shell/hooks/useSession';
 import { strings } from '@/strings';
 
 const text = strings.settings;
 
 export function ReminderSettings() {
-  const { reminder } = useAccount();
+  const reminder = useReminder();
   const permission = useStore(reminder.permission);
   const [{ reminderEnabled, reminderHour }, change] = useSettings();
   const [wasRefused, setWasRefused] = useState(false);

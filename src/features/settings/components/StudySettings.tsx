@@ -8,8 +8,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { MAX_DAILY_NEW } from '@/domain/account/settings';
 import { useSettings } from '@/features/settings/hooks/useSettings';
 import { tuningEffect, tuningStatus } from '@/features/settings/services/tuningStatus';
-import { useLiveView } from '@/features/shell/hooks/useLiveView';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { useLearner, useLearnerReader } from '@/hooks/useLearner';
+import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 import { ActiveLevels } from './ActiveLevels';
@@ -19,10 +19,10 @@ const text = strings.settings;
 export function StudySettings() {
   const [settings, change] = useSettings();
   const status = useLiveView(tuningStatus);
-  const { learner, user } = useAccount();
+  const learner = useLearnerReader();
   const fit = useLearner(({ profile }) => profile.hasHistory && profile.tuning.fittedAt);
   const effect = useQuery({
-    queryKey: ['tuningEffect', user.id, fit],
+    queryKey: ['tuningEffect', fit],
     queryFn: () => tuningEffect(learner),
   }).data;
   return (

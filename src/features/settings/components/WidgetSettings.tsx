@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { Choice } from '@/components/Choice';
 import { Copy } from '@/components/Copy';
 import { Panel } from '@/components/Panel';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { WIDGET_INTERVALS_MIN, WIDGET_SOURCES, WIDGET_STYLES } from '@/domain/account/settings';
 import { useSettings } from '@/features/settings/hooks/useSettings';
 import { strings } from '@/strings';
@@ -15,10 +15,10 @@ function LabelledChoice<Value extends string | number>(
   choice: ComponentProps<typeof Choice<Value>>,
 ) {
   return (
-    <Box className="gap-2">
+    <View className="gap-2">
       <Copy variant="strong">{choice.label}</Copy>
       <Choice {...choice} />
-    </Box>
+    </View>
   );
 }
 

@@ -11,9 +11,9 @@ import { LevelDownloadRow } from '@/features/decks/components/LevelDownloadRow';
 import { ReminderSettings } from '@/features/settings/components/ReminderSettings';
 import { StudySettings } from '@/features/settings/components/StudySettings';
 import { WidgetSettings } from '@/features/settings/components/WidgetSettings';
-import { useLearner } from '@/features/shell/hooks/useSession';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { SyncPanel } from '@/features/sync/components/SyncPanel';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const { settings: text, downloads } = strings;

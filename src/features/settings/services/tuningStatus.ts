@@ -3,7 +3,7 @@ import { TESTS_NEEDED_TO_TUNE } from '@/domain/scheduling/memoryModel';
 import type { LearnerData } from '@/domain/study/learnerData';
 import { recallRecord } from '@/domain/study/progress';
 import { scheduleOf } from '@/domain/study/schedule';
-import type { Learner } from '@/state/learner';
+import type { LearnerReader } from '@/state/learner';
 import { strings } from '@/strings';
 
 const { settings: text, when } = strings;
@@ -24,7 +24,7 @@ export function tuningStatus(data: LearnerData, now: number): string {
 const SAMPLED_CARDS = 60;
 
 /** What tuning changed, on the learner's own cards. Null when untuned, or before their history has arrived. */
-export async function tuningEffect(learner: Learner): Promise<string | null> {
+export async function tuningEffect(learner: LearnerReader): Promise<string | null> {
   const { cards, profile } = learner.data;
   const { weights } = profile.tuning;
   if (!weights || !profile.hasHistory) return null;

@@ -2,15 +2,14 @@ import { memo, useDeferredValue } from 'react';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
-import { Box, Tappable } from '@/components/primitives';
+import { View, Pressable } from '@/components/primitives';
 import { isKana, isVocab, type Item, meaningOf } from '@/domain/content/items';
 import { parseSentence } from '@/domain/japanese/ruby';
 import { openAnswer, type RoundAnswer } from '@/domain/round/round';
 import { AGAIN } from '@/domain/scheduling/records';
 import { WordWithReading } from '@/features/items/components/ItemRow';
 import { RatingPill } from '@/features/items/components/RatingPill';
-import { useAccount } from '@/features/shell/hooks/useSession';
-import { useRound } from '@/features/study/hooks/useRound';
+import { useRound, useRounds } from '@/features/study/hooks/useRound';
 import { strings } from '@/strings';
 
 const text = strings.round;
@@ -29,22 +28,22 @@ const LastAnswer = memo(function LastAnswer({
   isOpen,
   onExpand,
 }: Props) {
-  const { rounds } = useAccount();
+  const rounds = useRounds();
   return (
-    <Box role="group" aria-label={text.lastAnswer} className="grow justify-between gap-1">
-      <Tappable
+    <View role="group" aria-label={text.lastAnswer} className="grow justify-between gap-1">
+      <Pressable
         role="button"
         aria-live="polite"
         accessibilityHint={text.showAnswer}
         onPress={() => onExpand(item)}
         className="active:opacity-60"
       >
-        <Box className="flex-row items-start justify-between gap-x-2">
+        <View className="flex-row items-start justify-between gap-x-2">
           <WordWithReading item={item} />
-          <Box>
+          <View>
             <RatingPill rating={log.rating} />
-          </Box>
-        </Box>
+          </View>
+        </View>
         <Copy variant="strong">{meaningOf(item)}</Copy>
         {isVocab(item) && (
           <Copy variant="caption" tone="muted">
@@ -53,7 +52,7 @@ const LastAnswer = memo(function LastAnswer({
         )}
         {!isKana(item) && (
           <>
-            <Box className="flex-row flex-wrap">
+            <View className="flex-row flex-wrap">
               {parseSentence(item.exampleRuby).map((word, wordIndex) => (
                 <Copy key={wordIndex} japanese>
                   {word.map((part, index) =>
@@ -67,14 +66,14 @@ const LastAnswer = memo(function LastAnswer({
                   )}
                 </Copy>
               ))}
-            </Box>
+            </View>
             <Copy variant="secondary" tone="muted">
               {item.exampleEn}
             </Copy>
           </>
         )}
-      </Tappable>
-      <Box className="min-h-11 flex-row flex-wrap items-center justify-end">
+      </Pressable>
+      <View className="min-h-11 flex-row flex-wrap items-center justify-end">
         <Copy variant="label" tone="muted" className="grow">
           {text.returns(strings.when.due(card.due, log.reviewedAt))}
         </Copy>
@@ -88,8 +87,8 @@ const LastAnswer = memo(function LastAnswer({
           />
         )}
         {isOpen && <Button compact look="plain" label={text.undo} onPress={() => rounds.undo()} />}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 });
 
@@ -98,8 +97,8 @@ export function AnswerStrip({ onExpand }: Pick<Props, 'onExpand'>) {
   // The next card comes first; the strip follows a moment later.
   const { round, items } = useDeferredValue(useRound((state) => state));
   const answer = round?.answers.at(-1);
-  const item = round && items[round.answers.length - 1];
-  if (!answer || !item) return null;
+  const item = answer && items.get(answer.log.itemId);
+  if (!round || !answer || !item) return null;
   return (
     <LastAnswer
       item={item}

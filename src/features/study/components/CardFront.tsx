@@ -1,8 +1,8 @@
-import { type AccessibilityActionEvent, View } from 'react-native';
+import type { AccessibilityActionEvent } from 'react-native';
 
 import { Chip } from '@/components/Choice';
 import { Copy } from '@/components/Copy';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { isKana, type Item, kanaBeside, writtenForm } from '@/domain/content/items';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import { spokenWord } from '@/domain/japanese/speech';
@@ -32,7 +32,7 @@ export function CardFront({ item, aids, onFlip, onAnswer }: Props) {
     actionName === 'activate' ? onFlip() : onAnswer(actionName === 'known');
   const hint = isKana(item) ? undefined : item.hint;
   return (
-    <Box className="grow gap-2">
+    <View className="grow gap-2">
       <Copy variant="label" tone="muted" className="text-center">
         {captionOf(item)}
       </Copy>
@@ -53,7 +53,7 @@ export function CardFront({ item, aids, onFlip, onAnswer }: Props) {
         )}
         {hint && <Copy japanese tone="muted" className="text-center">{`（${hint}）`}</Copy>}
       </View>
-      <Box className="min-h-11 flex-row flex-wrap items-center justify-center gap-2">
+      <View className="min-h-11 flex-row flex-wrap items-center justify-center gap-2">
         {!isKana(item) && (
           <>
             {kanaBeside(item) !== '' && (
@@ -75,7 +75,7 @@ export function CardFront({ item, aids, onFlip, onAnswer }: Props) {
             <SpeakButton text={spokenWord(item)} />
           </>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useAccount } from '@/features/shell/hooks/useSession';
-import { useRound } from '@/features/study/hooks/useRound';
+import { useRound, useRounds } from '@/features/study/hooks/useRound';
 import { useRoundKeys } from '@/features/study/hooks/useRoundKeys';
 
 interface Props {
@@ -16,8 +15,8 @@ interface Props {
  * opening another screen does not redraw the round.
  */
 export function RoundFocus({ hasSheet, onAnswer }: Props) {
-  const { rounds } = useAccount();
-  const serial = useRound((state) => state.serial);
+  const rounds = useRounds();
+  const serial = useRound(({ round }) => round?.serial);
   const isFocused = useIsFocused();
   useEffect(() => rounds.setPaused('offScreen', !isFocused), [rounds, serial, isFocused]);
   useEffect(() => rounds.setPaused('sheet', hasSheet), [rounds, hasSheet]);

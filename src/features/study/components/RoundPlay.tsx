@@ -6,12 +6,14 @@ import { DrawnLater } from '@/components/DrawnLater';
 import { GlyphButton } from '@/components/GlyphButton';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
-import { useAccount } from '@/features/shell/hooks/useSession';
-import { goBack } from '@/features/shell/navigation';
+import { turnsOf } from '@/domain/round/turns';
+import { useSettingsEditor } from '@/features/settings/hooks/useSettings';
 import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
-import { useRound } from '@/features/study/hooks/useRound';
+import { useRound, useRounds } from '@/features/study/hooks/useRound';
+import { goBack } from '@/hooks/navigation';
+import { useLearnerReader } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 import { CardStack } from './CardStack';
@@ -23,12 +25,12 @@ const BUTTON = { className: 'min-w-[4rem] flex-1', look: 'tinted' } as const;
 
 function Position() {
   const answered = useRound(({ round }) => round?.answers.length ?? 0);
-  const total = useRound(({ items }) => items.length);
+  const total = useRound(({ round }) => (round ? turnsOf(round).length : 0));
   return (
     <>
-      <Box className="flex-1">
+      <View className="flex-1">
         <Meter label={text.progress} share={answered / total} />
-      </Box>
+      </View>
       <Copy variant="label" tone="muted" role="heading" className="pl-1">
         {text.position(answered + 1, total)}
       </Copy>
@@ -38,14 +40,14 @@ function Position() {
 
 /** Holds the last answer, and until there is one, says what will appear. */
 function StripPanel({ children }: { children: ReactNode }) {
-  const { learner } = useAccount();
+  const learner = useLearnerReader();
+  const settings = useSettingsEditor();
   const [isFirstRound] = useState(!learner.data.profile.hasSeenGuide);
   const hasAnswer = useDeferredValue(useRound(({ round }) => Boolean(round?.answers.length)));
   useEffect(() => {
     // If this is not stored, the guide merely shows once more.
-    if (isFirstRound && hasAnswer)
-      learner.updateProfile({ hasSeenGuide: true }).catch(() => undefined);
-  }, [learner, isFirstRound, hasAnswer]);
+    if (isFirstRound && hasAnswer) settings.remember({ hasSeenGuide: true }).catch(() => undefined);
+  }, [settings, isFirstRound, hasAnswer]);
 
   return (
     <Panel className={`min-h-[12.5rem] justify-center ${hasAnswer ? 'pb-1 pt-3' : ''}`}>
@@ -72,21 +74,21 @@ interface Props {
 }
 
 export function RoundPlay({ aids, strip, onAnswer, onHelp }: Props) {
-  const { rounds } = useAccount();
+  const rounds = useRounds();
   return (
     <Screen
       dense
       header={
-        <Box className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2">
           <GlyphButton glyph="close" label={text.leave} onPress={goBack} />
           <Position />
           <GlyphButton glyph="help" label={text.guide.title} onPress={onHelp} />
-        </Box>
+        </View>
       }
       footer={
         <>
           <SaveProblem />
-          <Box className="flex-row flex-wrap gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <Button
               {...BUTTON}
               accent="red"
@@ -102,7 +104,7 @@ export function RoundPlay({ aids, strip, onAnswer, onHelp }: Props) {
               label={text.known}
               onPress={() => onAnswer(true)}
             />
-          </Box>
+          </View>
         </>
       }
     >

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { DrawnLater } from '@/components/DrawnLater';
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
+import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
 import { Hero } from '@/components/Hero';
 import { Panel } from '@/components/Panel';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Item } from '@/domain/content/items';
@@ -15,8 +15,8 @@ import type { LearnerData } from '@/domain/study/learnerData';
 import { poolOf, workloadAt } from '@/domain/study/selection';
 import { ItemRow } from '@/features/items/components/ItemRow';
 import { RATING_ACCENT } from '@/features/items/components/RatingPill';
-import { useLiveView } from '@/features/shell/hooks/useLiveView';
-import { goBack } from '@/features/shell/navigation';
+import { goBack } from '@/hooks/navigation';
+import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 import { TINT_CLASS } from '@/theme/classes';
 
@@ -31,7 +31,7 @@ function outlook(data: LearnerData, now: number) {
 
 interface Props {
   answers: readonly RoundAnswer[];
-  items: readonly Item[];
+  items: ReadonlyMap<string, Item>;
   strip: ReactNode;
   onNextRound(): void;
 }
@@ -44,7 +44,7 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
       footer={
         <>
           <SaveProblem />
-          <Box className="flex-row gap-2">
+          <View className="flex-row gap-2">
             <Button
               className="flex-1"
               look={hasMore ? 'tinted' : 'solid'}
@@ -54,11 +54,11 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
             {hasMore && (
               <Button className="flex-1" label={summary.nextRound} onPress={onNextRound} />
             )}
-          </Box>
+          </View>
         </>
       }
     >
-      <Box className="gap-3">
+      <View className="gap-3">
         <Hero glyph="done" title={summary.answered(answers.length)} detail={summary.title} />
         <Panel className="pb-1 pt-3">{strip}</Panel>
         <Figures
@@ -77,9 +77,9 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
             },
           ]}
         />
-        <Box className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {counts.map(({ rating, count }) => (
-            <Box
+            <View
               key={rating}
               accessible
               role="group"
@@ -92,28 +92,28 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
               <Copy variant="strong" tone={RATING_ACCENT[rating]}>
                 {count}
               </Copy>
-            </Box>
+            </View>
           ))}
-        </Box>
-      </Box>
+        </View>
+      </View>
       <DrawnLater>
         <Section title={summary.cards}>
-          <Box>
+          <View>
             {missedFirst.map(({ log, card }) => (
-              <Box key={log.id} className="border-t border-border">
-                <ItemRow item={items.find(({ id }) => id === log.itemId) as Item}>
-                  <Box className="items-end">
+              <View key={log.id} className="border-t border-border">
+                <ItemRow item={items.get(log.itemId) as Item}>
+                  <View className="items-end">
                     <Copy variant="label" tone={RATING_ACCENT[log.rating]}>
                       {common.ratings[log.rating]}
                     </Copy>
                     <Copy variant="secondary" tone="muted">
                       {when.due(card.due, now)}
                     </Copy>
-                  </Box>
+                  </View>
                 </ItemRow>
-              </Box>
+              </View>
             ))}
-          </Box>
+          </View>
         </Section>
       </DrawnLater>
     </Screen>

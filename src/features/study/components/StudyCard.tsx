@@ -2,30 +2,31 @@ import { memo, useCallback, useMemo, useState } from 'react';
 
 import type { Item } from '@/domain/content/items';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
-import { useAccount } from '@/features/shell/hooks/useSession';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
 import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
+import { useRounds } from '@/features/study/hooks/useRound';
 
 import { CardFront } from './CardFront';
 import { FlipSurface } from './FlipSurface';
 import { SwipeCard } from './SwipeCard';
 
 interface Props {
+  turnId: string;
   item: Item;
   aids: ReadingAids;
   exit: number;
   isFlipped: boolean;
 }
 
-export const StudyCard = memo(function StudyCard({ item, aids, exit, isFlipped }: Props) {
-  const { rounds } = useAccount();
+export const StudyCard = memo(function StudyCard({ turnId, item, aids, exit, isFlipped }: Props) {
+  const rounds = useRounds();
   // A card flies off with the face that it had.
   const [showsBack, setShowsBack] = useState(isFlipped);
   if (!exit && showsBack !== isFlipped) setShowsBack(isFlipped);
 
   const answer = useCallback(
-    (known: boolean) => answerWithHaptic(rounds, item.id, known),
-    [rounds, item.id],
+    (known: boolean) => answerWithHaptic(rounds, turnId, known),
+    [rounds, turnId],
   );
   const face = useMemo(() => {
     const flip = (): void => rounds.flip();

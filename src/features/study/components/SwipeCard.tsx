@@ -1,5 +1,5 @@
 import { memo, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View as NativeView } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
@@ -11,7 +11,7 @@ import Animated, {
 
 import { Copy } from '@/components/Copy';
 import { DrawnLater } from '@/components/DrawnLater';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { commitDistance } from '@/domain/round/swipe';
 import { type Swipe, type SwipeOptions, useSwipe } from '@/features/study/hooks/useSwipe';
 import { strings } from '@/strings';
@@ -38,15 +38,15 @@ function Stamp({
   const isKnown = side > 0;
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, fade]}>
-      <Box
+      <View
         className={`flex-1 rounded-2xl border-2 p-4 ${isKnown ? 'items-start border-green' : 'items-end border-red'}`}
       >
-        <Box className={`rounded-xl px-4 py-2 ${isKnown ? 'bg-green-tint' : 'bg-red-tint'}`}>
+        <View className={`rounded-xl px-4 py-2 ${isKnown ? 'bg-green-tint' : 'bg-red-tint'}`}>
           <Copy variant="hero" tone={isKnown ? 'green' : 'red'}>
             {isKnown ? strings.round.known : strings.round.notYet}
           </Copy>
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Animated.View>
   );
 }
@@ -87,20 +87,20 @@ const MovingCard = memo(function MovingCard({
   // The gesture is on a still view, so that a card standing on edge can be swiped anywhere.
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <NativeView collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[StyleSheet.absoluteFill, movement]}>
-          <Box
+          <View
             className="flex-1 overflow-hidden rounded-2xl border border-border bg-surface"
             style={shadows.raised}
           >
             {children}
-          </Box>
+          </View>
           <DrawnLater>
             <Stamp side={1} offset={offset} cardWidth={cardWidth} />
             <Stamp side={-1} offset={offset} cardWidth={cardWidth} />
           </DrawnLater>
         </Animated.View>
-      </View>
+      </NativeView>
     </GestureDetector>
   );
 });

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
-import { reportFailure } from '@/features/shell/reportFailure';
+import { useSettingsEditor } from '@/features/settings/hooks/useSettings';
+import { reportFailure } from '@/hooks/reportFailure';
+import { useLearner } from '@/hooks/useLearner';
 
 export interface ReadingAids {
   showsFurigana: boolean;
@@ -12,17 +13,18 @@ export interface ReadingAids {
 
 /** Furigana stays as it was left on this device. Romaji starts from its setting. */
 export function useReadingAids(): ReadingAids {
-  const { learner } = useAccount();
+  const settings = useSettingsEditor();
+  const romajiDefault = useLearner(({ profile }) => profile.settings.romajiDefault);
   const showsFurigana = useLearner(({ profile }) => profile.showsFurigana);
-  const [showsRomaji, setShowsRomaji] = useState(learner.data.profile.settings.romajiDefault);
+  const [showsRomaji, setShowsRomaji] = useState(romajiDefault);
   return useMemo(
     () => ({
       showsFurigana,
       showsRomaji,
       toggleFurigana: () =>
-        learner.updateProfile({ showsFurigana: !showsFurigana }).catch(reportFailure),
+        settings.remember({ showsFurigana: !showsFurigana }).catch(reportFailure),
       toggleRomaji: () => setShowsRomaji(!showsRomaji),
     }),
-    [learner, showsFurigana, showsRomaji],
+    [settings, showsFurigana, showsRomaji],
   );
 }

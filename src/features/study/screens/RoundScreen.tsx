@@ -9,8 +9,6 @@ import type { Item } from '@/domain/content/items';
 import { isFinished } from '@/domain/round/round';
 import { captionOf } from '@/features/items/caption';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
-import { useAccount } from '@/features/shell/hooks/useSession';
-import { goBack } from '@/features/shell/navigation';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
 import { AnswerStrip } from '@/features/study/components/AnswerStrip';
 import { Guide } from '@/features/study/components/Guide';
@@ -18,16 +16,17 @@ import { RoundFocus } from '@/features/study/components/RoundFocus';
 import { RoundPlay } from '@/features/study/components/RoundPlay';
 import { RoundSummary } from '@/features/study/components/RoundSummary';
 import { useReadingAids } from '@/features/study/hooks/useReadingAids';
-import { useRound } from '@/features/study/hooks/useRound';
+import { useRound, useRounds } from '@/features/study/hooks/useRound';
+import { goBack } from '@/hooks/navigation';
 import { strings } from '@/strings';
 
 const { guide } = strings.round;
 
 /** The round and its Summary are one route, so that Undo can go from one back to the other. */
 export function RoundScreen() {
-  const { rounds } = useAccount();
+  const rounds = useRounds();
   const items = useRound((state) => state.items);
-  const serial = useRound((state) => state.serial);
+  const serial = useRound(({ round }) => round?.serial);
   const finished = useRound(({ round }) => (round && isFinished(round) ? round.answers : null));
   const aids = useReadingAids();
   const [sheet, setSheet] = useState<'guide' | Item | null>(null);
@@ -40,11 +39,10 @@ export function RoundScreen() {
   }, [rounds, start]);
 
   const answer = (known: boolean): void => {
-    const itemId = rounds.itemInHand;
-    if (itemId) answerWithHaptic(rounds, itemId, known);
+    if (rounds.turn) answerWithHaptic(rounds, rounds.turn.id, known);
   };
 
-  if (!items.length)
+  if (!items.size)
     return (
       <Screen>
         <Waiting />

@@ -12,6 +12,7 @@ import {
   type RoundAnswer,
   type RoundEvent,
 } from '@/domain/round/round';
+import { type Turn, turnInHand } from '@/domain/round/turns';
 import { rateSwipe } from '@/domain/scheduling/rating';
 import { AGAIN, type ReviewLog } from '@/domain/scheduling/records';
 import { serialQueue } from '@/domain/serialQueue';
@@ -27,10 +28,8 @@ const IDLE_RELEASE = 2 * MINUTE;
 
 export interface RoundState {
   round: Round | null;
-  /** The round's cards, in its order. */
-  items: readonly Item[];
-  /** Tells one round from the next, which may hold the same cards. */
-  serial: number;
+  /** The round's cards, by id. */
+  items: ReadonlyMap<string, Item>;
   saveFailed: boolean;
 }
 
@@ -46,11 +45,11 @@ interface RoundServices extends Pick<AppPlatform, 'clock' | 'newId'> {
 export class RoundSession {
   readonly store = createStore<RoundState>(() => ({
     round: null,
-    items: [],
-    serial: 0,
+    items: new Map(),
     saveFailed: false,
   }));
-  private readonly inTurn = serialQueue();
+  private readonly inOrder = serialQueue();
+  private roundsBegun = 0;
   private idleTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly services: RoundServices) {}
@@ -65,40 +64,59 @@ export class RoundSession {
 
   /** Resolves false when there is nothing to study. */
   start(): Promise<boolean> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       this.releaseNow();
       const items = await this.prepare();
-      const round = items.length ? beginRound(items.map(({ id }) => id)) : null;
-      this.store.setState(({ serial }) => ({
+      const round = items.length
+        ? beginRound(
+            ++this.roundsBegun,
+            items.map(({ id }) => id),
+          )
+        : null;
+      this.store.setState({
         round,
-        items,
-        serial: serial + 1,
+        items: new Map(items.map((item) => [item.id, item])),
         saveFailed: false,
-      }));
+      });
       return round !== null;
     });
   }
 
-  get itemInHand(): string | undefined {
-    return this.round?.itemIds[this.round.answers.length];
+  get turn(): Turn | undefined {
+    return this.round ? turnInHand(this.round) : undefined;
+  }
+
+  get canUndo(): boolean {
+    return this.round !== null && openAnswer(this.round) !== undefined;
+  }
+
+  /** The outbox, less the answers held back. In order, so that one being stored is held back too. */
+  releasedAnswers(): Promise<ReviewLog[]> {
+    return this.inOrder(() => {
+      const heldBack = new Set(
+        this.round?.answers.slice(this.round.released).map(({ log }) => log.id),
+      );
+      return this.services.learner.data.unsynced.filter(({ id }) => !heldBack.has(id));
+    });
   }
 
   flip(): void {
-    if (this.itemInHand) this.apply({ type: 'flipped' });
+    if (this.turn) this.apply({ type: 'flipped' });
   }
 
   setPaused(pause: Pause, isPaused: boolean): void {
     this.apply({ type: isPaused ? 'paused' : 'resumed', pause });
   }
 
-  /** Naming the item makes a second event for one swipe harmless. Resolves true if it was stored. */
-  answer(itemId: string, known: boolean): Promise<boolean> {
+  /** Naming the turn makes a second event for one swipe harmless. Resolves true if it was stored. */
+  answer(turnId: string, known: boolean): Promise<boolean> {
     const { learner, clock, newId, deviceId } = this.services;
-    if (!this.round || this.itemInHand !== itemId) return Promise.resolve(false);
+    if (!this.round || this.turn?.id !== turnId) return Promise.resolve(false);
+    const { itemId } = this.turn;
     const attempt = attemptAt(this.round, clock.monotonic());
 
-    return this.inTurn(() => {
-      if (this.itemInHand !== itemId) return false;
+    return this.inOrder(() => {
+      if (this.turn?.id !== turnId) return false;
       const reviewedAt = Math.max(clock.now(), cardOf(learner.data, itemId).lastReview + 1);
       const rating = rateSwipe({ known, ...attempt });
       const log = {
@@ -110,7 +128,6 @@ export class RoundSession {
         utcOffsetMin: utcOffsetAt(reviewedAt),
         deviceId,
       };
-      learner.heldBack.add(log.id);
       return this.save(
         (logs) => [...logs, log],
         () => ({ type: 'answered', answer: this.answerOf(log) }),
@@ -140,13 +157,13 @@ export class RoundSession {
 
   /** Makes the answers so far final, and lets them be uploaded. */
   release(): Promise<void> {
-    return this.inTurn(() => this.releaseNow());
+    return this.inOrder(() => this.releaseNow());
   }
 
   leave(): Promise<void> {
-    return this.inTurn(() => {
+    return this.inOrder(() => {
       this.releaseNow();
-      this.store.setState({ round: null, items: [] });
+      this.store.setState({ round: null, items: new Map() });
     });
   }
 
@@ -159,7 +176,7 @@ export class RoundSession {
   }
 
   private withOpenAnswer(task: (log: ReviewLog) => Promise<boolean>): Promise<boolean> {
-    return this.inTurn(() => {
+    return this.inOrder(() => {
       const answer = this.round && openAnswer(this.round);
       return answer ? task(answer.log) : false;
     });
@@ -184,15 +201,12 @@ export class RoundSession {
     if (!this.round) return;
     this.store.setState({ round: roundAfter(this.round, event, this.services.clock.monotonic()) });
     clearTimeout(this.idleTimer);
-    if (this.services.learner.heldBack.size)
-      this.idleTimer = setTimeout(() => this.release(), IDLE_RELEASE);
+    if (this.canUndo) this.idleTimer = setTimeout(() => this.release(), IDLE_RELEASE);
   }
 
   private releaseNow(): void {
-    const { learner, onRelease } = this.services;
-    if (!learner.heldBack.size) return;
-    learner.heldBack.clear();
+    if (!this.canUndo) return;
     this.apply({ type: 'released' });
-    onRelease();
+    this.services.onRelease();
   }
 }

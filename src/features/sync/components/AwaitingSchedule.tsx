@@ -2,14 +2,15 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { Notice, Waiting } from '@/components/Notice';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { useSync } from '@/features/sync/hooks/useSync';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const { home, common } = strings;
 
 /** Stands in for a screen's content on a new device, until the first sync has brought it. */
 export function AwaitingSchedule() {
-  const { sync } = useAccount();
+  const sync = useSync();
   const { failures, isRunning } = useStore(sync.status);
   const hasSynced = useLearner(({ profile }) => profile.lastSyncAt !== null);
   if (!failures && (isRunning || !hasSynced)) return <Waiting label={home.fetching} />;

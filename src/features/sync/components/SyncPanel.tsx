@@ -5,13 +5,14 @@ import { Copy } from '@/components/Copy';
 import { Problem } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
+import { useSync } from '@/features/sync/hooks/useSync';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const text = strings.settings;
 
 export function SyncPanel() {
-  const { sync } = useAccount();
+  const sync = useSync();
   const { isRunning, failures } = useStore(sync.status);
   const lastSyncAt = useLearner(({ profile }) => profile.lastSyncAt);
   const waiting = useLearner(({ unsynced }) => unsynced.length);

@@ -2,9 +2,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { itemIdOf, withValues } from '@/domain/collections';
 import type { AccountApi } from '@/domain/ports/backend';
-import { type ChangesPage, MAX_BATCH } from '@/domain/sync/api';
+import type { ReviewLog } from '@/domain/scheduling/records';
 import type { LearnerData } from '@/domain/study/learnerData';
+import { type ChangesPage, MAX_BATCH } from '@/domain/sync/api';
 import type { Learner } from '@/state/learner';
+
+/** The outbox, less the answers that can still be undone. */
+export type ReleasedAnswers = () => Promise<ReviewLog[]>;
 
 function withServerSchedule(
   data: LearnerData,
@@ -19,10 +23,13 @@ function withServerSchedule(
   };
 }
 
-async function pushAnswers(learner: Learner, api: AccountApi): Promise<void> {
+async function pushAnswers(
+  learner: Learner,
+  api: AccountApi,
+  released: ReleasedAnswers,
+): Promise<void> {
   for (;;) {
-    const batch = learner.data.unsynced
-      .filter(({ id }) => !learner.heldBack.has(id))
+    const batch = (await released())
       .sort((a, b) => a.reviewedAt - b.reviewedAt)
       .slice(0, MAX_BATCH);
     if (!batch.length) return;
@@ -91,8 +98,12 @@ async function pullChanges(learner: Learner, api: AccountApi): Promise<void> {
 }
 
 /** Sends what is waiting, then fetches the account's settings, cards, days and bookmarks. */
-export async function exchangeChanges(learner: Learner, api: AccountApi): Promise<void> {
-  await pushAnswers(learner, api);
+export async function exchangeChanges(
+  learner: Learner,
+  api: AccountApi,
+  released: ReleasedAnswers,
+): Promise<void> {
+  await pushAnswers(learner, api, released);
   await pushSettings(learner, api);
   await pushBookmarks(learner, api);
   await pullChanges(learner, api);

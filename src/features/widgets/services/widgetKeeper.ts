@@ -20,19 +20,19 @@ export class WidgetKeeper {
   constructor(
     private readonly learner: Learner,
     private readonly library: ItemLibrary,
-    private readonly platform: Pick<AppPlatform, 'widgets' | 'clock'>,
+    private readonly services: Pick<AppPlatform, 'widgets' | 'clock'> & { isMidRound(): boolean },
   ) {}
 
   refreshSoon(): void {
     clearTimeout(this.timer);
-    if (!this.isStopped && !this.learner.heldBack.size)
-      this.timer = setTimeout(() => this.refresh(), SETTLE_DELAY);
+    if (this.isStopped) return;
+    this.timer = setTimeout(() => this.services.isMidRound() || this.refresh(), SETTLE_DELAY);
   }
 
   /** A failure is tried again at the next call. */
   refresh(): Promise<void> {
     clearTimeout(this.timer);
-    const { widgets, clock } = this.platform;
+    const { widgets, clock } = this.services;
     return this.inTurn(async () => {
       if (!widgets) return;
       const snapshot = this.isStopped

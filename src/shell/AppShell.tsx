@@ -1,33 +1,24 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useIconFont } from '@/components/Icon';
 import { ToastOutlet } from '@/components/Toast';
 import type { AppPlatform } from '@/domain/ports/platform';
-import { AppSession } from '@/features/account/services/appSession';
-import { SessionContext } from '@/features/shell/hooks/useSession';
+import { SessionContext } from '@/features/account/hooks/useSession';
+import { SpeakerContext } from '@/features/items/hooks/useSpeech';
 import { usePalette } from '@/theme/usePalette';
 
+import { createApp } from './createApp';
 import { GuardedRoutes } from './GuardedRoutes';
 
 // It stays until there is a screen to show in its place.
 SplashScreen.preventAutoHideAsync();
 
-// Most reads are local, so none may wait for a network.
-const local = { networkMode: 'always', retry: false } as const;
-// One element, so that the routes are not drawn again when the font arrives.
-const routes = <GuardedRoutes />;
-
 export function AppShell({ platform }: { platform: AppPlatform }) {
   const { background } = usePalette();
-  const canDrawIcons = useIconFont();
-  const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: local, mutations: local } }),
-  );
-  const [session] = useState(() => new AppSession(platform));
+  const [{ session, queries }] = useState(() => createApp(platform));
 
   useEffect(() => {
     session.resume();
@@ -38,9 +29,11 @@ export function AppShell({ platform }: { platform: AppPlatform }) {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
       <QueryClientProvider client={queries}>
         <SessionContext value={session}>
-          <StatusBar style="auto" />
-          {canDrawIcons && routes}
-          <ToastOutlet />
+          <SpeakerContext value={platform.speaker}>
+            <StatusBar style="auto" />
+            <GuardedRoutes session={session} />
+            <ToastOutlet />
+          </SpeakerContext>
         </SessionContext>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -2,17 +2,18 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsUnlocked } from '@/features/shell/hooks/useIsUnlocked';
-import { AccountContext, useSession } from '@/features/shell/hooks/useSession';
+import { OnceShown } from '@/components/OnceShown';
 import { strings } from '@/strings';
 import { usePalette } from '@/theme/usePalette';
 
+import { AccountServices } from './AccountServices';
 import { FailureScreen } from './CrashNotice';
+import type { App } from './createApp';
+import { useIsUnlocked } from './useIsUnlocked';
 
 /** A guarded screen does not exist while its guard is false, so no link can reach it. */
-export function GuardedRoutes() {
+export function GuardedRoutes({ session }: Pick<App, 'session'>) {
   const { background } = usePalette();
-  const session = useSession();
   const state = useStore(session.store);
   const account = state.phase === 'signedIn' ? state.account : null;
   const isUnlocked = useIsUnlocked(account);
@@ -37,7 +38,7 @@ export function GuardedRoutes() {
     );
   }
   return (
-    <AccountContext value={shownAccount}>
+    <AccountServices account={shownAccount ?? undefined}>
       <Stack
         screenOptions={{
           headerShown: false,
@@ -61,6 +62,7 @@ export function GuardedRoutes() {
           <Stack.Screen name="signed-in" />
         </Stack.Protected>
       </Stack>
-    </AccountContext>
+      <OnceShown run={session.wake} />
+    </AccountServices>
   );
 }

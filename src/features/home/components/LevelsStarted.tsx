@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import type { LearnerData } from '@/domain/study/learnerData';
 import { progressByLevel } from '@/domain/study/progress';
 import { poolOf } from '@/domain/study/selection';
-import { useLiveView } from '@/features/shell/hooks/useLiveView';
+import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 const { home, common } = strings;

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
-import { Box, Tappable } from '@/components/primitives';
+import { View, Pressable } from '@/components/primitives';
 import { strings } from '@/strings';
 
 const TABS = [
@@ -24,7 +24,7 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
 const Tab = memo(function Tab({ tab: { name, title, glyph }, isOpen, navigation }: TabProps) {
   const tone = isOpen ? 'primary' : 'muted';
   return (
-    <Tappable
+    <Pressable
       role={TAB_ROLE}
       aria-label={title}
       aria-selected={isOpen}
@@ -40,14 +40,14 @@ const Tab = memo(function Tab({ tab: { name, title, glyph }, isOpen, navigation 
       >
         {title}
       </Copy>
-    </Tappable>
+    </Pressable>
   );
 });
 
 function renderBar({ state, navigation, insets }: BottomTabBarProps) {
   const open = state.routes[state.index]?.name;
   return (
-    <Box
+    <View
       role="tablist"
       className="flex-row border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom }}
@@ -55,7 +55,7 @@ function renderBar({ state, navigation, insets }: BottomTabBarProps) {
       {TABS.map((tab) => (
         <Tab key={tab.name} tab={tab} isOpen={tab.name === open} navigation={navigation} />
       ))}
-    </Box>
+    </View>
   );
 }
 

@@ -1,18 +1,18 @@
 import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
-import { Box } from '@/components/primitives';
+import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Level } from '@/domain/content/levels';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
+import { LevelsStarted } from '@/features/home/components/LevelsStarted';
+import { StartHero } from '@/features/home/components/StartHero';
+import { type HomeOverview, homeOverview } from '@/features/home/services/homeOverview';
 import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
-import { useLiveView } from '@/features/shell/hooks/useLiveView';
-import { LevelsStarted } from '@/features/study/components/LevelsStarted';
-import { RoundWarmUp } from '@/features/study/components/RoundWarmUp';
-import { StartHero } from '@/features/study/components/StartHero';
-import { type HomeOverview, homeOverview } from '@/features/study/services/homeOverview';
+import { RoundPrefetch } from '@/features/study/components/RoundPrefetch';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
+import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 const { home, common } = strings;
@@ -26,7 +26,7 @@ function Overview({ overview }: { overview: HomeOverview }) {
   };
   return (
     <>
-      <Box className="gap-3">
+      <View className="gap-3">
         <StartHero overview={overview} />
         <MissingLevels levels={neededLevels} reasonFor={reasonFor} />
         <Figures
@@ -37,7 +37,7 @@ function Overview({ overview }: { overview: HomeOverview }) {
             { glyph: 'streak', accent: 'amber', label: home.streak, value: common.number(streak) },
           ]}
         />
-      </Box>
+      </View>
       <Section title={home.levels}>
         <DrawnLater>
           <ActiveLevels />
@@ -54,7 +54,7 @@ export function TodayScreen() {
     <Screen inTabs>
       <Heading title={home.title} />
       {overview ? <Overview overview={overview} /> : <AwaitingSchedule />}
-      <RoundWarmUp />
+      <RoundPrefetch />
     </Screen>
   );
 }

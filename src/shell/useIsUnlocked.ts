@@ -2,7 +2,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { unlockedUntil } from '@/domain/account/entitlement';
 import { MINUTE } from '@/domain/time';
-import type { Account } from '@/features/account/services/account';
+
+import type { Account } from './account';
 
 /** Also turns false by itself, when the offline grace runs out with the app open. */
 export function useIsUnlocked(account: Account | null): boolean {
@@ -19,6 +20,8 @@ export function useIsUnlocked(account: Account | null): boolean {
   );
   return useSyncExternalStore(
     subscribe,
-    () => unlockedUntil(account?.learner.data.profile.entitlement ?? null) > Date.now(),
+    () =>
+      account !== null &&
+      unlockedUntil(account.learner.data.profile.entitlement) > account.clock.now(),
   );
 }

@@ -5,15 +5,16 @@ import { Copy } from '@/components/Copy';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { isLevelInstalled } from '@/domain/content/shelf';
-import { useAccount, useLearner } from '@/features/shell/hooks/useSession';
-import type { HomeOverview } from '@/features/study/services/homeOverview';
+import type { HomeOverview } from '@/features/home/services/homeOverview';
+import { useRounds } from '@/features/study/hooks/useRound';
+import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const { home, when } = strings;
 
 /** Starts a round, or says when there will be one. */
 export function StartHero({ overview }: { overview: HomeOverview }) {
-  const { rounds } = useAccount();
+  const rounds = useRounds();
   const { due, fresh, nextDue, laterToday, neededLevels, now } = overview;
   const hasAllLevels = useLearner(({ shelf }) =>
     neededLevels.every((level) => isLevelInstalled(shelf, level)),

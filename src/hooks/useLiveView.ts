@@ -5,13 +5,13 @@ import { AppState } from 'react-native';
 import { isSameForStudy, type LearnerData } from '@/domain/study/learnerData';
 import { MINUTE } from '@/domain/time';
 
-import { useAccount } from './useSession';
+import { useClock } from './useClock';
+import { useLearnerReader } from './useLearner';
 
 type Compute<View> = (data: LearnerData, now: number) => View;
 
 /** A view holds until the minute ends, or until its `nextDue` if it has one. */
-function look<View>(compute: Compute<View>, data: LearnerData) {
-  const now = Date.now();
+function look<View>(compute: Compute<View>, data: LearnerData, now: number) {
   const view = compute(data, now);
   const nextDue = (view as { nextDue?: number | null } | null)?.nextDue ?? Infinity;
   return { compute, data, view, until: Math.min(now - (now % MINUTE) + MINUTE, nextDue) };
@@ -22,21 +22,22 @@ function look<View>(compute: Compute<View>, data: LearnerData) {
  * it adds nothing to the cost of an answer. `compute` must keep its identity between renders.
  */
 export function useLiveView<View>(compute: Compute<View>): View {
-  const { learner } = useAccount();
+  const learner = useLearnerReader();
+  const clock = useClock();
   // Not useFocusEffect, which draws every screen twice as it opens.
   const navigation = useNavigation();
-  const [shown, setShown] = useState(() => look(compute, learner.data));
+  const [shown, setShown] = useState(() => look(compute, learner.data, clock.now()));
 
   useEffect(() => {
     const refresh = (): void => {
-      if (navigation.isFocused()) setShown(look(compute, learner.data));
+      if (navigation.isFocused()) setShown(look(compute, learner.data, clock.now()));
     };
     const refreshIfStale = (): void => {
-      const isCurrent = compute === shown.compute && Date.now() < shown.until;
+      const isCurrent = compute === shown.compute && clock.now() < shown.until;
       if (!isCurrent || !isSameForStudy(learner.data, shown.data)) refresh();
     };
     refreshIfStale();
-    const timer = setTimeout(refresh, shown.until - Date.now());
+    const timer = setTimeout(refresh, shown.until - clock.now());
     const appState = AppState.addEventListener('change', refresh);
     const stopFocus = navigation.addListener('focus', refreshIfStale);
     const stopData = learner.store.subscribe(refreshIfStale);
@@ -46,6 +47,6 @@ export function useLiveView<View>(compute: Compute<View>): View {
       stopFocus();
       stopData();
     };
-  }, [learner, navigation, compute, shown]);
+  }, [learner, clock, navigation, compute, shown]);
   return shown.view;
 }

@@ -1,0 +1,4 @@
+import type { AppSession } from '@/features/account/services/appSession';
+import { serviceContext } from '@/hooks/serviceContext';
+
+export const [SessionContext, useSession] = serviceContext<AppSession>();

@@ -1,0 +1,29 @@
+import type { Settings } from '@/domain/account/settings';
+import type { Clock } from '@/domain/ports/platform';
+import type { Profile } from '@/domain/study/learnerData';
+import { editStamp } from '@/domain/sync/lastWrite';
+import type { Learner } from '@/state/learner';
+
+export type DevicePreferences = Pick<Profile, 'hasSeenGuide' | 'showsFurigana'>;
+
+export class SettingsEditor {
+  constructor(
+    private readonly learner: Learner,
+    private readonly clock: Clock,
+    private readonly onEdit: () => void,
+  ) {}
+
+  async change(change: (settings: Settings) => Partial<Settings>): Promise<void> {
+    await this.learner.update(({ profile }) => {
+      const updatedAt = editStamp(profile.settings, this.clock.now());
+      const settings = { ...profile.settings, ...change(profile.settings), updatedAt };
+      return { profile: { ...profile, settings, settingsUnsent: true } };
+    });
+    this.onEdit();
+  }
+
+  /** These stay on this device. */
+  remember(preferences: Partial<DevicePreferences>): Promise<void> {
+    return this.learner.updateProfile(preferences);
+  }
+}
