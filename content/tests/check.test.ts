@@ -17,8 +17,8 @@ const at = (row: number, cause: string, file = WORDS) =>
 
 it.each<[Record<string, string>, string]>([
   [{ meaning: '', translation: '' }, 'no meaning, translation'],
-  [{ meaning: '#NAME?' }, 'no meaning'],
-  [{ meaning: 'a'.repeat(401) }, 'meaning: Too big'],
+  [{ meaning: '#NAME?' }, `the meaning "#NAME?" is a spreadsheet's error value`],
+  [{ meaning: 'a'.repeat(401) }, 'the meaning is over 400 characters'],
   [{ reading: 'taberu' }, 'the reading taberu is not in full-width kana'],
   [{ reading: 'あげる' }, '食べる cannot be read あげる'],
   [{ labels: 'verb' }, 'unknown label verb'],

@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSyn
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
-import type { VocabItem } from '@/domain/content/items';
+import type { VocabRecord } from '@/domain/content/decks';
 
 import { buildDecks } from '../tool/build';
 import { compile } from '../tool/compile';
@@ -51,7 +51,7 @@ export function contentFolder(files: Record<string, string | Buffer>) {
       folder.write(file, change(folder.read(file))),
     faults: () => compile(dir).faults.map(describeFault),
     build: () => buildDecks(dir, out),
-    words: (): VocabItem[] =>
+    words: (): VocabRecord[] =>
       folder.build().flatMap((deck) => (deck.kind === 'vocab' ? deck.items : [])),
     /** The text of every source, the manifest and every deck file. */
     snapshot: () =>

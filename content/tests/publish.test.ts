@@ -105,6 +105,10 @@ describe('publishing to the real server', () => {
     );
   });
 
+  it('does not blame the token for a wrong address', async () => {
+    expect(await publish(['--server', `${url}/api`])).toEqual(saying(false, "is not the app's"));
+  });
+
   it('says when a server has publishing off, or is not running', async () => {
     const options = ['--server', await startServer('without-token', '')];
     expect(await publish(options)).toEqual(saying(false, 'Publishing is off'));

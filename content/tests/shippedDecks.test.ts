@@ -1,9 +1,18 @@
 import { join } from 'node:path';
 
-import { isKana, isVocab, type Item, type VocabItem, writtenForm } from '@/domain/content/items';
-import { inflect, isInflecting } from '@/domain/japanese/conjugation';
+import { type Item, type VocabItem, writtenForm } from '@/domain/content/items';
+import { itemsOf } from '@/domain/content/readDeck';
+import { inflect } from '@/domain/japanese/conjugation';
+import { isInflecting } from '@/domain/japanese/paradigms';
 import { sentenceRomaji, wordRomaji } from '@/domain/japanese/romaji';
-import { itemRuby, kanaOf, markedIn, parseSentence, textOf } from '@/domain/japanese/ruby';
+import {
+  itemRuby,
+  kanaOf,
+  markedIn,
+  parseSentence,
+  plainSentence,
+  textOf,
+} from '@/domain/japanese/ruby';
 import { spokenWord } from '@/domain/japanese/speech';
 
 import { checkDecks } from '../tool/check';
@@ -11,9 +20,11 @@ import { compile } from '../tool/compile';
 import { readingFits } from '../tool/exampleRules';
 
 const CONTENT = join(__dirname, '..');
-const items = compile(CONTENT).decks.flatMap((deck): Item[] => deck.items);
-const taught = items.flatMap((item) => (isKana(item) ? [] : item));
-const inflecting = items.filter(isVocab).filter((word) => word.partOfSpeech.some(isInflecting));
+const items = compile(CONTENT).decks.flatMap(itemsOf);
+const taught = items.flatMap((item) => (item.kind === 'kana' ? [] : item));
+const inflecting = items
+  .filter((item) => item.kind === 'vocab')
+  .filter((word) => word.partOfSpeech.some(isInflecting) && !word.forms?.includes('none'));
 
 /** The items that break a rule, by name, so that a failure lists them all. */
 const breaking = <Kind extends Item>(among: Kind[], holds: (item: Kind) => boolean) =>
@@ -23,13 +34,17 @@ it('passes decks:check', () => {
   expect(() => checkDecks(CONTENT)).not.toThrow();
 });
 
+/** The forms that tell a godan verb from an ichidan one. */
+const CLASS_FORMS = ['negative', 'past', 'pastNegative', 'te', 'polite'];
+
 describe('every inflecting word', () => {
   it('has its plain form and other forms, all different', () => {
     const hasForms = (word: VocabItem) => {
-      const forms = inflect(word).map(({ written }) => written);
-      return (
-        forms.length > 1 && forms[0] === word.plainForm && new Set(forms).size === forms.length
+      // An ichidan verb's passive is its potential too.
+      const forms = inflect(word).flatMap(({ form, written }) =>
+        form === 'passive' ? [] : written,
       );
+      return forms[0] === word.plainForm && new Set(forms).size === forms.length;
     };
     expect(inflecting.length).toBeGreaterThan(0);
     expect(breaking(inflecting, hasForms)).toEqual([]);
@@ -44,11 +59,11 @@ describe('every inflecting word', () => {
   // Examples are written apart from the rules, so they can catch a wrong rule or a wrong class.
   it('is inflected in its example as the rules would do it', () => {
     const agrees = (word: VocabItem) => {
-      const used = kanaOf(markedIn(word.exampleRuby));
+      const used = kanaOf(markedIn(word.examples[0].ruby));
       const uses = (candidate: VocabItem) =>
-        inflect(candidate).some(
+        inflect({ ...candidate, forms: ['with-passive'] }).some(
           ({ form, reading }) =>
-            form !== 'plain' && used.startsWith(reading.replace(/ます$/, 'ま')),
+            CLASS_FORMS.includes(form) && used.startsWith(reading.replace(/ます$/, 'ま')),
         );
       const asClass = (label: 'godan-verb' | 'ichidan-verb') =>
         uses({ ...word, partOfSpeech: [label] });
@@ -59,9 +74,12 @@ describe('every inflecting word', () => {
 });
 
 it('can show every example with furigana and in romaji', () => {
-  const shows = ({ exampleRuby, exampleJa }: (typeof taught)[number]) =>
-    textOf(parseSentence(exampleRuby).flat()) === exampleJa &&
-    !/[\u3000-\uffff]/.test(sentenceRomaji(exampleRuby));
+  const shows = ({ examples }: (typeof taught)[number]) =>
+    examples.every(
+      ({ ruby }) =>
+        textOf(parseSentence(ruby).flat()) === plainSentence(ruby) &&
+        !/[\u3000-\uffff]/.test(sentenceRomaji(ruby)),
+    );
   expect(breaking(taught, shows)).toEqual([]);
 });
 
@@ -76,7 +94,7 @@ it('speaks every item from kana', () => {
 });
 
 it('teaches all hiragana and then the same katakana, spelt as words spell them', () => {
-  const kana = items.filter(isKana);
+  const kana = items.filter((item) => item.kind === 'kana');
   const sounds = (part: typeof kana) => part.map(({ script, romaji }) => [script, romaji]);
   expect(sounds(kana.slice(104))).toEqual(
     kana.slice(0, 104).map(({ romaji }) => ['katakana', romaji]),

@@ -20,16 +20,24 @@ export const DECKS: readonly DeckIdentity[] = LEVELS.flatMap((level): DeckIdenti
       })),
 );
 
+const DEPTH = ['register', 'spellings', 'note'];
+
 export const COLUMNS: Record<DeckKind, Columns> = {
   vocab: {
     required: ['word', 'reading', 'meaning', 'labels', 'example', 'translation'],
-    optional: ['id', 'hint', 'romaji'],
+    optional: ['id', 'hint', 'romaji', ...DEPTH, 'particles', 'forms', 'counts'],
   },
   grammar: {
     required: ['pattern', 'reading', 'meaning', 'structure', 'example', 'translation'],
-    optional: ['id', 'hint'],
+    optional: ['id', 'hint', ...DEPTH, 'example2', 'translation2', 'example3', 'translation3'],
   },
   kana: { required: ['char', 'romaji'], optional: ['id'] },
 };
 
-export const PAIR_COLUMNS: Columns = { required: ['intransitive', 'transitive'], optional: [] };
+/** What `sources` holds beside the decks: under each name, one sheet or a folder of them. */
+export const SIDE_SHEETS = {
+  'verb-pairs': { required: ['intransitive', 'transitive'], optional: [] },
+  senses: { required: ['word', 'meaning', 'labels', 'example', 'translation'], optional: ['id'] },
+  compare: { required: ['item', 'other', 'difference'], optional: ['id', 'otherid'] },
+} satisfies Record<string, Columns>;
+export type SideSheet = keyof typeof SIDE_SHEETS;

@@ -2,6 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { DeckFile } from '@/domain/content/decks';
 import { type Item, meaningOf, writtenForm } from '@/domain/content/items';
+import { itemsOf } from '@/domain/content/readDeck';
+import { wordByWord } from '@/domain/content/wordByWord';
 
 export interface DeckChanges {
   deck: DeckFile;
@@ -16,7 +18,16 @@ export interface DeckChanges {
 const MAX_LISTED = 20;
 
 const itemsById = (decks: readonly DeckFile[]): Map<string, Item> =>
-  new Map(decks.flatMap(({ items }): Item[] => items).map((item) => [item.id, item]));
+  new Map(decks.flatMap(itemsOf).map((item) => [item.id, item]));
+
+/** What a card shows. The places of its words in the deck's table shift when other cards change. */
+const contentOf = (item?: Item): unknown =>
+  item &&
+  JSON.parse(
+    JSON.stringify({ ...item, words: item.examples.map(wordByWord) }, (key, value: unknown) =>
+      /^(exampleWords|wordIndexes|wordTable)$/.test(key) ? undefined : value,
+    ),
+  );
 
 /** The changes to each built deck that is not exactly the published one. */
 export function compareDecks(
@@ -27,13 +38,15 @@ export function compareDecks(
   return built.flatMap((deck) => {
     const current = published.find(({ id }) => id === deck.id);
     if (isDeepStrictEqual(current, deck)) return [];
-    const [items, currentItems]: [Item[], Item[]] = [deck.items, current?.items ?? []];
+    const [items, currentItems] = [itemsOf(deck), current ? itemsOf(current) : []];
     return {
       deck,
       publishedVersion: current?.version,
       added: items.filter(({ id }) => !before.has(id)),
       changed: items.filter(
-        (item) => before.has(item.id) && !isDeepStrictEqual(before.get(item.id), item),
+        (item) =>
+          before.has(item.id) &&
+          !isDeepStrictEqual(contentOf(before.get(item.id)), contentOf(item)),
       ),
       removed: currentItems.filter(({ id }) => !after.has(id)),
     };

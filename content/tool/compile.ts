@@ -1,15 +1,17 @@
-import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { DeckFile } from '@/domain/content/decks';
 
-import { DECKS } from './catalog';
+import { addComparisons } from './comparisons';
+import { toDeckFiles } from './deckFiles';
 import { duplicateFaults } from './duplicates';
 import { type Entry, toEntry } from './entries';
 import { type Fault, faultAt } from './faults';
 import { idFaults, recordIds, withIds } from './ids';
 import { type Manifest, MANIFEST_FILE, manifestText, readManifest } from './manifest';
+import { entryFinder } from './references';
 import { rowCauses } from './rowRules';
+import { addSenses } from './senses';
 import { type Sheet, textWithIds } from './sheet';
 import { readSources } from './sources';
 import { pairVerbs } from './verbPairs';
@@ -21,28 +23,6 @@ export interface Compilation {
   manifest: Manifest;
   /** The new text of each file in the content folder that a build has to change, in order. */
   rewrites: Map<string, string>;
-}
-
-function versionDecks(
-  entries: readonly Entry[],
-  partners: ReadonlyMap<string, string>,
-  before: Manifest['decks'],
-): { decks: DeckFile[]; versions: Manifest['decks'] } {
-  const decks: DeckFile[] = [];
-  const versions: Manifest['decks'] = {};
-  for (const deck of DECKS) {
-    const items = entries
-      .filter((entry) => entry.deck === deck)
-      .map(({ item }) => ({ ...item, pairId: partners.get(item.id) }));
-    const last = before[deck.id];
-    if (!items.length && !last) continue;
-    const json = JSON.stringify(items);
-    const hash = createHash('sha256').update(json).digest('hex');
-    const version = last?.hash === hash ? last.version : (last?.version ?? 0) + 1;
-    versions[deck.id] = { version, hash };
-    decks.push({ format: 1, ...deck, version, items: JSON.parse(json) });
-  }
-  return { decks, versions };
 }
 
 function idRewrites(sheets: readonly Sheet[], entries: readonly Entry[]): [string, string][] {
@@ -65,20 +45,22 @@ export function compile(contentDir: string): Compilation {
     sheet.rows.map((row) => toEntry(deck, row)),
   );
   const entries = withIds(read, before);
-  const pairs = pairVerbs(
-    entries.map(({ item }) => item),
-    sources.pairs,
-  );
+  const find = entryFinder(entries);
+  const linkFaults = [
+    ...addSenses(sources.side.senses, find),
+    ...addComparisons(sources.side.compare, find),
+    ...pairVerbs(entries, sources.side['verb-pairs']),
+  ];
   const faults = [
     ...sources.faults,
     ...read.flatMap((entry) => rowCauses(entry).map((cause) => faultAt(entry.row, cause))),
-    ...duplicateFaults(read),
+    ...duplicateFaults(entries),
     ...idFaults(read, before),
-    // A verb may be in a sheet or row that could not be read.
-    ...(sources.faults.length ? [] : pairs.faults),
+    // What a side sheet names may be in a sheet or row that could not be read.
+    ...(sources.faults.length ? [] : linkFaults),
   ].sort(byPlace);
 
-  const { decks, versions } = versionDecks(entries, pairs.partners, before.decks);
+  const { decks, versions } = toDeckFiles(entries, new Map(), before.decks);
   const manifest = { ...before, decks: versions, ...recordIds(entries, before) };
   const rewrites = new Map<string, string>();
   // The manifest goes first: if a build stops after it, the next finds the same ids there.

@@ -1,14 +1,15 @@
 import { groupBy } from '@/domain/collections';
-import { isKana, isVocab, type Item, readingOf, writtenForm } from '@/domain/content/items';
+import { type Item, readingOf, writtenForm } from '@/domain/content/items';
 import { plainSentence } from '@/domain/japanese/ruby';
 
-import type { Entry } from './entries';
+import { type Entry, examplesOf, type PlacedExample } from './entries';
 import { describePlace, type Fault, faultAt } from './faults';
+import type { Row } from './sheet';
 
 /** A sentence that fits more words than this says nothing about any of them. */
 const MAX_USES_OF_FRAME = 3;
 
-const hintOf = (item: Item): string | undefined => (isKana(item) ? undefined : item.hint);
+const hintOf = (item: Item): string | undefined => (item.kind === 'kana' ? undefined : item.hint);
 const frontOf = ({ deck, item }: Entry): string => `${deck.kind} ${writtenForm(item)}`;
 
 /** What tells an item from every other, apart from its id. */
@@ -16,9 +17,9 @@ export const identityOf = ({ deck, item }: Entry): string =>
   [deck.kind, writtenForm(item), readingOf(item), hintOf(item)].filter(Boolean).join(' ');
 
 /** A fault for each entry past the `allowed` ones with its key. Entries without a key are free. */
-function repeats(
-  entries: readonly Entry[],
-  keyOf: (entry: Entry) => string,
+function repeats<Placed extends { row: Row }>(
+  entries: readonly Placed[],
+  keyOf: (entry: Placed) => string,
   cause: string,
   allowed = 1,
 ): Fault[] {
@@ -33,7 +34,7 @@ function repeats(
 
 /** Kanji and reading settle a word; only one in kana can be two words that hints tell apart. */
 const wordOf = (entry: Entry): string =>
-  isVocab(entry.item) && entry.item.kanji
+  entry.item.kind === 'vocab' && entry.item.kanji
     ? `${entry.item.kanji} ${entry.item.kana}`
     : identityOf(entry);
 
@@ -52,14 +53,21 @@ function sharedFronts(entries: readonly Entry[]): Fault[] {
 }
 
 export function duplicateFaults(entries: readonly Entry[]): Fault[] {
-  const exampleOf = ({ item }: Entry): string => (isKana(item) ? '' : item.exampleJa);
-  const frameOf = ({ item }: Entry): string =>
-    isKana(item) ? '' : plainSentence(item.exampleRuby.replace(/\*[^*]+\*/g, '＿'));
+  const examples = examplesOf(entries);
+  const sentenceOf = ({ example }: PlacedExample): string => plainSentence(example.ruby);
+  const frameOf = ({ example }: PlacedExample): string =>
+    plainSentence(example.ruby.replace(/\*[^*]+\*/g, '＿'));
+  const noteOf = ({ item }: Entry): string => (item.kind !== 'kana' && item.note) || '';
   return [
-    ...repeats(entries, ({ item }) => item.id, 'empty the id of a copied row; this one is at'),
+    ...repeats(
+      entries,
+      ({ row }) => row.cell('id'),
+      'empty the id of a copied row; this one is at',
+    ),
     ...repeats(entries, wordOf, 'already listed at'),
     ...sharedFronts(entries),
-    ...repeats(entries, exampleOf, 'the example is already used at'),
-    ...repeats(entries, frameOf, 'the example is an overused frame, first at', MAX_USES_OF_FRAME),
+    ...repeats(entries, noteOf, 'the note is already used at'),
+    ...repeats(examples, sentenceOf, 'the example is already used at'),
+    ...repeats(examples, frameOf, 'the example is an overused frame, first at', MAX_USES_OF_FRAME),
   ];
 }

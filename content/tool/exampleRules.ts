@@ -1,5 +1,6 @@
-import { type VocabItem, writtenForm } from '@/domain/content/items';
-import { inflect } from '@/domain/japanese/conjugation';
+import { type Example, type TaughtItem, type VocabItem, writtenForm } from '@/domain/content/items';
+import { isInflecting, paradigmOf, type Spelt, withEnding } from '@/domain/japanese/paradigms';
+import { MAX_TEXT_LENGTH } from '@/domain/content/schemas';
 import { kanaOf, markedIn, parseWords, textOf } from '@/domain/japanese/ruby';
 import { GAP, inHiragana, NEEDS_READING } from '@/domain/japanese/script';
 
@@ -7,21 +8,30 @@ const UNREAD = new RegExp(NEEDS_READING, 'u');
 /** A phrase that ends in a verb or an adjective may inflect without being labelled so. */
 const PHRASE_ENDING = /(する|くる|いい|ある|ない|ます|です|[うくぐすつぬぶむるいだ])$/;
 
-/** What is wrong with an annotated sentence, whatever it is an example of. */
-export function* annotationCauses(example: string): Generator<string> {
-  const marks = example.split('*').length - 1;
-  if (marks % 2) yield 'the example has an unpaired *';
-  else if (!/\*[^*\s][^*]*\*/.test(example)) yield 'the example has no word between asterisks';
+export const JAPANESE = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 
-  const words = parseWords(example);
-  for (const { text, reading } of words.flat()) {
+export function* lengthCauses(column: string, text: string): Generator<string> {
+  if (text.length > MAX_TEXT_LENGTH) yield `the ${column} is over ${MAX_TEXT_LENGTH} characters`;
+}
+
+/** What is wrong with annotated text. A hint is seen before the answer, so it must not read it. */
+export function* annotationCauses(column: 'example' | 'hint', ruby: string): Generator<string> {
+  const marks = ruby.split('*').length - 1;
+  if (marks % 2) yield `the ${column} has an unpaired *`;
+  else if (!/\*[^*\s][^*]*\*/.test(ruby)) yield `the ${column} has no word between asterisks`;
+  yield* lengthCauses(column, ruby);
+
+  const words = parseWords(ruby);
+  for (const { text, reading, marked } of words.flat()) {
+    const isAsked = marked && column === 'hint';
     if (reading) {
-      if (!/^[ぁ-ゔァ-ヴー]+$/.test(reading))
+      if (isAsked) yield `the hint gives away the reading of ${text}`;
+      else if (!/^[ぁ-ゔァ-ヴー]+$/.test(reading))
         yield `the reading of ${text} is not kana: ${reading}`;
     } else if (/[[\]［］]/.test(text)) {
       yield `a reading goes in [ ] directly after its kanji: ${text}`;
-    } else if (UNREAD.test(text)) {
-      yield `${UNREAD.exec(text)?.[0]} in the example has no reading`;
+    } else if (UNREAD.test(text) && !isAsked) {
+      yield `${UNREAD.exec(text)?.[0]} in the ${column} has no reading`;
     }
   }
   for (const word of words.map(textOf)) {
@@ -29,7 +39,19 @@ export function* annotationCauses(example: string): Generator<string> {
       yield `を needs spaces around it: ${word}`;
     if (/^[ーゃゅょャュョ]/.test(word)) yield `a word cannot start as ${word} does`;
   }
-  if (!/[。！？!?」…]\*?$/.test(example)) yield 'the example does not end with 。, ！, ？ or 」';
+}
+
+/** What is wrong with an example. Given its item, it also checks that a word's mark is on the word. */
+export function* exampleCauses(
+  { ruby, translation }: Example,
+  item?: TaughtItem,
+): Generator<string> {
+  const annotation = [...annotationCauses('example', ruby)];
+  yield* annotation;
+  if (!/[。！？!?」…]\*?$/.test(ruby)) yield 'the example does not end with 。, ！, ？ or 」';
+  if (JAPANESE.test(translation)) yield 'the translation has Japanese in it';
+  yield* lengthCauses('translation', translation);
+  if (item?.kind === 'vocab' && !annotation.length) yield* markedWordCauses(item, ruby);
 }
 
 /** Voicing changes inside compounds (本 in 三本), so it is left out of comparisons. */
@@ -39,31 +61,28 @@ const unvoiced = (kana: string): string =>
     .replace(/[\u3099\u309a]/g, '');
 
 /** What the word starts with in every form. 来る, する and いい have several such stems. */
-function stemsOf(item: VocabItem): { written: string; reading: string }[] {
-  const { kana, partOfSpeech } = item;
-  const written = writtenForm(item);
-  const forms = inflect(item);
-  if (!forms.length) {
-    const length =
-      (partOfSpeech.includes('expression') && PHRASE_ENDING.exec(written)?.[0].length) || 0;
-    const stem = (text: string): string => text.slice(0, text.length - length);
-    return [{ written: stem(written), reading: stem(kana) }];
+function stemsOf(item: VocabItem): Spelt[] {
+  const word = { written: writtenForm(item), reading: item.kana };
+  const cut = (length: number): Spelt => ({
+    written: word.written.slice(0, word.written.length - length),
+    reading: word.reading.slice(0, word.reading.length - length),
+  });
+  const label = item.partOfSpeech.find(isInflecting);
+  const paradigm = label && paradigmOf(word, label);
+  if (!paradigm) {
+    const isPhrase = item.partOfSpeech.includes('expression');
+    return [cut((isPhrase && PHRASE_ENDING.exec(word.written)?.[0].length) || 0)];
   }
-  if (forms[0]?.reading !== kana) return [{ written, reading: kana }];
-  const ending = /(ない|なかった|ます|.)$/;
-  const stems = forms.map((form) => ({
-    written: form.written.replace(ending, ''),
-    reading: form.reading.replace(ending, ''),
-  }));
-  // される and できる are forms of する too.
-  return /する$/.test(written)
-    ? [...stems, { written: written.slice(0, -2), reading: kana.slice(0, -2) }]
-    : stems;
+  const { drops, endings } = paradigm;
+  if (drops.length < 2) return [cut(drops.length)];
+  return Object.values(endings)
+    .map((ending) => withEnding(word, drops, ending.charAt(0)))
+    .concat(drops === 'する' ? cut(2) : []);
 }
 
 /** Whether the marked part of the example is this word, in this spelling and this reading. */
-export function* markedWordCauses(item: VocabItem): Generator<string> {
-  const marked = markedIn(item.exampleRuby);
+function* markedWordCauses(item: VocabItem, ruby: string): Generator<string> {
+  const marked = markedIn(ruby);
   const [text, kana] = [textOf(marked), kanaOf(marked)];
   const holds = (whole: string, stem: string): boolean =>
     stem.split(GAP).every((part) => whole.includes(part));

@@ -44,7 +44,7 @@ export function withIds(entries: readonly Entry[], { ids, retiredIds }: Ledger):
   const earlier = idsByIdentity(known);
   const inUse = new Set(entries.map(({ item }) => item.id));
   return entries.map((entry) => {
-    if (entry.item.id) return entry;
+    if (entry.item.id) return { ...entry, item: { ...entry.item } };
     let id = earlier.get(identityOf(entry));
     if (!id || inUse.has(id)) {
       do id = randomId();

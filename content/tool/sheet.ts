@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { CsvError, parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 
+import { damageCause } from './damage';
 import { type Fault, faultAt, type Place } from './faults';
 
 export interface Columns {
@@ -37,9 +38,14 @@ const INVISIBLE = /(?![\t-\r\u200d])[\p{Cc}\p{Cf}]/gu;
 const tidy = (cell: string): string =>
   cell.normalize('NFC').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
 
-/** Rōmaji and ｒｏｍａｊｉ are the column romaji. */
+/** Rōmaji and ｒｏｍａｊｉ are the column romaji, and "Example 2" is example2. */
 const namesIn = (record: readonly string[]): string[] =>
-  record.map((cell) => tidy(cell).normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase());
+  record.map((cell) =>
+    tidy(cell)
+      .normalize('NFKD')
+      .replace(/[\p{M} _]/gu, '')
+      .toLowerCase(),
+  );
 
 /** The delimiter under which some line names most of the required columns. */
 function findDelimiter(text: string, { required }: Columns): string | undefined {
@@ -57,13 +63,19 @@ function isHeader(record: readonly string[], required: readonly string[]): boole
   return required.filter((column) => names.includes(column)).length > required.length / 2;
 }
 
+/** "notes" and "form" are likely to be an editor's own, so only some columns have a wide guard. */
+const isSlipFor = (column: string, name: string): boolean =>
+  ['id', 'hint', 'romaji'].includes(column)
+    ? name.startsWith(column.slice(0, 4))
+    : ['spelling', 'particle', 'registers'].includes(name) && name.startsWith(column.slice(0, 6));
+
 /** Editors may keep columns of their own, unless one looks like a slip for one of ours. */
 function* headerCauses(names: string[], { required, optional }: Columns): Generator<string> {
   for (const column of [...required, ...optional]) {
     if (names.indexOf(column) < names.lastIndexOf(column))
       yield `two columns are named "${column}"`;
     if (names.includes(column)) continue;
-    const lookalike = names.find((name) => name.startsWith(column.slice(0, 4)));
+    const lookalike = names.find((name) => isSlipFor(column, name));
     if (required.includes(column)) yield `the header has no "${column}" column`;
     else if (lookalike) yield `rename the column "${lookalike}": it is too close to "${column}"`;
   }
@@ -121,6 +133,7 @@ export function readSheet(
   );
   if (faults.length) return { faults };
 
+  const ownColumns = [...columns.required, ...columns.optional];
   const rows: Row[] = [];
   for (const [index, record] of records.entries()) {
     const place = { file, row: index + 1 };
@@ -130,9 +143,12 @@ export function readSheet(
       faults.push(faultAt(place, 'this looks like an entry, but is above the header'));
     }
     if (index <= headerIndex || !filled) continue;
-    const cause = shapeCause(record, names, delimiter);
+    const cell = (column: string): string => cells[names.indexOf(column)] ?? '';
+    const cause =
+      shapeCause(record, names, delimiter) ??
+      ownColumns.map((column) => damageCause(column, cell(column))).find(Boolean);
     if (cause) faults.push(faultAt(place, cause));
-    else rows.push({ ...place, cell: (column) => cells[names.indexOf(column)] ?? '' });
+    else rows.push({ ...place, cell });
   }
 
   const newline = NEWLINES.find((candidate) => text.includes(candidate)) ?? '\n';

@@ -1,18 +1,17 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { COLUMNS, type DeckIdentity, DECKS, PAIR_COLUMNS } from './catalog';
+import { COLUMNS, type DeckIdentity, DECKS, SIDE_SHEETS, type SideSheet } from './catalog';
 import { type Fault, Refusal } from './faults';
 import { type Columns, readSheet, type Row, type Sheet } from './sheet';
 
 export interface Sources {
   sheets: { deck: DeckIdentity; sheet: Sheet }[];
-  pairs: Row[];
+  side: Record<SideSheet, Row[]>;
   faults: Fault[];
 }
 
 const SHEET = /\.[ct]sv$/i;
-const PAIRS = /^verb-pairs\.[ct]sv$/i;
 /** What file managers and open spreadsheets leave in a folder. */
 const LITTER = /^[.~]|^(thumbs\.db|desktop\.ini)$/i;
 const byName = new Intl.Collator('en', { numeric: true }).compare;
@@ -22,33 +21,40 @@ export function readSources(contentDir: string): Sources {
   if (!existsSync(join(contentDir, 'sources'))) {
     throw new Refusal(`There is no sources folder in ${contentDir}.`);
   }
-  const sources: Sources = { sheets: [], pairs: [], faults: [] };
+  const faults: Fault[] = [];
   const list = (folder: string): string[] =>
     readdirSync(join(contentDir, folder))
       .filter((name) => !LITTER.test(name))
-      .sort(byName);
-  const read = (file: string, columns: Columns): Sheet | undefined => {
-    const { sheet, faults } = readSheet(contentDir, file, columns);
-    sources.faults.push(...faults);
-    return sheet;
-  };
+      .sort(byName)
+      .map((name) => `${folder}/${name}`);
+  const unread = new Set(list('sources'));
 
-  const names = list('sources');
-  for (const deck of DECKS.filter(({ id }) => names.includes(id))) {
-    for (const name of list(`sources/${deck.id}`)) {
-      const file = `sources/${deck.id}/${name}`;
-      if (!SHEET.test(name)) {
-        sources.faults.push({ file, cause: 'not a .tsv or .csv file; save it as "CSV UTF-8"' });
-        continue;
-      }
-      const sheet = read(file, COLUMNS[deck.kind]);
-      if (sheet) sources.sheets.push({ deck, sheet });
-    }
+  function read(name: string, columns: Columns): Sheet[] {
+    const found = [...unread].filter(
+      (path) => path.replace(SHEET, '').toLowerCase() === `sources/${name}`,
+    );
+    found.forEach((path) => unread.delete(path));
+    const isFolder = (path: string): boolean => statSync(join(contentDir, path)).isDirectory();
+    return found
+      .flatMap((path) => (isFolder(path) ? list(path) : path))
+      .flatMap((file) => {
+        const result = SHEET.test(file)
+          ? readSheet(contentDir, file, columns)
+          : { faults: [{ file, cause: 'not a .tsv or .csv file; save it as "CSV UTF-8"' }] };
+        faults.push(...result.faults);
+        return result.sheet ?? [];
+      });
   }
-  for (const name of names.filter((name) => !DECKS.some(({ id }) => id === name))) {
-    const file = `sources/${name}`;
-    if (PAIRS.test(name)) sources.pairs.push(...(read(file, PAIR_COLUMNS)?.rows ?? []));
-    else sources.faults.push({ file, cause: 'neither verb-pairs nor a deck, such as n5-vocab' });
-  }
-  return sources;
+
+  const sheets = DECKS.flatMap((deck) =>
+    read(deck.id, COLUMNS[deck.kind]).map((sheet) => ({ deck, sheet })),
+  );
+  const side = Object.fromEntries(
+    Object.entries(SIDE_SHEETS).map(([name, columns]) => [
+      name,
+      read(name, columns).flatMap(({ rows }) => rows),
+    ]),
+  ) as Sources['side'];
+  const cause = `neither a deck, such as n5-vocab, nor one of ${Object.keys(SIDE_SHEETS).join(', ')}`;
+  return { sheets, side, faults: [...faults, ...[...unread].map((file) => ({ file, cause }))] };
 }

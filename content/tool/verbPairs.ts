@@ -1,16 +1,16 @@
 import { groupBy } from '@/domain/collections';
-import { isVocab, type Item, type VocabItem, writtenForm } from '@/domain/content/items';
+import { type VocabItem, writtenForm } from '@/domain/content/items';
 
+import type { Entry } from './entries';
 import { type Fault, faultAt } from './faults';
 import type { Row } from './sheet';
 
-/** Each paired verb's partner, by id. A verb in several rows takes its first. */
-export function pairVerbs(
-  items: readonly Item[],
-  pairs: readonly Row[],
-): { partners: Map<string, string>; faults: Fault[] } {
-  const words = groupBy(items.filter(isVocab), (word) => `${writtenForm(word)} ${word.kana}`);
-  const partners = new Map<string, string>();
+/** Gives each paired verb its partner. A verb in several rows takes its first. */
+export function pairVerbs(entries: readonly Entry[], pairs: readonly Row[]): Fault[] {
+  const words = groupBy(
+    entries.flatMap(({ item }) => (item.kind === 'vocab' ? item : [])),
+    (word) => `${writtenForm(word)} ${word.kana}`,
+  );
   const faults: Fault[] = [];
 
   function find(row: Row, label: 'intransitive' | 'transitive'): VocabItem | undefined {
@@ -29,8 +29,10 @@ export function pairVerbs(
     const [intransitive, transitive] = [find(row, 'intransitive'), find(row, 'transitive')];
     if (!intransitive || !transitive) continue;
     if (intransitive === transitive) faults.push(faultAt(row, 'a verb is paired with itself'));
-    if (!partners.has(intransitive.id)) partners.set(intransitive.id, transitive.id);
-    if (!partners.has(transitive.id)) partners.set(transitive.id, intransitive.id);
+    intransitive.pairId ??= transitive.id;
+    intransitive.pairLabel ??= 'transitive';
+    transitive.pairId ??= intransitive.id;
+    transitive.pairLabel ??= 'intransitive';
   }
-  return { partners, faults };
+  return faults;
 }

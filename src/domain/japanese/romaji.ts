@@ -1,7 +1,7 @@
 import { toRomaji } from 'wanakana';
 
 import { soundOut } from './particles';
-import { alignReading, parseWords, type RubySegment } from './ruby';
+import { alignReading, kanaOf, parseWords, type RubySegment, textOf } from './ruby';
 import { inHiragana } from './script';
 
 /** Sounds of loanwords, which wanakana spells kana by kana (ふぁ as fua). */
@@ -58,20 +58,41 @@ function hepburn(kana: string): string {
 
 const spell = (word: readonly RubySegment[]): string => hepburn(soundOut(word));
 
+/** A last っ doubles the next word's first letter, so no space can follow it: jukkiro. */
+function spellWords(words: readonly (readonly RubySegment[])[]): string {
+  const joined: RubySegment[][] = [];
+  for (const word of words) {
+    const last = joined[joined.length - 1];
+    if (last && /[っッ]$/.test(kanaOf(last))) last.push(...word);
+    else joined.push([...word]);
+  }
+  return joined.map(spell).join(' ');
+}
+
 /**
  * Hepburn with long vowels spelt out. A last は or へ is taken for the particle unless `written`
- * shows it to be a kanji's reading, as in 歯 and 流派.
+ * shows it to be a kanji's reading, as in 歯 and 流派. A phrase is parted where `spaced` parts it,
+ * which may end in another form of its last word.
  */
-export function wordRomaji(kana: string, written: string = kana): string {
+export function wordRomaji(
+  kana: string,
+  written: string = kana,
+  spaced: readonly RubySegment[][] = [],
+): string {
   const words = kana.trim().split(/\s+/);
-  if (words.length === 1) return spell(alignReading(written, kana));
-  return words.map((text) => spell([{ text, marked: false }])).join(' ');
+  if (words.length > 1) return spellWords(words.map((text) => [{ text, marked: false }]));
+  const leading: RubySegment[][] = [];
+  for (const word of spaced.slice(0, -1)) {
+    const [text, sound] = [textOf(word), kanaOf(word)];
+    if (!written.startsWith(text) || !kana.startsWith(sound) || kana === sound) break;
+    leading.push(word);
+    [written, kana] = [written.slice(text.length), kana.slice(sound.length)];
+  }
+  return spellWords([...leading, alignReading(written, kana)]);
 }
 
 export function sentenceRomaji(exampleRuby: string): string {
-  return parseWords(exampleRuby)
-    .map(spell)
-    .join(' ')
+  return spellWords(parseWords(exampleRuby))
     .replace(/‘/g, '“')
     .replace(/’/g, '”')
     .replace(/[.,!?”](?=[a-z“])|[a-z](?=“)/g, '$& ')

@@ -1,4 +1,4 @@
-import { isKana, type Item, readingOf, writtenForm } from '@/domain/content/items';
+import { type Item, readingOf, writtenForm } from '@/domain/content/items';
 
 import { GAP, inHiragana, NEEDS_READING } from './script';
 
@@ -132,4 +132,4 @@ function isMarkedIn(exampleRuby: string, word: readonly RubySegment[]): boolean 
 
 /** The item as written on its card, with furigana. */
 export const itemRuby = (item: Item): RubySegment[] =>
-  alignReading(writtenForm(item), readingOf(item), isKana(item) ? '' : item.exampleRuby);
+  alignReading(writtenForm(item), readingOf(item), item.examples[0]?.ruby);

@@ -32,7 +32,11 @@ const normalize = (query: string): string =>
     .slice(0, MAX_QUERY_LENGTH);
 
 /** Reading an absent field is quicker than asking each item for its kind. */
-type AnyItem = Partial<VocabItem & GrammarItem & KanaItem>;
+type AnyItem = Partial<
+  Omit<VocabItem, 'kind' | 'examples'> &
+    Pick<GrammarItem, 'pattern' | 'patternKana'> &
+    Pick<KanaItem, 'char'>
+>;
 
 /** The rank of an item that no field has matched. */
 const NO_MATCH = Match.inside + 1;

@@ -1,10 +1,4 @@
-import {
-  type GrammarItem,
-  isKana,
-  isVocab,
-  type Item,
-  type VocabItem,
-} from '@/domain/content/items';
+import type { Example, Item } from '@/domain/content/items';
 
 import { soundOut } from './particles';
 import { itemRuby, kanaOf, parseWords, type RubySegment, textOf } from './ruby';
@@ -24,10 +18,11 @@ function unambiguousKana(word: readonly RubySegment[]): string {
 
 /** The text that makes a Japanese voice say the item by its stored reading. */
 export function spokenWord(item: Item): string {
-  if (isKana(item)) return inKatakana(item.char);
-  const words = isVocab(item)
-    ? [itemRuby(item)]
-    : item.patternKana.split(/\s+/).map((text) => [{ text, marked: false }]);
+  if (item.kind === 'kana') return inKatakana(item.char);
+  const words =
+    item.kind === 'vocab'
+      ? [itemRuby(item)]
+      : item.patternKana.split(/\s+/).map((text) => [{ text, marked: false }]);
   // A voice would say the gap aloud, or lengthen the vowel before it.
   return words.map(unambiguousKana).join('').split(GAP).filter(Boolean).join('、');
 }
@@ -36,10 +31,10 @@ export function spokenWord(item: Item): string {
  * The example with the studied word and any homograph in kana. Other words keep their kanji, from
  * which a voice gets word breaks and pitch.
  */
-export function spokenSentence({ exampleRuby }: VocabItem | GrammarItem): string {
+export function spokenSentence({ ruby }: Example): string {
   const mustSpellOut = ({ text, reading, marked }: RubySegment): boolean =>
     reading !== undefined && (marked || HOMOGRAPHS.has(text));
-  return parseWords(exampleRuby)
+  return parseWords(ruby)
     .map((word) => (word.some(mustSpellOut) ? unambiguousKana(word) : textOf(word)))
     .join('');
 }

@@ -1,5 +1,4 @@
-import type { DeckFile } from '@/domain/content/decks';
-import type { GrammarItem, VocabItem } from '@/domain/content/items';
+import type { GrammarRecord, VocabRecord, DeckFile } from '@/domain/content/decks';
 import type { Level } from '@/domain/content/levels';
 
 const example = {
@@ -13,7 +12,7 @@ const numbered = <Value>(count: number, make: (number: number) => Value): Value[
 /** Its items are `n5-word-1` and so on, meaning "N5 word 1". */
 export function wordDeck(level: Level, count: number, version = 1): DeckFile {
   const prefix = level.toLowerCase();
-  const items = numbered<VocabItem>(count, (number) => ({
+  const items = numbered<VocabRecord>(count, (number) => ({
     id: `${prefix}-word-${number}`,
     level,
     kanji: '水',
@@ -29,7 +28,7 @@ export function wordDeck(level: Level, count: number, version = 1): DeckFile {
 /** Its items are `n5-pattern-1` and so on. */
 function grammarDeck(level: Level, count: number): DeckFile {
   const prefix = level.toLowerCase();
-  const items = numbered<GrammarItem>(count, (number) => ({
+  const items = numbered<GrammarRecord>(count, (number) => ({
     id: `${prefix}-pattern-${number}`,
     level,
     pattern: '〜ます',

@@ -9,7 +9,7 @@ import { Notice, Waiting } from '@/components/Notice';
 import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import type { DeckKind } from '@/domain/content/decks';
-import { isGrammar, isKana, isVocab, type Item, levelOf } from '@/domain/content/items';
+import { type Item, levelOf } from '@/domain/content/items';
 import type { Level } from '@/domain/content/levels';
 import { decksOfLevel, type Shelf } from '@/domain/content/shelf';
 import { createSearch } from '@/domain/japanese/search';
@@ -24,11 +24,6 @@ import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 const { browse } = strings;
-const IS_OF_KIND: Record<DeckKind, (item: Item) => boolean> = {
-  vocab: isVocab,
-  grammar: isGrammar,
-  kana: isKana,
-};
 const KANA_LEVELS = ['KANA'] as const;
 
 const OPENING_ROWS = 20;
@@ -46,7 +41,7 @@ function renderRow({ item }: { item: Item }) {
     <View className="border-b border-border">
       <ItemRow item={item}>
         <Copy variant="caption" tone="muted">
-          {isKana(item) ? strings.item.captions[item.script] : item.level}
+          {item.kind === 'kana' ? strings.item.captions[item.script] : item.level}
         </Copy>
       </ItemRow>
     </View>
@@ -68,7 +63,7 @@ export function BrowseScreen() {
     [kind, filter],
   );
   const listed = useMemo(
-    () => (items ?? []).filter((item) => IS_OF_KIND[kind](item) && levels.includes(levelOf(item))),
+    () => (items ?? []).filter((item) => item.kind === kind && levels.includes(levelOf(item))),
     [items, kind, levels],
   );
   const search = useMemo(() => createSearch(listed), [listed]);

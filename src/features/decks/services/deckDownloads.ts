@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { unlockedUntil } from '@/domain/account/entitlement';
 import type { Deck } from '@/domain/content/decks';
 import type { Level } from '@/domain/content/levels';
-import { deckFileSchema } from '@/domain/content/schemas';
+import { readDeck } from '@/domain/content/readDeck';
 import {
   deckByItem,
   decksOfLevel,
@@ -92,7 +92,7 @@ export class DeckDownloads {
     report(0);
     try {
       const text = await this.api.getDeckFile(deck, report);
-      const { id, version, items } = deckFileSchema.parse(JSON.parse(text));
+      const { id, version, items } = readDeck(text, 'downloaded');
       if (id !== deck.id || version !== deck.version || items.length !== deck.itemCount) {
         throw new Error(`The file is not version ${deck.version} of ${deck.id}`);
       }

@@ -1,6 +1,6 @@
-import type { DeckFile } from '@/domain/content/decks';
 import type { Item } from '@/domain/content/items';
 import { LEVELS } from '@/domain/content/levels';
+import { readDeck } from '@/domain/content/readDeck';
 import { deckByItem, decksOfLevel, type Shelf, type ShelfEntry } from '@/domain/content/shelf';
 import type { DeckFileStore } from '@/domain/ports/storage';
 import type { Learner } from '@/state/learner';
@@ -81,8 +81,7 @@ export class ItemLibrary {
 
   private async read(deckId: string, localPath: string): Promise<ItemsById> {
     try {
-      // Validated when it was downloaded.
-      const { items } = JSON.parse(await this.files.read(localPath)) as DeckFile;
+      const { items } = readDeck(await this.files.read(localPath), 'stored');
       return new Map<string, Item>(items.map((item) => [item.id, item]));
     } catch {
       this.opened.delete(deckId);

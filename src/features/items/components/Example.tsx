@@ -1,9 +1,9 @@
 import { Copy } from '@/components/Copy';
 import { View, Pressable } from '@/components/primitives';
 import { Ruby } from '@/components/Ruby';
-import type { GrammarItem, VocabItem } from '@/domain/content/items';
+import type { Example as ExampleSentence } from '@/domain/content/items';
 import { sentenceRomaji } from '@/domain/japanese/romaji';
-import { parseSentence } from '@/domain/japanese/ruby';
+import { parseSentence, plainSentence } from '@/domain/japanese/ruby';
 import { spokenSentence } from '@/domain/japanese/speech';
 import { useSpeak } from '@/features/items/hooks/useSpeech';
 import { strings } from '@/strings';
@@ -11,32 +11,32 @@ import { strings } from '@/strings';
 import { SpeakButton } from './SpeakButton';
 
 export function Example({
-  item,
+  example,
   showsRomaji,
 }: {
-  item: VocabItem | GrammarItem;
+  example: ExampleSentence;
   showsRomaji: boolean;
 }) {
   const speak = useSpeak();
-  const spoken = spokenSentence(item);
+  const spoken = spokenSentence(example);
   return (
     <View className="gap-1 border-t border-border pt-3">
       <Pressable
         role="button"
-        aria-label={strings.item.listenTo(item.exampleJa)}
+        aria-label={strings.item.listenTo(plainSentence(example.ruby))}
         onPress={() => speak(spoken)}
         className="min-h-11 justify-center active:opacity-60"
       >
-        <Ruby words={parseSentence(item.exampleRuby)} />
+        <Ruby words={parseSentence(example.ruby)} />
       </Pressable>
       <View className="flex-row items-start gap-2">
         <View className="flex-1 gap-1">
           {showsRomaji && (
             <Copy variant="secondary" tone="muted" className="italic">
-              {sentenceRomaji(item.exampleRuby)}
+              {sentenceRomaji(example.ruby)}
             </Copy>
           )}
-          <Copy tone="muted">{item.exampleEn}</Copy>
+          <Copy tone="muted">{example.translation}</Copy>
         </View>
         <SpeakButton text={spoken} label={strings.item.listenToExample} />
       </View>

@@ -19,7 +19,7 @@ export function Forms({ item }: { item: VocabItem }) {
       <Panel>
         {forms.map(({ form, written, reading }) => (
           <Pressable
-            key={form}
+            key={form + written}
             role="button"
             aria-label={`${strings.item.formNames[form]}: ${written}`}
             onPress={() => speak(spokenWord({ ...item, kanji: written, kana: reading }))}

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { Ruby } from '@/components/Ruby';
-import { isKana, type Item, writtenForm } from '@/domain/content/items';
+import { type Item, writtenForm } from '@/domain/content/items';
 import { itemRuby } from '@/domain/japanese/ruby';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/sizes';
 
@@ -21,7 +21,10 @@ export function Headword({ item, largest, hidesReading }: Props) {
   const written = writtenForm(item);
   const fitting = (Math.min(width, COLUMN_WIDTH) - MARGINS) / written.length;
   const size = Math.floor(
-    Math.max(SMALLEST * fontScale, Math.min(largest * (isKana(item) ? 1.75 : fontScale), fitting)),
+    Math.max(
+      SMALLEST * fontScale,
+      Math.min(largest * (item.kind === 'kana' ? 1.75 : fontScale), fitting),
+    ),
   );
   // A word too long for one line may break at any kana.
   const parts = itemRuby(item).flatMap((part) =>

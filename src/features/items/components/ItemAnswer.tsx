@@ -1,13 +1,6 @@
 import { Copy } from '@/components/Copy';
 import { View, Pressable } from '@/components/primitives';
-import {
-  isGrammar,
-  isKana,
-  isVocab,
-  type Item,
-  meaningOf,
-  writtenForm,
-} from '@/domain/content/items';
+import { type Item, meaningOf, writtenForm } from '@/domain/content/items';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import { spokenWord } from '@/domain/japanese/speech';
 import { useSpeak } from '@/features/items/hooks/useSpeech';
@@ -45,24 +38,24 @@ export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boo
       >
         <Headword item={item} largest={44} />
       </Pressable>
-      {showsRomaji && !isKana(item) && (
+      {showsRomaji && item.kind !== 'kana' && (
         <Copy tone="muted" className="text-center italic">
           {itemRomaji(item)}
         </Copy>
       )}
       <View className="flex-row items-center justify-center gap-3">
-        <Copy variant={isKana(item) ? 'page' : 'section'} className="shrink text-center">
+        <Copy variant={item.kind === 'kana' ? 'page' : 'section'} className="shrink text-center">
           {meaningOf(item)}
         </Copy>
         <SpeakButton text={spoken} />
       </View>
-      {isVocab(item) && <Labels labels={item.partOfSpeech} />}
-      {isVocab(item) && item.plainForm && (
+      {item.kind === 'vocab' && <Labels labels={item.partOfSpeech} />}
+      {item.kind === 'vocab' && item.plainForm && (
         <Fact name={strings.item.plainForm} value={item.plainForm} />
       )}
-      {isGrammar(item) && <Fact name={strings.item.structure} value={item.structure} />}
-      {!isKana(item) && item.hint && <Fact name={strings.item.hint} value={item.hint} />}
-      {!isKana(item) && <Example item={item} showsRomaji={showsRomaji} />}
+      {item.kind === 'grammar' && <Fact name={strings.item.structure} value={item.structure} />}
+      {item.kind !== 'kana' && item.hint && <Fact name={strings.item.hint} value={item.hint} />}
+      {item.kind !== 'kana' && <Example example={item.examples[0]} showsRomaji={showsRomaji} />}
     </View>
   );
 }

@@ -5,7 +5,6 @@ import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
-import { isVocab } from '@/domain/content/items';
 import { BookmarkToggle } from '@/features/bookmarks/components/BookmarkToggle';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { useItems } from '@/features/decks/hooks/useItems';
@@ -45,9 +44,9 @@ export function ItemScreen() {
           <Panel>
             <ItemAnswer item={item} showsRomaji />
           </Panel>
-          {isVocab(item) && item.pairId && <Partner pairId={item.pairId} />}
+          {item.kind === 'vocab' && item.pairId && <Partner verb={item} pairId={item.pairId} />}
           <MemoryPanel itemId={item.id} />
-          <DrawnLater>{isVocab(item) && <Forms item={item} />}</DrawnLater>
+          <DrawnLater>{item.kind === 'vocab' && <Forms item={item} />}</DrawnLater>
         </>
       )}
     </Screen>

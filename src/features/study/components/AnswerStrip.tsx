@@ -3,7 +3,7 @@ import { memo, useDeferredValue } from 'react';
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { View, Pressable } from '@/components/primitives';
-import { isKana, isVocab, type Item, meaningOf } from '@/domain/content/items';
+import { type Item, meaningOf } from '@/domain/content/items';
 import { parseSentence } from '@/domain/japanese/ruby';
 import { openAnswer, type RoundAnswer } from '@/domain/round/round';
 import { AGAIN } from '@/domain/scheduling/records';
@@ -45,15 +45,15 @@ const LastAnswer = memo(function LastAnswer({
           </View>
         </View>
         <Copy variant="strong">{meaningOf(item)}</Copy>
-        {isVocab(item) && (
+        {item.kind === 'vocab' && (
           <Copy variant="caption" tone="muted">
             {item.partOfSpeech.map((label) => strings.partsOfSpeech[label].name).join(' · ')}
           </Copy>
         )}
-        {!isKana(item) && (
+        {item.kind !== 'kana' && (
           <>
             <View className="flex-row flex-wrap">
-              {parseSentence(item.exampleRuby).map((word, wordIndex) => (
+              {parseSentence(item.examples[0].ruby).map((word, wordIndex) => (
                 <Copy key={wordIndex} japanese>
                   {word.map((part, index) =>
                     part.marked ? (
@@ -68,7 +68,7 @@ const LastAnswer = memo(function LastAnswer({
               ))}
             </View>
             <Copy variant="secondary" tone="muted">
-              {item.exampleEn}
+              {item.examples[0].translation}
             </Copy>
           </>
         )}

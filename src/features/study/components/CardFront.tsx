@@ -3,7 +3,7 @@ import type { AccessibilityActionEvent } from 'react-native';
 import { Chip } from '@/components/Choice';
 import { Copy } from '@/components/Copy';
 import { View } from '@/components/primitives';
-import { isKana, type Item, kanaBeside, writtenForm } from '@/domain/content/items';
+import { type Item, kanaBeside, writtenForm } from '@/domain/content/items';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import { spokenWord } from '@/domain/japanese/speech';
 import { captionOf } from '@/features/items/caption';
@@ -30,7 +30,7 @@ interface Props {
 export function CardFront({ item, aids, onFlip, onAnswer }: Props) {
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void =>
     actionName === 'activate' ? onFlip() : onAnswer(actionName === 'known');
-  const hint = isKana(item) ? undefined : item.hint;
+  const hint = item.kind === 'kana' ? undefined : item.hint;
   return (
     <View className="grow gap-2">
       <Copy variant="label" tone="muted" className="text-center">
@@ -46,7 +46,7 @@ export function CardFront({ item, aids, onFlip, onAnswer }: Props) {
         className="grow justify-center gap-2"
       >
         <Headword item={item} largest={64} hidesReading={!aids.showsFurigana} />
-        {aids.showsRomaji && !isKana(item) && (
+        {aids.showsRomaji && item.kind !== 'kana' && (
           <Copy variant="large" tone="muted" className="text-center">
             {itemRomaji(item)}
           </Copy>
@@ -54,7 +54,7 @@ export function CardFront({ item, aids, onFlip, onAnswer }: Props) {
         {hint && <Copy japanese tone="muted" className="text-center">{`（${hint}）`}</Copy>}
       </View>
       <View className="min-h-11 flex-row flex-wrap items-center justify-center gap-2">
-        {!isKana(item) && (
+        {item.kind !== 'kana' && (
           <>
             {kanaBeside(item) !== '' && (
               <Chip

@@ -2,7 +2,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 
 import { bookmarkedIds } from '@/domain/account/bookmarks';
 import { unlockedUntil } from '@/domain/account/entitlement';
-import { isKana, type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
+import { type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
 import { deckByItem } from '@/domain/content/shelf';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import type { WidgetSnapshot, WidgetWord } from '@/domain/ports/widgets';
@@ -38,7 +38,7 @@ function sample(ids: string[], day: number): string[] {
 }
 
 function widgetWord(item: Item, showsRomaji: boolean): WidgetWord {
-  const romaji = showsRomaji && !isKana(item) ? itemRomaji(item) : '';
+  const romaji = showsRomaji && item.kind !== 'kana' ? itemRomaji(item) : '';
   return { word: writtenForm(item), reading: kanaBeside(item), romaji, meaning: meaningOf(item) };
 }
 

@@ -1,11 +1,16 @@
 import fc from 'fast-check';
 
 import type { PartOfSpeech } from '@/domain/content/items';
-import { FORMS, inflect, plainFormOf } from '@/domain/japanese/conjugation';
+import { cardForms, formTables, inflect, particlePhrases } from '@/domain/japanese/conjugation';
+import type { FormRule } from '@/domain/japanese/forms';
 
-import { anyKana, anyKanji, labelled, SEEDED } from './fixtures';
+import { anyKana, anyKanji, labelled, SEEDED, word } from './fixtures';
 
-/** The six forms in order, with a dash for one that is not used. */
+const FORMS = ['plain', 'negative', 'past', 'pastNegative', 'te', 'polite'];
+const FURTHER =
+  'politeNegative politePast tai potential passive causative volitional ba tara'.split(' ');
+
+/** The six basic forms in order, with a dash for one that is not used. */
 function table(spelling: string, label: PartOfSpeech, side: 'written' | 'reading') {
   const forms = inflect(labelled(spelling, label));
   return FORMS.map((name) => forms.find(({ form }) => form === name)?.[side] ?? '-').join(' ');
@@ -101,12 +106,97 @@ it.each<[string, PartOfSpeech]>([
   expect(inflect(labelled(spelling, label))).toEqual([]);
 });
 
-it('takes the plain form from the first label that inflects', () => {
-  expect(plainFormOf(labelled('心配 しんぱい', 'noun', 'suru-verb', 'na-adjective'))).toBe(
-    '心配する',
-  );
-  expect(plainFormOf(labelled('静か しずか', 'na-adjective'))).toBe('静かだ');
-  expect(plainFormOf(labelled('本 ほん', 'noun'))).toBeUndefined();
+it.each([
+  [
+    '買う かう',
+    'godan-verb transitive',
+    '',
+    '買いません 買いました 買いたい 買える 買われる 買わせる 買おう 買えば 買ったら',
+  ],
+  [
+    '行く いく',
+    'godan-verb intransitive',
+    '',
+    '行きません 行きました 行きたい 行ける - 行かせる 行こう 行けば 行ったら',
+  ],
+  [
+    '見る みる',
+    'ichidan-verb transitive',
+    '',
+    '見ません 見ました 見たい 見られる 見られる 見させる 見よう 見れば 見たら',
+  ],
+  [
+    'くる',
+    'irregular-verb intransitive',
+    '',
+    'きません きました きたい こられる - こさせる こよう くれば きたら',
+  ],
+  [
+    '来る くる',
+    'irregular-verb intransitive',
+    'with-passive',
+    '来ません 来ました 来たい 来られる 来られる 来させる 来よう 来れば 来たら',
+  ],
+  [
+    'する',
+    'irregular-verb transitive',
+    '',
+    'しません しました したい できる される させる しよう すれば したら',
+  ],
+  [
+    '愛する あいする',
+    'irregular-verb transitive',
+    '',
+    '愛しません 愛しました 愛したい 愛せる 愛される 愛させる 愛そう 愛すれば 愛したら',
+  ],
+  [
+    '察する さっする',
+    'irregular-verb transitive',
+    'no-passive no-causative',
+    '察しません 察しました 察したい - - - 察しよう 察すれば 察したら',
+  ],
+  ['ある', 'godan-verb intransitive', '', 'ありません ありました - - - - - あれば あったら'],
+  [
+    'くださる',
+    'godan-verb transitive',
+    '',
+    'くださいません くださいました - - - - - くだされば くださったら',
+  ],
+  [
+    '開く あく',
+    'godan-verb intransitive',
+    'involuntary',
+    '開きません 開きました - - - - - 開けば 開いたら',
+  ],
+  [
+    '驚く おどろく',
+    'godan-verb intransitive',
+    'involuntary with-causative',
+    '驚きません 驚きました - - - 驚かせる - 驚けば 驚いたら',
+  ],
+  ['いい', 'i-adjective', '', '- - - - - - - よければ よかったら'],
+  ['静か しずか', 'na-adjective', 'no-conditional', '静かじゃありません 静かでした - - - - - - -'],
+  ['かなり', 'na-adjective', 'none', '- - - - - - - - -'],
+])('gives %s (%s %s) the further forms that are in use', (spelling, labels, rules, expected) => {
+  const partOfSpeech = labels.split(' ') as PartOfSpeech[];
+  const forms = inflect(word(spelling, { partOfSpeech, forms: rules.split(' ') as FormRule[] }));
+  const shown = FURTHER.map((name) => forms.find(({ form }) => form === name)?.written ?? '-');
+  expect(shown.join(' ')).toBe(expected);
+});
+
+it("has a table for each label that inflects, the plain form's first", () => {
+  const worry = labelled('心配 しんぱい', 'na-adjective', 'noun', 'suru-verb', 'transitive');
+  const tables = formTables({ ...worry, plainForm: '心配する' });
+  expect(tables.map(({ forms }) => forms[0]?.written)).toEqual(['心配する', '心配だ']);
+  expect(cardForms(worry)).toMatchObject({ polite: { reading: 'しんぱいです' } });
+  expect(cardForms(labelled('本 ほん', 'noun'))).toEqual({});
+});
+
+it('puts particles before the plain form', () => {
+  const marry = labelled('結婚 けっこん', 'noun', 'suru-verb', 'intransitive');
+  expect(particlePhrases({ ...marry, particles: ['〜と'] })).toEqual([
+    { written: '〜と結婚する', reading: '〜とけっこんする' },
+  ]);
 });
 
 it('changes a regular word and its reading in the same way', () => {
@@ -120,7 +210,7 @@ it('changes a regular word and its reading in the same way', () => {
   fc.assert(
     fc.property(anyKanji, anyKana, anyEnding, (kanji, sound, [ending, label]) => {
       const forms = inflect(labelled(`${kanji}${ending} ${sound}${ending}`, label));
-      expect(new Set(forms.map(({ written }) => written)).size).toBe(FORMS.length);
+      expect(new Set(forms.map(({ written }) => written)).size).toBe(forms.length);
       for (const { written, reading } of forms) expect(written.replace(kanji, sound)).toBe(reading);
     }),
     SEEDED,

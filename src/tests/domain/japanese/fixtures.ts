@@ -5,12 +5,16 @@ import { wordRomaji } from '@/domain/japanese/romaji';
 
 export const SEEDED = { seed: 20_270_106, numRuns: 300 };
 
-const example = { exampleJa: 'あ。', exampleRuby: '*あ*。', exampleEn: 'Ah.' };
+export const shownBy = (ruby: string): Pick<VocabItem, 'examples'> => ({
+  examples: [{ ruby, translation: 'Ah.' }],
+});
+const example = shownBy('*あ*。');
 
 /** `spelling` is a word and its reading, or a word in kana. */
 export function word(spelling: string, fields: Partial<VocabItem> = {}): VocabItem {
   const [written = '', kana = written] = spelling.split(' ');
   return {
+    kind: 'vocab',
     id: spelling,
     level: 'N5',
     kanji: written === kana ? undefined : written,
@@ -27,6 +31,7 @@ export const labelled = (spelling: string, ...partOfSpeech: PartOfSpeech[]): Voc
   word(spelling, { partOfSpeech });
 
 export const pattern = (text: string, patternKana: string, meaning = '-'): GrammarItem => ({
+  kind: 'grammar',
   id: text,
   level: 'N4',
   pattern: text,
@@ -37,6 +42,8 @@ export const pattern = (text: string, patternKana: string, meaning = '-'): Gramm
 });
 
 export const kana = (char: string, romaji: string): KanaItem => ({
+  kind: 'kana',
+  examples: [],
   id: char,
   script: 'hiragana',
   char,

@@ -10,7 +10,7 @@ import {
   textOf,
 } from '@/domain/japanese/ruby';
 
-import { anyKana, anyKanji, SEEDED, word } from './fixtures';
+import { anyKana, anyKanji, SEEDED, shownBy, word } from './fixtures';
 
 const annotate = (segments: RubySegment[]) =>
   segments.map(({ text, reading }) => (reading ? `${text}[${reading}]` : text)).join('');
@@ -117,11 +117,13 @@ describe('itemRuby, when the reading fits in two ways', () => {
     ['物の怪 もののけ', '*物[もの] の 怪[け]* が 出[で]る。', '物[もの]の怪[け]'],
     ['左利き用 ひだりききよう', '*左利[ひだりき]き用[よう]* だ。', '左利[ひだりき]き用[よう]'],
   ])('reads %s as its example does', (spelling, exampleRuby, expected) => {
-    expect(annotate(itemRuby(word(spelling, { exampleRuby })))).toBe(expected);
+    expect(annotate(itemRuby(word(spelling, shownBy(exampleRuby))))).toBe(expected);
   });
 
   it('reads the word as a whole if the example marks neither way', () => {
     const exampleRuby = '物[も]の怪[のけ] と *あれ*。';
-    expect(annotate(itemRuby(word('物の怪 もののけ', { exampleRuby })))).toBe('物の怪[もののけ]');
+    expect(annotate(itemRuby(word('物の怪 もののけ', shownBy(exampleRuby))))).toBe(
+      '物の怪[もののけ]',
+    );
   });
 });

@@ -25,5 +25,5 @@ it.each([
   ['三[みっ]*日[か]* 休[やす]む。', 'みっか休む。'],
   ['あの 方[かた] は *パン* が 好[す]き だ。', 'あのかたはパンが好きだ。'],
 ])('speaks the example %s', (exampleRuby, spoken) => {
-  expect(spokenSentence(word('あ', { exampleRuby }))).toBe(spoken);
+  expect(spokenSentence({ ruby: exampleRuby, translation: '' })).toBe(spoken);
 });

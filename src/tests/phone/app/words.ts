@@ -1,7 +1,6 @@
-import type { DeckFile } from '@/domain/content/decks';
-import type { VocabItem } from '@/domain/content/items';
+import type { VocabRecord, DeckFile } from '@/domain/content/decks';
 
-const noun = (meaning: string, kanji: string, kana: string, romaji: string): VocabItem => ({
+const noun = (meaning: string, kanji: string, kana: string, romaji: string): VocabRecord => ({
   id: meaning,
   level: 'N5',
   kanji,
