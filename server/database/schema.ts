@@ -59,6 +59,7 @@ export const reviewLogs = pgTable(
     reviewedAt: instant().notNull(),
     utcOffsetMin: smallint().notNull(),
     deviceId: text().notNull(),
+    checked: boolean(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
@@ -82,6 +83,7 @@ export const cardStates = pgTable(
     lastReview: instant().notNull(),
     due: instant().notNull(),
     updatedAt: instant().notNull(),
+    checked: boolean(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.itemId] }),

@@ -11,10 +11,13 @@ import { bookmarks, cardStates, reviewLogs } from '../database/schema';
 /** The tables whose rows take revisions, and so sync. */
 export type RecordTable =
   typeof reviewLogs | typeof cardStates | typeof studyDays | typeof bookmarks;
-export type RecordOf<Table extends RecordTable> = Omit<
-  Table['$inferSelect'],
-  'userId' | 'revision'
->;
+/** A column that is null is left out, as its field is optional. */
+export type RecordOf<Table extends RecordTable> = {
+  [Key in keyof Omit<Table['$inferInsert'], 'userId' | 'revision'>]: Exclude<
+    Table['$inferInsert'][Key],
+    null
+  >;
+};
 
 /** A row as the domain's record. As one JSON value, it decodes much faster than by column. */
 export function recordOf<Table extends RecordTable>(table: Table): SQL<RecordOf<Table>> {
@@ -22,7 +25,7 @@ export function recordOf<Table extends RecordTable>(table: Table): SQL<RecordOf<
   const fields = Object.entries(columns).map(
     ([key, column]) => sql`${column} as ${sql.identifier(key)}`,
   );
-  return sql`(select row_to_json(fields) from (select ${sql.join(fields, sql`, `)}) fields)`;
+  return sql`(select json_strip_nulls(row_to_json(fields)) from (select ${sql.join(fields, sql`, `)}) fields)`;
 }
 
 /**

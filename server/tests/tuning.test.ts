@@ -19,6 +19,8 @@ import {
   type Tuning,
   UNTUNED,
 } from '@/domain/scheduling/records';
+import { isMastered } from '@/domain/study/progress';
+import { tuningChange } from '@/domain/study/tuningChange';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { fitJobs } from '../database/schema';
@@ -146,22 +148,20 @@ describe.each(DATABASES)('tuning on %s', (kind) => {
     await expectCardsToFollow(learner, (await tuningOf(learner)).weights);
   });
 
-  const asTheDefaultsExpect = (word: number): Rating => (word % 6 ? HARD : AGAIN);
-
-  it('dates a fit that keeps the defaults, and sends no cards', async () => {
-    const learner = await learnerWith(wordsTested(0, TESTS_NEEDED_TO_TUNE, asTheDefaultsExpect));
-    const { cursor } = await learner.api.getChanges(null);
-    expect(await turnOn(learner)).toEqual({ weights: null, fittedAt: START });
-    expect((await learner.api.getChanges(cursor)).cards).toEqual([]);
-  });
-
-  it('returns to the defaults when a later fit no longer beats them', async () => {
+  it('says what each fit changed, against the schedule that it replaced', async () => {
     const learner = await learnerWith();
-    expect((await turnOn(learner)).weights).not.toBeNull();
-    await upload(learner, wordsTested(1000, 1250, asTheDefaultsExpect));
+    const standard = await allCards(learner.api);
+    const { change } = await turnOn(learner);
+    const tuned = await allCards(learner.api);
+    expect(change).toEqual(tuningChange(standard, tuned));
+    expect(change!.mastered).toEqual({ before: 0, after: tuned.filter(isMastered).length });
+
+    const oftenMissed = (word: number): Rating => (word % 3 ? HARD : AGAIN);
+    await upload(learner, wordsTested(1000, 1250, oftenMissed));
     await settled(learner);
-    expect((await tuningOf(learner)).weights).toBeNull();
-    await expectCardsToFollow(learner, null);
+    const { intervalDays } = (await tuningOf(learner)).change!;
+    expect(intervalDays.before).toBe(change!.intervalDays.after);
+    expect(intervalDays.after).toBeLessThan(intervalDays.before);
   });
 
   describe('while a fit is under way', () => {

@@ -2,16 +2,17 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import type { Weights } from '@/domain/scheduling/memoryModel';
-import type { CardState } from '@/domain/scheduling/records';
+import type { CardState, TuningChange } from '@/domain/scheduling/records';
 import type { Answer } from '@/domain/scheduling/replay';
 
-/** Pages of answers, then the word to begin. */
-export type FitMessage = Answer[] | 'fit';
+/** Pages of answers, then the weights that the fit replaces, which is the word to begin. */
+export type FitMessage = Answer[] | { replaces: Weights | null };
 
 export interface Fit {
   weights: Weights | null;
   /** Every card, replayed with those weights. */
   cards: CardState[];
+  change: TuningChange;
 }
 
 /** A thread does not inherit tsx from its parent, so one started from the sources loads its own. */
@@ -27,6 +28,7 @@ function startWorker(file: string): Worker {
 export async function fitInThread(
   workerFile: string,
   pages: AsyncIterable<Answer[]>,
+  replaces: Weights | null,
   signal: AbortSignal,
 ): Promise<Fit> {
   const worker = startWorker(workerFile);
@@ -38,7 +40,7 @@ export async function fitInThread(
       signal.throwIfAborted();
       worker.postMessage(page satisfies FitMessage);
     }
-    worker.postMessage('fit' satisfies FitMessage);
+    worker.postMessage({ replaces } satisfies FitMessage);
     const [fit] = await reply;
     return fit;
   } finally {

@@ -3,6 +3,7 @@ import { parentPort } from 'node:worker_threads';
 
 import { fitWeights } from '@/domain/scheduling/fitWeights';
 import type { Answer } from '@/domain/scheduling/replay';
+import { tuningChange } from '@/domain/study/tuningChange';
 
 import type { Fit, FitMessage } from './fitThread';
 import { replayAll } from './replayAll';
@@ -10,7 +11,9 @@ import { replayAll } from './replayAll';
 const answers: Answer[] = [];
 
 parentPort?.on('message', (message: FitMessage) => {
-  if (message !== 'fit') return void answers.push(...message);
+  if (Array.isArray(message)) return void answers.push(...message);
   const weights = fitWeights(answers);
-  parentPort?.postMessage({ weights, cards: replayAll(answers, weights) } satisfies Fit);
+  const cards = replayAll(answers, weights);
+  const change = tuningChange(replayAll(answers, message.replaces), cards);
+  parentPort?.postMessage({ weights, cards, change } satisfies Fit);
 });

@@ -31,15 +31,17 @@ export async function runFit(
   signal: AbortSignal,
 ): Promise<void> {
   const { userId } = claim;
-  const { revision, tests } = await readAccount(db, userId, async (account) => ({
+  const { revision, replaces, tests } = await readAccount(db, userId, async (account) => ({
     revision: account.revision,
+    replaces: account.tuning.weights,
     tests: await recallTestsOf(account.tx, userId),
   }));
-  const { weights, cards } = await fitInThread(fitWorkerFile, answerPages(db, userId), signal);
+  const pages = answerPages(db, userId);
+  const { weights, cards, change } = await fitInThread(fitWorkerFile, pages, replaces, signal);
 
   await writeAccount(db, userId, now(), async (account) => {
     if (!(await finishJob(account.tx, claim, tests))) return;
-    const tuning = { weights: weights && [...weights], fittedAt: account.now };
+    const tuning = { weights: weights && [...weights], fittedAt: account.now, change };
     await reschedule(account, tuning, { cards, revision });
     await queueIfDue(account);
   });

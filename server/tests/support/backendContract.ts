@@ -38,6 +38,24 @@ export function backendContract(subject: Subject): void {
     api = await device(email);
   });
 
+  it('keeps the mark of a check on its log and its card, and adds none to others', async () => {
+    const logs = [aLog({ checked: true }), aLog({ reviewedAt: START + MINUTE })];
+    for (const log of logs) await api.uploadReviews([log]);
+    expect(await allLogs(api)).toEqual(logs);
+    expect(await allCards(api)).toEqual([{ ...replay(logs), checked: true }]);
+  });
+
+  it('keeps the exam date through settings sent without one, and refuses a day that is none', async () => {
+    const { examDate, ...asIn101 } = DEFAULT_SETTINGS;
+    await api.putSettings({ examDate: '2027-07-04', updatedAt: 1 });
+    const kept = await api.putSettings({ ...asIn101, dailyNewLimit: 5, updatedAt: 2 });
+    expect(kept).toMatchObject({ examDate: '2027-07-04', dailyNewLimit: 5 });
+    await expect(api.putSettings({ examDate: '2027-02-30', updatedAt: 3 })).rejects.toMatchObject(
+      refused,
+    );
+    expect(await api.putSettings({ examDate: null, updatedAt: 4 })).toMatchObject({ examDate });
+  });
+
   describe('sessions', () => {
     it('finds one account whatever the letter case and outer spaces', async () => {
       const { user } = await openSession(email);

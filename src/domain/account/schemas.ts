@@ -33,6 +33,7 @@ export const settingsSchema = z.object({
   widgetIntervalMin: z.literal(WIDGET_INTERVALS_MIN),
   widgetStyle: z.enum(WIDGET_STYLES),
   tuneToMemory: z.boolean(),
+  examDate: z.iso.date().nullable(),
   updatedAt: instantSchema,
 });
 

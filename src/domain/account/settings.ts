@@ -21,6 +21,7 @@ export const DEFAULT_SETTINGS: Settings = {
   widgetIntervalMin: 60,
   widgetStyle: 'meaning',
   tuneToMemory: false,
+  examDate: null,
   updatedAt: 0,
 };
 

@@ -7,7 +7,6 @@ import {
   DUE_HOUR,
   intervalDays,
   MAX_INTERVAL_DAYS,
-  replay,
   stepCard,
   unseenCard,
 } from './replay';
@@ -47,15 +46,4 @@ export function recallOverTime(
       return { time, recall: retrievability(after, time) };
     });
   });
-}
-
-/** The middle one of the intervals that these items' histories lead to under `weights`. */
-export function typicalIntervalDays(
-  histories: readonly (readonly Answer[])[],
-  weights: Weights | null,
-): number {
-  const days = histories
-    .map((logs) => intervalDays(replay(logs, weights).stability))
-    .sort((a, b) => a - b);
-  return days[Math.floor(days.length / 2)] ?? 0;
 }

@@ -50,7 +50,7 @@ function candidateAt(sample: RecallSample, offsets: Offsets): Candidate {
 function bowlAround(sample: RecallSample, { offsets, chances }: Candidate): Bowl {
   const spreads = chances.map((chance) => Math.sqrt(chance * (1 - chance)));
   const errors = chances.map(
-    (chance, test) => (chance - Number(sample.tests[test]!.recalled)) / spreads[test]!,
+    (chance, test) => (chance - Number(sample.recalled[test])) / spreads[test]!,
   );
   const effects = offsets.map((_, nudged) => {
     const moved = offsets.map((offset, index) => (index === nudged ? offset + NUDGE : offset));

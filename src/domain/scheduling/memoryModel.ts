@@ -1,5 +1,6 @@
 import { FSRS4Algorithm, FSRS4_MODEL_BOUNDS, forgettingCurve } from 'ts-fsrs/models/fsrs-4';
 
+import { memoize } from '@/domain/memoize';
 import { DAY, HOUR } from '@/domain/time';
 
 import type { CardState } from './records';
@@ -18,9 +19,10 @@ export const TESTS_NEEDED_TO_TUNE = 1000;
 
 const BOUNDS = { ...FSRS4_MODEL_BOUNDS, sMin: 0.1 };
 const defaultModel = new FSRS4Algorithm([...DEFAULT_WEIGHTS], BOUNDS);
+const tunedModel = memoize((weights: Weights) => new FSRS4Algorithm([...weights], BOUNDS));
 
 export function memoryModel(weights?: Weights | null): FSRS4Algorithm {
-  return weights ? new FSRS4Algorithm([...weights], BOUNDS) : defaultModel;
+  return weights ? tunedModel(weights) : defaultModel;
 }
 
 /** The chance of recalling the card at `now`. */

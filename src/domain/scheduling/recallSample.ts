@@ -7,26 +7,21 @@ import { type Answer, inReplayOrder, stepThrough, unseenCard } from './replay';
 /** One item's answers, in replay order. */
 export type History = readonly Answer[];
 
-export interface RecallTest {
-  reviewedAt: number;
-  recalled: boolean;
-}
-
-/** Whole histories, and the tests of memory within them in the same order. */
+/** Whole histories, and whether each test of memory within them was passed, in the same order. */
 export interface RecallSample {
   histories: readonly History[];
-  tests: readonly RecallTest[];
+  recalled: readonly boolean[];
 }
 
 /** No answer is certain, or one slip of the thumb could outweigh a thousand answers. */
 const LEAST_CHANCE = 1e-4;
 
-function isRecallTest(answer: Answer, index: number, history: History): boolean {
+export function isRecallTest(answer: Answer, index: number, history: History): boolean {
   return index > 0 && answer.reviewedAt - history[index - 1]!.reviewedAt >= RECALL_TEST_GAP;
 }
 
 /** Ordered by item, so that nothing depends on the order of `logs`. */
-export function historiesOf(logs: readonly Answer[]): History[] {
+export function historiesOf<Log extends Answer>(logs: readonly Log[]): Log[][] {
   const byItem = groupBy(logs, itemIdOf);
   return [...byItem.keys()].sort().map((itemId) => inReplayOrder(byItem.get(itemId)!));
 }
@@ -57,16 +52,19 @@ export function thinned(histories: readonly History[], maxAnswers: number): Hist
 }
 
 export function sampleOf(histories: readonly History[]): RecallSample {
-  const tests = histories
+  const recalled = histories
     .flatMap((history) => history.filter(isRecallTest))
-    .map(({ reviewedAt, rating }) => ({ reviewedAt, recalled: rating !== AGAIN }));
-  return { histories, tests };
+    .map(({ rating }) => rating !== AGAIN);
+  return { histories, recalled };
 }
 
 /** The chance of recall that `weights` give each test, knowing only the answers before it. */
-export function predictRecall({ histories, tests }: RecallSample, weights: Weights): Float64Array {
+export function predictRecall(
+  { histories, recalled }: RecallSample,
+  weights: Weights,
+): Float64Array {
   const unseen = unseenCard('');
-  const chances = new Float64Array(tests.length);
+  const chances = new Float64Array(recalled.length);
   let count = 0;
   for (const history of histories) {
     stepThrough(unseen, history, weights, (chance, index) => {
@@ -79,9 +77,9 @@ export function predictRecall({ histories, tests }: RecallSample, weights: Weigh
 }
 
 /** The log loss of each test. */
-export function surprises({ tests }: RecallSample, chances: Float64Array): number[] {
-  return tests.map(({ recalled }, index) => {
+export function surprises({ recalled }: RecallSample, chances: Float64Array): number[] {
+  return recalled.map((wasRecalled, index) => {
     const chance = chances[index]!;
-    return -Math.log(recalled ? chance : 1 - chance);
+    return -Math.log(wasRecalled ? chance : 1 - chance);
   });
 }

@@ -22,4 +22,5 @@ export type CardState = z.infer<typeof cardStateSchema>;
 export type StudyDay = z.infer<typeof studyDaySchema>;
 
 export type Tuning = z.infer<typeof tuningSchema>;
+export type TuningChange = NonNullable<Tuning['change']>;
 export const UNTUNED: Tuning = { weights: null, fittedAt: null };

@@ -8,7 +8,7 @@ export const MAX_INTERVAL_DAYS = 365;
 export const DUE_HOUR = 4;
 
 /** The part of a log that the schedule depends on. */
-export type Answer = Pick<ReviewLog, 'id' | 'itemId' | 'rating' | 'reviewedAt' | 'utcOffsetMin'>;
+export type Answer = Omit<ReviewLog, 'responseMs' | 'flipped' | 'deviceId'>;
 
 export function unseenCard(itemId: string): CardState {
   return {
@@ -41,7 +41,10 @@ export function intervalDays(stability: number): number {
 function dueAfter(answer: Answer, state: CardState['state'], stability: number): number {
   if (answer.rating === AGAIN) return answer.reviewedAt + RELEARN_DELAY;
   const days = state === 'learning' && answer.rating === GOOD ? 1 : intervalDays(stability);
-  return (localDayNumber(answer) + days) * DAY + DUE_HOUR * HOUR - answer.utcOffsetMin * MINUTE;
+  const midnight = localDayNumber(answer) * DAY - answer.utcOffsetMin * MINUTE;
+  // Someone who studies before the hour at which cards come due would always meet them a day late.
+  const isAtNight = answer.reviewedAt - midnight < DUE_HOUR * HOUR;
+  return midnight + days * DAY + (isAtNight ? 0 : DUE_HOUR * HOUR);
 }
 
 /**
@@ -80,7 +83,7 @@ export function stepThrough(
     state = missed ? 'relearning' : state === 'new' ? 'learning' : 'review';
     lastReview = reviewedAt;
   }
-  return {
+  const after: CardState = {
     ...card,
     stability,
     difficulty,
@@ -92,6 +95,8 @@ export function stepThrough(
     due: dueAfter(answers[count - 1]!, state, stability),
     updatedAt: lastReview,
   };
+  if (card.state === 'new' && answers[0]!.checked) after.checked = true;
+  return after;
 }
 
 /** The card after one more answer, which must not be older than its last. */

@@ -17,6 +17,8 @@ export const reviewLogSchema = z.object({
   /** Minutes east of UTC where the answer was given, so that replay needs no time zone. */
   utcOffsetMin: z.int().min(-840).max(840),
   deviceId: idSchema,
+  /** Given in a check of words already known. */
+  checked: z.boolean().optional(),
 });
 
 export const cardStateSchema = z.object({
@@ -31,6 +33,8 @@ export const cardStateSchema = z.object({
   lastReview: z.int(),
   due: z.int(),
   updatedAt: z.int(),
+  /** First answered in a check, so it counts against no day's limit. */
+  checked: z.boolean().optional(),
 });
 
 export const studyDaySchema = z.object({
@@ -41,9 +45,12 @@ export const studyDaySchema = z.object({
   recalled: z.int(),
 });
 
+const beforeAndAfter = z.object({ before: z.int(), after: z.int() });
+
 export const tuningSchema = z.object({
   /** The learner's own FSRS weights; null while the defaults apply. */
   weights: z.array(z.number()).length(17).nullable(),
-  /** When a fit last ran, whether or not it beat the defaults. */
   fittedAt: z.int().nullable(),
+  /** What the last fit did to the cards: how many are mastered, and their median interval. */
+  change: z.object({ mastered: beforeAndAfter, intervalDays: beforeAndAfter }).optional(),
 });

@@ -6,6 +6,7 @@ import { type Answer, localDayNumber } from './replay';
 
 export const dateOfDayNumber = (day: number): string =>
   new Date(day * DAY).toISOString().slice(0, 10);
+export const dayNumberOfDate = (date: string): number => Date.parse(date) / DAY;
 export const studyDateOf = (answer: Answer): string => dateOfDayNumber(localDayNumber(answer));
 export const emptyDay = (date: string): StudyDay => ({
   date,

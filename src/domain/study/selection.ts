@@ -3,13 +3,16 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Settings } from '@/domain/account/settings';
 import { itemIdOf } from '@/domain/collections';
-import { type Level, LEVELS } from '@/domain/content/levels';
-import { deckByItem, decksOfLevel, isLevelInstalled, type Shelf } from '@/domain/content/shelf';
+import type { Level } from '@/domain/content/levels';
+import { deckByItem, type Shelf } from '@/domain/content/shelf';
 import { retrievability } from '@/domain/scheduling/memoryModel';
 import type { CardState } from '@/domain/scheduling/records';
 
+import { dailyRank } from './dailyRank';
 import type { LearnerData } from './learnerData';
+import { dayNumberAt } from './progress';
 import { scheduleOf } from './schedule';
+import { nextNewItems } from './teachingOrder';
 
 export const ROUND_SIZE = 20;
 
@@ -24,6 +27,8 @@ export interface Workload {
   due: CardState[];
   /** How many are due now in each level that is not on the device. */
   dueElsewhere: Map<Level, number>;
+  /** New cards that have counted against today's limit. */
+  startedToday: number;
   /** The new cards still allowed today, in teaching order. */
   fresh: string[];
   /** When the next card that is not yet due will be, and how many more come today. */
@@ -33,33 +38,6 @@ export interface Workload {
 
 export function poolOf(data: LearnerData): StudyPool {
   return { cards: scheduleOf(data).cards, shelf: data.shelf, settings: data.profile.settings };
-}
-
-/**
- * A level's unseen items, its decks merged by how far through each an item is. That spreads
- * grammar among the words.
- */
-function unseenIn(decks: Shelf, cards: StudyPool['cards'], limit: number): string[] {
-  const unseen: { itemId: string; position: number }[] = [];
-  for (const { itemIds } of decks) {
-    const enough = unseen.length + limit;
-    itemIds.some((itemId, index) => {
-      if (!cards.has(itemId)) unseen.push({ itemId, position: (index + 0.5) / itemIds.length });
-      return unseen.length >= enough;
-    });
-  }
-  return unseen.sort((a, b) => a.position - b.position).map(itemIdOf);
-}
-
-function freshItems({ cards, shelf, settings }: StudyPool, allowance: number): string[] {
-  // An item that has moved to another deck is in both until both are updated.
-  const fresh = new Set<string>();
-  for (const level of LEVELS) {
-    if (fresh.size >= allowance) break;
-    if (!settings.activeLevels.includes(level) || !isLevelInstalled(shelf, level)) continue;
-    for (const itemId of unseenIn(decksOfLevel(shelf, level), cards, allowance)) fresh.add(itemId);
-  }
-  return [...fresh].slice(0, allowance);
 }
 
 export function workloadAt(pool: StudyPool, now: number): Workload {
@@ -75,27 +53,35 @@ export function workloadAt(pool: StudyPool, now: number): Workload {
   pool.cards.forEach((card) => {
     const deck = decks.get(card.itemId);
     if (!deck) return;
-    if (card.firstReview >= today && card.firstReview < tomorrow) startedToday++;
+    if (card.firstReview >= today && card.firstReview < tomorrow && !card.checked) startedToday++;
     if (card.due > now) {
       nextDue = Math.min(nextDue ?? card.due, card.due);
       if (card.due < tomorrow) laterToday++;
     } else if (deck.installed) due.push(card);
     else dueElsewhere.set(deck.latest.level, (dueElsewhere.get(deck.latest.level) ?? 0) + 1);
   });
-  const fresh = freshItems(pool, pool.settings.dailyNewLimit - startedToday);
-  return { due, dueElsewhere, fresh, nextDue, laterToday };
+  const fresh = nextNewItems(pool, Math.max(0, pool.settings.dailyNewLimit - startedToday));
+  return { due, dueElsewhere, startedToday, fresh, nextDue, laterToday };
 }
 
-/** Due cards, least likely to be recalled first, then new ones. */
+/**
+ * Due cards, least likely to be recalled first, then new ones. Within one whole percent the order
+ * changes daily, so that no word is known by its neighbour.
+ */
 export function pickRound(pool: StudyPool, now: number): string[] {
   const { due, fresh } = workloadAt(pool, now);
-  const recalls = new Float64Array(due.map((card) => retrievability(card, now)));
+  const today = dayNumberAt(now);
+  const percents = new Uint8Array(due.map((card) => Math.round(100 * retrievability(card, now))));
   // Sorting bare numbers is quick, and spares sorting a backlog of thousands of cards.
-  const highest = recalls.slice().sort()[ROUND_SIZE - 1] ?? 1;
-  const reviews = due
-    .filter((_, index) => (recalls[index] as number) <= highest)
-    .map((card) => ({ itemId: card.itemId, recall: retrievability(card, now) }))
-    .sort((a, b) => a.recall - b.recall || (a.itemId < b.itemId ? -1 : 1))
+  const highest = percents.slice().sort()[ROUND_SIZE - 1] ?? 100;
+  const candidates: { itemId: string; place: number }[] = [];
+  percents.forEach((percent, index) => {
+    if (percent > highest) return;
+    const { itemId } = due[index]!;
+    candidates.push({ itemId, place: percent + dailyRank(itemId, today) });
+  });
+  const reviews = candidates
+    .sort((a, b) => a.place - b.place || (a.itemId < b.itemId ? -1 : 1))
     .slice(0, ROUND_SIZE)
     .map(itemIdOf);
   return [...reviews, ...fresh].slice(0, ROUND_SIZE);

@@ -16,7 +16,7 @@ export function parseList<Row>(text: string | null | undefined): Row[] | null {
   }
 }
 
-type CardRow = [string, number, number, number, number, number, number, number, number];
+type CardRow = [string, number, number, number, number, number, number, number, number, 1?];
 
 export function encodeCards(cards: readonly CardState[]): string {
   return JSON.stringify(
@@ -30,6 +30,7 @@ export function encodeCards(cards: readonly CardState[]): string {
       card.firstReview,
       card.lastReview,
       card.due,
+      ...(card.checked ? ([1] as const) : ([] as const)),
     ]),
   );
 }
@@ -64,7 +65,7 @@ export function decodeCards(text: string | null | undefined): CardState[] | null
       )
     )
       return null;
-    cards.push({
+    const card: CardState = {
       itemId,
       stability,
       difficulty,
@@ -75,7 +76,9 @@ export function decodeCards(text: string | null | undefined): CardState[] | null
       lastReview,
       due,
       updatedAt: lastReview,
-    });
+    };
+    if (row[9]) card.checked = true;
+    cards.push(card);
   }
   return cards;
 }
@@ -90,13 +93,14 @@ export function encodeLog(log: ReviewLog): string {
     log.reviewedAt,
     log.utcOffsetMin,
     log.deviceId,
+    ...(log.checked ? [1] : []),
   ].join(' ');
 }
 
 /** Leaves out lines that are damaged. */
 export function decodeLogs(lines: readonly (string | null | undefined)[]): ReviewLog[] {
   return lines.flatMap((line) => {
-    const [id, itemId, rating, responseMs, flipped, reviewedAt, utcOffsetMin, deviceId] =
+    const [id, itemId, rating, responseMs, flipped, reviewedAt, utcOffsetMin, deviceId, checked] =
       line?.split(' ') ?? [];
     if (!id || !itemId || !deviceId || !RATINGS.includes(Number(rating) as Rating)) return [];
     return {
@@ -108,6 +112,7 @@ export function decodeLogs(lines: readonly (string | null | undefined)[]): Revie
       reviewedAt: Number(reviewedAt),
       utcOffsetMin: Number(utcOffsetMin),
       deviceId,
+      ...(checked && { checked: true }),
     };
   });
 }

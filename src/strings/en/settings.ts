@@ -1,4 +1,8 @@
-import { count } from './format';
+import { count, number } from './format';
+
+type Change = { before: number; after: number };
+const formerly = ({ before, after }: Change): string =>
+  before === after ? 'as before' : `${after > before ? 'up' : 'down'} from ${number(before)}`;
 
 export const settings = {
   title: 'Settings',
@@ -14,11 +18,13 @@ export const settings = {
     `Needs ${count(answers, 'more review')} of due cards. Until then the standard schedule applies.`,
   tuneWaiting: 'Your schedule will be tuned shortly after the next sync.',
   tuneRestoring: 'The standard schedule returns at the next sync.',
-  tuneKept: (date: string): string =>
-    `Checked on ${date}: tuning would not clearly beat the standard schedule, so that stays.`,
   tuned: (date: string): string => `Last tuned on ${date}.`,
-  tunedGap: (days: number, standard: number): string =>
-    `A typical card of yours now waits ${count(days, 'day')} between reviews${days === standard ? ', as before' : `, against ${standard} on the standard schedule`}.`,
+  tuningChange: ({
+    intervalDays: days,
+    mastered,
+  }: Record<'intervalDays' | 'mastered', Change>): string =>
+    `A typical card’s wait between reviews became ${count(days.after, 'day')}, ${formerly(days)}. ` +
+    `Mastery follows the schedule: ${count(mastered.after, 'card')} mastered, ${formerly(mastered)}.`,
 
   reminder: 'Reminder',
   reminderSwitch: 'Daily reminder',

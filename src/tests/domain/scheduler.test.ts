@@ -10,7 +10,7 @@ import {
 } from '@/domain/scheduling';
 import { dueReason, recallOverTime } from '@/domain/scheduling/explain';
 import { AGAIN, EASY, GOOD, HARD, RATINGS } from '@/domain/scheduling/records';
-import { localDayNumber, stepCard, unseenCard } from '@/domain/scheduling/replay';
+import { intervalDays, localDayNumber, stepCard, unseenCard } from '@/domain/scheduling/replay';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 const SEEDED = { seed: 2027, numRuns: 300 };
@@ -70,6 +70,32 @@ describe('replay', () => {
         due: tokyo(due),
       });
     });
+  });
+
+  it.each([
+    ['03-01 00:00', '03-02 00:00'],
+    ['03-01 00:30', '03-02 00:00'],
+    ['03-01 03:59', '03-02 00:00'],
+    ['03-01 04:00', '03-02 04:00'],
+    ['03-01 23:59', '03-02 04:00'],
+  ])('makes a day from %s end at %s', (answered, due) => {
+    const card = replay([answer(GOOD, tokyo(answered))]);
+    expect(card.due).toBe(tokyo(due));
+    expect(dueReason(card)).toEqual({ kind: 'firstGood' });
+  });
+
+  it('has every card there at the hour at which it was answered', () => {
+    const onTime = fc.property(anyHistory, (logs) => {
+      const { due, lastReview, stability } = replay(logs);
+      expect(due).toBeLessThanOrEqual(lastReview + intervalDays(stability) * DAY);
+    });
+    fc.assert(onTime, SEEDED);
+  });
+
+  it('marks a card as checked by its first answer alone', () => {
+    const checked = (reviewedAt: number) => ({ ...answer(EASY, reviewedAt), checked: true });
+    expect(replay([answer(AGAIN, 9 * DAY), checked(DAY)]).checked).toBe(true);
+    expect(replay([answer(AGAIN, HOUR), checked(DAY)]).checked).toBeUndefined();
   });
 
   it('agrees with fsrs.js, apart from the cap on Again and the bounds', () => {

@@ -175,14 +175,17 @@ describe('what is offered', () => {
 describe('days', () => {
   it('are still the same day in Berlin at 23:28 when summer time ends', async () => {
     phone = await Phone.signedIn(undefined, new TestClock(Date.parse('2027-10-31T00:10+02:00')));
-    await phone.study(10);
+    await phone.study(4);
+    phone.clock.set(Date.parse('2027-10-31T04:10+01:00'));
+    await phone.study(6);
     phone.clock.set(Date.parse('2027-10-31T23:28+01:00'));
     expect(phone.home).toMatchObject({ fresh: [], doneToday: 10, streak: 1 });
+    // Cards answered at night are due at midnight by summer time, which is 23:00 by winter time.
     expect(
       forecastAt(poolOf(phone.data), phone.clock.now())
         .map(({ count }) => count)
         .slice(0, 3),
-    ).toEqual([0, 10, 0]);
+    ).toEqual([4, 6, 0]);
   });
 
   it("reset the limit at Tokyo's midnight after a flight from Berlin", async () => {

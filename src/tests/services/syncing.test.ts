@@ -2,7 +2,7 @@ import { unlockedUntil } from '@/domain/account/entitlement';
 import { levelDownload } from '@/domain/content/shelf';
 import { DEFAULT_WEIGHTS } from '@/domain/scheduling';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
-import { tuningEffect, tuningStatus } from '@/features/settings/services/tuningStatus';
+import { tuningStatus } from '@/features/settings/services/tuningStatus';
 import { retryDelay } from '@/features/sync/services/syncRunner';
 
 import { aLog } from '../../../server/tests/support/fixtures';
@@ -157,8 +157,9 @@ describe('the account', () => {
       DEFAULT_WEIGHTS.map((weight, index) => (index === 2 ? 9 : weight)),
     );
     await phone.sync();
-    expect(status()).toBe('Last tuned on 1 Mar 2027.');
-    expect(await tuningEffect(phone.account.learner)).toMatch(/9 days between reviews, against 2/);
+    expect(status()).toMatch(
+      /^Last tuned on 1 Mar 2027\. .* 9 days, up from 2\. .* 0 cards mastered, as before/,
+    );
   });
 });
 

@@ -12,6 +12,7 @@ import {
 } from '@/domain/scheduling/records';
 import { replay } from '@/domain/scheduling/replay';
 import { emptyDay } from '@/domain/scheduling/studyDays';
+import { tuningChange } from '@/domain/study/tuningChange';
 import type { ChangesPage, HistoryPage } from '@/domain/sync/api';
 import { cutPage, type Revised, revisionAfter } from '@/domain/sync/cursor';
 import { lastWrite } from '@/domain/sync/lastWrite';
@@ -101,10 +102,12 @@ export class FakeAccount implements ReviewLedger {
   }
 
   retune(weights: Weights | null, now: number): void {
-    this.tuning = { weights: weights && [...weights], fittedAt: now };
+    const before = this.cards.all();
     for (const logs of groupBy(this.logs.all(), itemIdOf).values()) {
       this.cards.put(replay(logs, weights));
     }
+    const change = tuningChange(before, this.cards.all());
+    this.tuning = { weights: weights && [...weights], fittedAt: now, change };
   }
 
   changesPage(since: string | null, size: number): ChangesPage {

@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { Copy } from '@/components/Copy';
 import { NumberRow } from '@/components/NumberRow';
 import { Panel } from '@/components/Panel';
@@ -7,8 +5,7 @@ import { Row } from '@/components/Row';
 import { SwitchRow } from '@/components/SwitchRow';
 import { MAX_DAILY_NEW } from '@/domain/account/settings';
 import { useSettings } from '@/features/settings/hooks/useSettings';
-import { tuningEffect, tuningStatus } from '@/features/settings/services/tuningStatus';
-import { useLearner, useLearnerReader } from '@/hooks/useLearner';
+import { tuningStatus } from '@/features/settings/services/tuningStatus';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
@@ -19,12 +16,6 @@ const text = strings.settings;
 export function StudySettings() {
   const [settings, change] = useSettings();
   const status = useLiveView(tuningStatus);
-  const learner = useLearnerReader();
-  const fit = useLearner(({ profile }) => profile.hasHistory && profile.tuning.fittedAt);
-  const effect = useQuery({
-    queryKey: ['tuningEffect', fit],
-    queryFn: () => tuningEffect(learner),
-  }).data;
   return (
     <Panel>
       <Row label={strings.home.activeLevels} detail={text.levelsDetail} />
@@ -47,7 +38,7 @@ export function StudySettings() {
         onChange={(tuneToMemory) => change({ tuneToMemory })}
       />
       <Copy variant="secondary" tone="muted" className="-mt-3">
-        {settings.tuneToMemory && effect ? `${status} ${effect}` : status}
+        {status}
       </Copy>
     </Panel>
   );
