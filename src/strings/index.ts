@@ -1,5 +1,6 @@
 import { account, paywall, renewal, welcome } from './en/account';
 import { browse, downloads } from './en/browse';
+import { check, flipping } from './en/check';
 import { common } from './en/common';
 import { item, memory } from './en/item';
 import { partsOfSpeech } from './en/partsOfSpeech';
@@ -11,8 +12,10 @@ import { when } from './en/when';
 export const strings = {
   account,
   browse,
+  check,
   common,
   downloads,
+  flipping,
   home,
   item,
   memory,

@@ -1,3 +1,4 @@
+import type { Level } from '@/domain/content/levels';
 import {
   AGAIN,
   type CardState,
@@ -27,6 +28,8 @@ export interface Round {
   /** Tells it from the next round, which may hold the same cards. */
   serial: number;
   itemIds: readonly string[];
+  /** The level, when the round is a check of what is already known. */
+  checkOf?: Level;
   /** In the order given. `turnsOf` derives the rest from them. */
   answers: readonly RoundAnswer[];
   /** How many answers are released for upload, and so can no longer be changed. */
@@ -45,10 +48,11 @@ export type RoundEvent =
   | { type: 'paused' | 'resumed'; pause: Pause };
 
 /** The timer waits for the screen to show the first card. */
-export function beginRound(serial: number, itemIds: readonly string[]): Round {
+export function beginRound(serial: number, itemIds: readonly string[], checkOf?: Level): Round {
   return {
     serial,
     itemIds,
+    checkOf,
     answers: [],
     released: 0,
     attempts: {},

@@ -1,6 +1,7 @@
 import type { Bookmark } from '@/domain/account/bookmarks';
 import type { Entitlement } from '@/domain/account/entitlement';
 import { DEFAULT_SETTINGS } from '@/domain/account/settings';
+import type { Level } from '@/domain/content/levels';
 import type { Shelf } from '@/domain/content/shelf';
 import {
   type CardState,
@@ -10,6 +11,8 @@ import {
   UNTUNED,
 } from '@/domain/scheduling/records';
 import type { TimedSettings } from '@/domain/sync/timedSettings';
+
+export type Hint = 'startingPoint' | 'flipping' | 'tuning' | `check ${Level}`;
 
 export interface Profile extends TimedSettings {
   settingsUnsent: boolean;
@@ -24,6 +27,12 @@ export interface Profile extends TimedSettings {
   lastSyncAt: number | null;
   hasSeenGuide: boolean;
   showsFurigana: boolean;
+  /** Shown once, or until they are answered. */
+  seenHints: readonly Hint[];
+  /** The `fittedAt` of the last tuning whose result has been read. */
+  seenFitAt: number | null;
+  /** The item that each level's check last asked on this device. */
+  checkedUpTo: Partial<Record<Level, string>>;
 }
 
 export const NEW_PROFILE: Profile = {
@@ -39,6 +48,9 @@ export const NEW_PROFILE: Profile = {
   lastSyncAt: null,
   hasSeenGuide: false,
   showsFurigana: true,
+  seenHints: [],
+  seenFitAt: null,
+  checkedUpTo: {},
 };
 
 export interface LocalBookmark extends Bookmark {

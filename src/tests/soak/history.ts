@@ -73,14 +73,18 @@ export async function playHistory(seed: number): Promise<number> {
 
   const study = async ({ account: { rounds } }: FlakyDevice) => {
     const lastId = () => rounds.store.getState().round?.answers.at(-1)?.log.id ?? '';
-    if (!rounds.turn) await rounds.start();
+    if (!rounds.turn) await rounds.start(below(4) ? undefined : 'N5');
+    const isCheck = Boolean(rounds.store.getState().round?.checkOf);
+    // A check logs nothing but what was known.
+    const note = (id: string, known: boolean) =>
+      isCheck && !known ? given.delete(id) : given.set(id, known);
     for (let left = 1 + below(6); left && rounds.turn; left--) {
       clock.advance(below(6 * SECOND));
       const known = below(3) > 0;
       if (!(await rounds.answer(rounds.turn.id, known))) return;
       const id = lastId();
-      given.set(id, known);
-      if (!below(8) && (await rounds.markWrong())) given.set(id, false);
+      note(id, known);
+      if (!below(8) && (await rounds.markWrong())) note(id, false);
       if (!below(8) && (await rounds.undo())) given.delete(id);
     }
   };
@@ -93,6 +97,8 @@ export async function playHistory(seed: number): Promise<number> {
       void platform.emit(pick(['reconnected', 'foreground', 'background'] as const)),
     ({ account }) => account.settings.change(() => ({ dailyNewLimit: 3 + below(9) })),
     ({ account }) => account.settings.change((old) => ({ tuneToMemory: !old.tuneToMemory })),
+    ({ account }) =>
+      account.settings.change(() => ({ examDate: pick([null, '2027-07-04', '2027-12-05']) })),
     ({ account }) => account.bookmarks.set(`n5-word-${1 + below(4)}`, below(2) > 0),
     (device) => (device.isOffline = !below(3)),
     (device) => (device.skew = pick(SKEWS)),

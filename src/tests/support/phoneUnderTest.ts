@@ -1,3 +1,4 @@
+import type { Level } from '@/domain/content/levels';
 import { scheduleOf } from '@/domain/study/schedule';
 import { homeOverview } from '@/features/home/services/homeOverview';
 import type { Account } from '@/shell/account';
@@ -61,8 +62,8 @@ export class Phone {
     return this.account.rounds;
   }
 
-  async start() {
-    await this.rounds.start();
+  async start(checkOf?: Level) {
+    await this.rounds.start(checkOf);
     this.rounds.setPaused('offScreen', false);
     return [...this.rounds.store.getState().items.keys()];
   }

@@ -1,10 +1,10 @@
 import type { Settings } from '@/domain/account/settings';
 import type { Clock } from '@/domain/ports/platform';
-import type { Profile } from '@/domain/study/learnerData';
+import type { Hint, Profile } from '@/domain/study/learnerData';
 import { editStamp } from '@/domain/sync/lastWrite';
 import type { Learner } from '@/state/learner';
 
-export type DevicePreferences = Pick<Profile, 'hasSeenGuide' | 'showsFurigana'>;
+export type DevicePreferences = Pick<Profile, 'hasSeenGuide' | 'showsFurigana' | 'seenFitAt'>;
 
 export class SettingsEditor {
   constructor(
@@ -25,5 +25,11 @@ export class SettingsEditor {
   /** These stay on this device. */
   remember(preferences: Partial<DevicePreferences>): Promise<void> {
     return this.learner.updateProfile(preferences);
+  }
+
+  markSeen(hint: Hint): Promise<void> {
+    return this.learner.update(({ profile }) => ({
+      profile: { ...profile, seenHints: [...new Set([...profile.seenHints, hint])] },
+    }));
   }
 }

@@ -7,6 +7,7 @@ import { type Item, meaningOf } from '@/domain/content/items';
 import { parseSentence } from '@/domain/japanese/ruby';
 import { openAnswer, type RoundAnswer } from '@/domain/round/round';
 import { AGAIN } from '@/domain/scheduling/records';
+import { isLogged } from '@/domain/study/check';
 import { WordWithReading } from '@/features/items/components/ItemRow';
 import { RatingPill } from '@/features/items/components/RatingPill';
 import { useRound, useRounds } from '@/features/study/hooks/useRound';
@@ -40,9 +41,7 @@ const LastAnswer = memo(function LastAnswer({
       >
         <View className="flex-row items-start justify-between gap-x-2">
           <WordWithReading item={item} />
-          <View>
-            <RatingPill rating={log.rating} />
-          </View>
+          <View>{isLogged(log) && <RatingPill rating={log.rating} />}</View>
         </View>
         <Copy variant="strong">{meaningOf(item)}</Copy>
         {item.kind === 'vocab' && (
@@ -75,9 +74,11 @@ const LastAnswer = memo(function LastAnswer({
       </Pressable>
       <View className="min-h-11 flex-row flex-wrap items-center justify-end">
         <Copy variant="label" tone="muted" className="grow">
-          {text.returns(strings.when.due(card.due, log.reviewedAt))}
+          {isLogged(log)
+            ? text.returns(strings.when.due(card.due, log.reviewedAt))
+            : strings.check.staysNew}
         </Copy>
-        {isOpen && log.rating !== AGAIN && (
+        {isOpen && log.rating !== AGAIN && isLogged(log) && (
           <Button
             compact
             look="plain"

@@ -17,6 +17,7 @@ import { useLearnerReader } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
 import { CardStack } from './CardStack';
+import { CheckGuide } from './CheckGuide';
 import { Guide } from './Guide';
 import { SaveProblem } from './SaveProblem';
 
@@ -42,7 +43,8 @@ function Position() {
 function StripPanel({ children }: { children: ReactNode }) {
   const learner = useLearnerReader();
   const settings = useSettingsEditor();
-  const [isFirstRound] = useState(!learner.data.profile.hasSeenGuide);
+  const isCheck = useRound(({ round }) => Boolean(round?.checkOf));
+  const [isFirstRound] = useState(!isCheck && !learner.data.profile.hasSeenGuide);
   const hasAnswer = useDeferredValue(useRound(({ round }) => Boolean(round?.answers.length)));
   useEffect(() => {
     // If this is not stored, the guide merely shows once more.
@@ -54,6 +56,8 @@ function StripPanel({ children }: { children: ReactNode }) {
       <DrawnLater>
         {hasAnswer ? (
           children
+        ) : isCheck ? (
+          <CheckGuide />
         ) : isFirstRound ? (
           <Guide />
         ) : (

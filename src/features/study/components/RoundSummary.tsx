@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
@@ -15,12 +14,12 @@ import type { LearnerData } from '@/domain/study/learnerData';
 import { poolOf, workloadAt } from '@/domain/study/selection';
 import { ItemRow } from '@/features/items/components/ItemRow';
 import { RATING_ACCENT } from '@/features/items/components/RatingPill';
-import { goBack } from '@/hooks/navigation';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 import { TINT_CLASS } from '@/theme/classes';
 
-import { SaveProblem } from './SaveProblem';
+import { FlippingAdvice } from './FlippingAdvice';
+import { SummaryActions } from './SummaryActions';
 
 const { summary, when, common } = strings;
 
@@ -40,26 +39,10 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
   const { now, next, hasMore } = useLiveView(outlook);
   const { accuracy, counts, missedFirst } = resultOf(answers);
   return (
-    <Screen
-      footer={
-        <>
-          <SaveProblem />
-          <View className="flex-row gap-2">
-            <Button
-              className="flex-1"
-              look={hasMore ? 'tinted' : 'solid'}
-              label={summary.done}
-              onPress={goBack}
-            />
-            {hasMore && (
-              <Button className="flex-1" label={summary.nextRound} onPress={onNextRound} />
-            )}
-          </View>
-        </>
-      }
-    >
+    <Screen footer={<SummaryActions onNextRound={hasMore ? onNextRound : undefined} />}>
       <View className="gap-3">
         <Hero glyph="done" title={summary.answered(answers.length)} detail={summary.title} />
+        <FlippingAdvice answers={answers} />
         <Panel className="pb-1 pt-3">{strip}</Panel>
         <Figures
           figures={[

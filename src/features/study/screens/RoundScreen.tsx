@@ -6,11 +6,14 @@ import { Waiting } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import type { Item } from '@/domain/content/items';
+import type { Level } from '@/domain/content/levels';
 import { isFinished } from '@/domain/round/round';
 import { captionOf } from '@/features/items/caption';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
 import { AnswerStrip } from '@/features/study/components/AnswerStrip';
+import { CheckGuide } from '@/features/study/components/CheckGuide';
+import { CheckSummary } from '@/features/study/components/CheckSummary';
 import { Guide } from '@/features/study/components/Guide';
 import { RoundFocus } from '@/features/study/components/RoundFocus';
 import { RoundPlay } from '@/features/study/components/RoundPlay';
@@ -28,10 +31,14 @@ export function RoundScreen() {
   const items = useRound((state) => state.items);
   const serial = useRound(({ round }) => round?.serial);
   const finished = useRound(({ round }) => (round && isFinished(round) ? round.answers : null));
+  const checkOf = useRound(({ round }) => round?.checkOf);
   const aids = useReadingAids();
   const [sheet, setSheet] = useState<'guide' | Item | null>(null);
 
-  const start = useCallback(async () => (await rounds.start()) || goBack(), [rounds]);
+  const start = useCallback(
+    async (level?: Level) => (await rounds.start(level)) || goBack(),
+    [rounds],
+  );
   useEffect(() => {
     // Home starts the round before it navigates. A link straight here has not.
     if (!rounds.store.getState().round) start();
@@ -53,8 +60,15 @@ export function RoundScreen() {
   return (
     <>
       <RoundFocus hasSheet={sheet !== null} onAnswer={finished ? undefined : answer} />
-      {finished ? (
-        <RoundSummary answers={finished} items={items} strip={strip} onNextRound={start} />
+      {finished && checkOf ? (
+        <CheckSummary
+          level={checkOf}
+          answers={finished}
+          strip={strip}
+          onNextRound={() => start(checkOf)}
+        />
+      ) : finished ? (
+        <RoundSummary answers={finished} items={items} strip={strip} onNextRound={() => start()} />
       ) : (
         <RoundPlay
           key={serial}
@@ -66,7 +80,7 @@ export function RoundScreen() {
       )}
       {sheet === 'guide' && (
         <Sheet title={guide.title} onClose={() => setSheet(null)}>
-          <Guide />
+          {checkOf ? <CheckGuide /> : <Guide />}
           {Platform.OS === 'web' && (
             <Copy variant="secondary" tone="muted">
               {guide.keys}

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Item } from '@/domain/content/items';
+import type { Level } from '@/domain/content/levels';
 import type { AppPlatform } from '@/domain/ports/platform';
 import {
   attemptAt,
@@ -16,6 +17,7 @@ import { type Turn, turnInHand } from '@/domain/round/turns';
 import { rateSwipe } from '@/domain/scheduling/rating';
 import { AGAIN, type ReviewLog } from '@/domain/scheduling/records';
 import { serialQueue } from '@/domain/serialQueue';
+import { isLogged, pickCheck } from '@/domain/study/check';
 import { hasArrived } from '@/domain/study/learnerData';
 import { utcOffsetAt } from '@/domain/study/progress';
 import { cardOf } from '@/domain/study/schedule';
@@ -62,15 +64,19 @@ export class RoundSession {
       : [];
   }
 
-  /** Resolves false when there is nothing to study. */
-  start(): Promise<boolean> {
+  /** A round of what is due, or of a level's check. Resolves false when it would have no cards. */
+  start(checkOf?: Level): Promise<boolean> {
+    const { learner, library } = this.services;
     return this.inOrder(async () => {
-      this.releaseNow();
-      const items = await this.prepare();
+      await this.end();
+      const items = await (checkOf
+        ? library.find(pickCheck(learner.data, checkOf))
+        : this.prepare());
       const round = items.length
         ? beginRound(
             ++this.roundsBegun,
             items.map(({ id }) => id),
+            checkOf,
           )
         : null;
       this.store.setState({
@@ -127,6 +133,7 @@ export class RoundSession {
         reviewedAt,
         utcOffsetMin: utcOffsetAt(reviewedAt),
         deviceId,
+        ...(this.round?.checkOf && { checked: true }),
       };
       return this.save(
         (logs) => [...logs, log],
@@ -161,8 +168,8 @@ export class RoundSession {
   }
 
   leave(): Promise<void> {
-    return this.inOrder(() => {
-      this.releaseNow();
+    return this.inOrder(async () => {
+      await this.end();
       this.store.setState({ round: null, items: new Map() });
     });
   }
@@ -187,7 +194,9 @@ export class RoundSession {
     event: () => RoundEvent,
   ): Promise<boolean> {
     try {
-      await this.services.learner.update(({ unsynced }) => ({ unsynced: change(unsynced) }));
+      await this.services.learner.update(({ unsynced }) => ({
+        unsynced: change(unsynced).filter(isLogged),
+      }));
     } catch {
       this.store.setState({ saveFailed: true });
       return false;
@@ -202,6 +211,17 @@ export class RoundSession {
     this.store.setState({ round: roundAfter(this.round, event, this.services.clock.monotonic()) });
     clearTimeout(this.idleTimer);
     if (this.canUndo) this.idleTimer = setTimeout(() => this.release(), IDLE_RELEASE);
+  }
+
+  private async end(): Promise<void> {
+    this.releaseNow();
+    const level = this.round?.checkOf;
+    const lastAsked = this.round?.answers.at(-1)?.log.itemId;
+    if (!level || !lastAsked) return;
+    const { learner } = this.services;
+    const checkedUpTo = { ...learner.data.profile.checkedUpTo, [level]: lastAsked };
+    // If this is not stored, the next check merely repeats the last cards that were not known.
+    await learner.updateProfile({ checkedUpTo }).catch(() => undefined);
   }
 
   private releaseNow(): void {
