@@ -4,9 +4,10 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
 import { describeEnvironment, readEnvironment } from './config/environment';
+import { STOPPING_TIME } from './config/limits';
 import { findPackageRoot, packageVersion } from './config/packageInfo';
 import { StartupError } from './config/StartupError';
-import { startServer } from './startServer';
+import { type RunningServer, startServer } from './startServer';
 
 const USAGE = `Usage: jlpt-flashcard [--help] [--version]
 
@@ -35,8 +36,15 @@ async function main(): Promise<void> {
 
   const server = await startServer({ ...readEnvironment(process.env), packageRoot, fitWorkerFile });
   // Ctrl-C under npm arrives twice, so the handler stays in place.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.close().catch(fail));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop(server));
   console.log(`JLPT Flashcard is ready at ${server.url}`);
+}
+
+/** Nothing is acknowledged before it is committed, so cutting requests off loses nothing. */
+function stop(server: RunningServer): void {
+  const tooLate = 'Stopped without waiting any longer for requests or the database.';
+  setTimeout(fail, STOPPING_TIME, tooLate).unref();
+  server.close().catch(fail);
 }
 
 function fail(error: unknown): never {

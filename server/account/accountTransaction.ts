@@ -14,6 +14,8 @@ export interface Account extends TimedSettings {
   userId: string;
   tuning: Tuning;
   revision: number;
+  mark: string;
+  logCount: number;
 }
 
 /** Whatever changes the account's row changes these fields with it. */
@@ -23,9 +25,9 @@ export interface LockedAccount extends Account {
 }
 
 function accountRow(db: Database) {
-  const { id, settings, settingsChangedAt, tuning, revision } = users;
+  const { id, settings, settingsChangedAt, tuning, revision, mark, logCount } = users;
   return db
-    .select({ settings, settingsChangedAt, tuning, revision })
+    .select({ settings, settingsChangedAt, tuning, revision, mark, logCount })
     .from(users)
     .where(eq(id, sql.placeholder('userId')));
 }

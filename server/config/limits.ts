@@ -1,10 +1,15 @@
-import { DAY, MINUTE } from '@/domain/time';
+import { DAY, MINUTE, SECOND } from '@/domain/time';
 
 const MEGABYTE = 1024 * 1024;
 
 export const API_BODY_BYTES = MEGABYTE;
 export const PUBLISH_BODY_BYTES = 32 * MEGABYTE;
 export const FORM_BODY_BYTES = 4096;
+
+/** Of one account, in one process. The app makes three. */
+export const REQUESTS_AT_ONCE = 32;
+export const HEALTH_CHECK_TIME = 3 * SECOND;
+export const STOPPING_TIME = 8 * SECOND;
 
 export const SIGN_IN_CODE_LIFE = 10 * MINUTE;
 export const SIGN_IN_CODE_TRIES = 5;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -44,7 +45,19 @@ export const users = pgTable('users', {
   tuning: jsonb().$type<Tuning>().notNull(),
   /** The highest revision given to any of the account's records. */
   revision: revision().default(0),
+  /** Changes with every write of records: see sync/marks.ts. */
+  mark: text()
+    .notNull()
+    .default(sql`'0.' || gen_random_uuid()`),
+  logCount: integer().notNull().default(0),
 });
+
+/** A ring of the marks that an account had before. */
+export const pastMarks = pgTable(
+  'past_marks',
+  { userId: owner(), slot: smallint().notNull(), mark: text().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.slot] })],
+);
 
 export const reviewLogs = pgTable(
   'review_logs',
@@ -126,6 +139,8 @@ export const fitJobs = pgTable(
     /** From when a process may take the job; null until the history has grown enough. */
     runAt: instant(),
     claimToken: uuid(),
+    /** Claims since the last fit that ended. Counted beforehand, since a crash cannot count. */
+    tries: smallint().notNull().default(0),
   },
   (table) => [index('fit_jobs_by_run_at').on(table.runAt)],
 );
@@ -173,6 +188,9 @@ export const mailQuotas = pgTable('mail_quotas', {
   used: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/** Every item of every version in `deckVersions`. */
+export const publishedItems = pgTable('published_items', { id: text().primaryKey() });
 
 /** Every version ever published. A row never changes. */
 export const deckVersions = pgTable(

@@ -8,6 +8,7 @@ import { PUBLISHING_LOCK } from '../database/advisoryLocks';
 import type { Database } from '../database/connection';
 import { deckVersions } from '../database/schema';
 import { latestDecks, latestPublished, type PublishedDeck } from './deckStore';
+import { addPublishedItems } from './publishedItems';
 import { decksToAdd } from './publishingRules';
 
 /** The highest levels save little more, and are slow enough to hold up a first start. */
@@ -57,6 +58,10 @@ export function publishDecks(
     const added = decksToAdd(published, choose(published), allowRemovals);
     const rows = await Promise.all(added.map(compressed));
     if (rows.length) await tx.insert(deckVersions).values(rows);
+    await addPublishedItems(
+      tx,
+      added.flatMap(({ itemIds }) => itemIds),
+    );
     return latestDecks(tx);
   });
 }

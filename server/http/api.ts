@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { accountRoutes } from '../account/accountRoutes';
@@ -7,9 +6,11 @@ import { requireSession } from '../auth/requireSession';
 import { sessionRoutes } from '../auth/sessionRoutes';
 import { billingRoutes } from '../billing/billingRoutes';
 import type { Routes } from '../context';
+import { ping } from '../database/ping';
 import { deckRoutes } from '../decks/deckRoutes';
 import { editorRoutes } from '../decks/editorRoutes';
 import { syncRoutes } from '../sync/syncRoutes';
+import { takeTurnsByAccount } from './accountTurns';
 import { HttpError } from './HttpError';
 import { describeApi, replies } from './openApi';
 import { limitRequests } from './requestLimit';
@@ -20,9 +21,13 @@ const COMPRESS_FROM_BYTES = 16 * 1024;
 /** Whatever is registered here is closed to anyone without a session. */
 const learnerRoutes: Routes = async (app, { context }) => {
   requireSession(app, context);
-  for (const routes of [accountRoutes, billingRoutes, deckRoutes, syncRoutes]) {
-    await app.register(routes, { context });
-  }
+  await app.register(deckRoutes, { context });
+  await app.register(async (scope) => {
+    takeTurnsByAccount(scope);
+    for (const routes of [accountRoutes, billingRoutes, syncRoutes]) {
+      await scope.register(routes, { context });
+    }
+  });
 };
 
 export const api: Routes = async (app, { context }) => {
@@ -52,7 +57,7 @@ export const api: Routes = async (app, { context }) => {
       },
     },
     async ({ log }) => {
-      await db.execute(sql`select 1`).catch((err) => {
+      await ping(db).catch((err) => {
         log.error({ err }, 'Health check failed');
         throw new HttpError(503, 'The database cannot be reached.');
       });

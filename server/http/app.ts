@@ -1,3 +1,5 @@
+import type { Socket } from 'node:net';
+
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -13,13 +15,26 @@ import { explainError } from './errors';
 import { loggerOptions } from './logging';
 import { webBuild } from './webBuild';
 
+/** Browsers open connections ahead of need, and a closing server would wait for them. */
+function closeUnusedConnections(app: FastifyInstance): void {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) =>
+    sockets.add(socket.on('close', () => sockets.delete(socket))),
+  );
+  app.addHook('preClose', async () => {
+    for (const socket of sockets) if (!socket.bytesRead) socket.destroy();
+  });
+}
+
 export function createApp(config: Config): FastifyInstance {
-  return fastify({
+  const app = fastify({
     logger: loggerOptions(config),
     trustProxy: config.trustProxy ?? false,
     bodyLimit: API_BODY_BYTES,
     requestTimeout: 2 * MINUTE,
   });
+  closeUnusedConnections(app);
+  return app;
 }
 
 export async function registerRoutes(app: FastifyInstance, context: Context): Promise<void> {

@@ -7,7 +7,8 @@ import type { CardState, ReviewLog, StudyDay } from '@/domain/scheduling/records
 
 import type { LockedAccount } from '../account/accountTransaction';
 import { prepared } from '../database/prepared';
-import { bookmarks, cardStates, reviewLogs, studyDays, users } from '../database/schema';
+import { bookmarks, cardStates, pastMarks, reviewLogs, studyDays, users } from '../database/schema';
+import { markAfter, slotOf } from './marks';
 import { recordOf, type RecordTable } from './readRecords';
 
 interface Changes {
@@ -47,10 +48,12 @@ function replacing(table: typeof cardStates | typeof bookmarks) {
   return { target: [userId, itemId] as PgColumn[], set };
 }
 
+const given = (name: string): SQL => sql`${sql.placeholder(name)}`;
+
 const total = (count: Exclude<keyof StudyDay, 'date'>): SQL =>
   sql`${studyDays[count]} + ${sent(count)}`;
 
-// One statement for all five tables, since a round trip costs more than its rows do.
+// One statement for all six tables, since a round trip costs more than its rows do.
 const store = prepared('store_records', (db) => {
   const addLogs = db.insert(reviewLogs).select(sentRows(reviewLogs, 'logs'));
   const replaceCards = db
@@ -61,17 +64,25 @@ const store = prepared('store_records', (db) => {
     .insert(bookmarks)
     .select(sentRows(bookmarks, 'bookmarks'))
     .onConflictDoUpdate(replacing(bookmarks));
-  const moveRevision = db
+  const moveAccount = db
     .update(users)
-    .set({ revision: sql`${sql.placeholder('revision')}` })
+    .set({ revision: given('revision'), mark: given('mark'), logCount: given('logCount') })
     .where(eq(users.id, sql.placeholder('userId')));
+  const keepMark = db
+    .insert(pastMarks)
+    .values({ userId: given('userId'), slot: given('pastSlot'), mark: given('pastMark') })
+    .onConflictDoUpdate({
+      target: [pastMarks.userId, pastMarks.slot],
+      set: { mark: sent('mark') },
+    });
 
   return db
     .with(
       db.$with('add_logs').as(addLogs),
       db.$with('replace_cards').as(replaceCards),
       db.$with('replace_bookmarks').as(replaceBookmarks),
-      db.$with('move_revision').as(moveRevision),
+      db.$with('move_account').as(moveAccount),
+      db.$with('keep_mark').as(keepMark),
     )
     .insert(studyDays)
     .select(sentRows(studyDays, 'days'))
@@ -101,7 +112,10 @@ export async function storeRecords(account: LockedAccount, changes: Changes): Pr
     placeholders[`${kind}After`] = revision;
     revision += records.length;
   }
-  const totals = await store(account.tx, { ...placeholders, revision });
-  account.revision = revision;
+  const logCount = account.logCount + (changes.logs?.length ?? 0);
+  const moved = { revision, logCount, mark: markAfter(account.mark) };
+  const past = { pastMark: account.mark, pastSlot: slotOf(account.mark) };
+  const totals = await store(account.tx, { ...placeholders, ...moved, ...past });
+  Object.assign(account, moved);
   return totals.map(({ day }) => day);
 }

@@ -3,30 +3,40 @@ import { z } from 'zod';
 import { settingsSchema } from '@/domain/account/schemas';
 import {
   bookmarkBatchSchema,
+  bookmarkReceiptSchema,
   changesPageSchema,
   historyPageSchema,
+  logCheckSchema,
+  missingLogsSchema,
   reviewReceiptSchema,
   reviewUploadSchema,
   settingsReplySchema,
   settingsUploadSchema,
 } from '@/domain/sync/api';
 import { cursorSchema } from '@/domain/sync/cursor';
-import { takeReviews } from '@/domain/sync/reviewIntake';
 import { replyTo } from '@/domain/sync/timedSettings';
 
-import { readAccount, writeAccount } from '../account/accountTransaction';
+import { type Account, readAccount } from '../account/accountTransaction';
 import type { Routes } from '../context';
 import { replies } from '../http/openApi';
-import { writeAndTune } from '../tuning/writeAndTune';
-import { saveBookmarks } from './bookmarks';
-import { changesPage, historyPage } from './pages';
-import { reviewLedgerOf } from './reviewLedger';
+import { requireKnownMark } from './marks';
+import { changesPage, historyPage, missingLogs } from './pages';
 import { saveSettings } from './settings';
+import { saveBookmarks, saveReviews } from './uploads';
 
-const sinceSchema = z.object({ since: z.literal('').or(cursorSchema).optional() });
+const markSchema = z.object({ mark: z.string().optional() });
+const sinceSchema = markSchema.extend({ since: z.literal('').or(cursorSchema).optional() });
 
 export const syncRoutes: Routes = async (app, { context }) => {
-  const { db, now } = context;
+  const { db } = context;
+  const read = <Reply>(
+    { userId, query }: { userId: string; query: { mark?: string } },
+    work: (account: Account) => Promise<Reply>,
+  ): Promise<Reply> =>
+    readAccount(db, userId, async (account) => {
+      await requireKnownMark(account, query.mark);
+      return work(account);
+    });
   // These records were checked on their way in, and checking thousands again is slow.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
 
@@ -53,14 +63,12 @@ export const syncRoutes: Routes = async (app, { context }) => {
     {
       schema: {
         summary: 'Store bookmarks unless newer ones are stored; replies with the stored copies',
+        querystring: markSchema,
         body: bookmarkBatchSchema,
-        response: replies(bookmarkBatchSchema),
+        response: replies(bookmarkReceiptSchema),
       },
     },
-    ({ userId, body }) =>
-      writeAccount(db, userId, now(), async (account) => ({
-        bookmarks: await saveBookmarks(account, body.bookmarks),
-      })),
+    ({ userId, query, body }) => saveBookmarks(context, userId, body.bookmarks, query.mark),
   );
 
   app.post(
@@ -69,17 +77,25 @@ export const syncRoutes: Routes = async (app, { context }) => {
       schema: {
         summary: 'Append review logs, each once, and reschedule their cards',
         description: 'Logs have the shape of those in the reply. Each is judged on its own.',
+        querystring: markSchema,
         body: reviewUploadSchema,
         response: replies(reviewReceiptSchema),
       },
     },
-    ({ userId, body }) =>
-      writeAndTune(context, userId, (account) =>
-        takeReviews(reviewLedgerOf(account), body.logs, {
-          now: account.now,
-          weights: account.tuning.weights,
-        }),
-      ),
+    ({ userId, query, body }) => saveReviews(context, userId, body.logs, query.mark),
+  );
+
+  app.post(
+    '/reviews/missing',
+    {
+      schema: {
+        summary: 'Which of these log ids the account lacks',
+        querystring: markSchema,
+        body: logCheckSchema,
+        response: replies(missingLogsSchema),
+      },
+    },
+    (request) => read(request, (account) => missingLogs(account, request.body.ids)),
   );
 
   app.get(
@@ -91,7 +107,7 @@ export const syncRoutes: Routes = async (app, { context }) => {
         response: replies(historyPageSchema),
       },
     },
-    ({ userId, query }) => readAccount(db, userId, (account) => historyPage(account, query.since)),
+    (request) => read(request, (account) => historyPage(account, request.query.since)),
   );
 
   app.get(
@@ -103,6 +119,6 @@ export const syncRoutes: Routes = async (app, { context }) => {
         response: replies(changesPageSchema),
       },
     },
-    ({ userId, query }) => readAccount(db, userId, (account) => changesPage(account, query.since)),
+    (request) => read(request, (account) => changesPage(account, request.query.since)),
   );
 };

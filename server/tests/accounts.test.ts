@@ -4,7 +4,7 @@ import { settingsSchema } from '@/domain/account/schemas';
 import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import { replay } from '@/domain/scheduling';
 import {
-  bookmarkBatchSchema,
+  bookmarkReceiptSchema,
   changesPageSchema,
   historyPageSchema,
   reviewReceiptSchema,
@@ -82,7 +82,7 @@ describe.each(DATABASES)('accounts on %s', (kind) => {
       });
       expect((await api.uploadReviews([earlier])).cards).toEqual([replay([earlier, twin])]);
       const removal = aBookmark({ deleted: true, updatedAt: START - 1 });
-      expect(await api.putBookmarks([{ ...removal, ...claim }])).toEqual([removal]);
+      expect((await api.putBookmarks([{ ...removal, ...claim }])).bookmarks).toEqual([removal]);
       await api.putSettings({ ...DEFAULT_SETTINGS, updatedAt: START + 1, ...claim });
       await api.recordPurchase('monthly');
       await cancelAt(await api.createManageLink());
@@ -99,8 +99,8 @@ describe.each(DATABASES)('accounts on %s', (kind) => {
     ['POST /reviews', { logs: [log, { ...aLog(), ...extra }] }, reviewReceiptSchema],
     [
       'PUT /bookmarks',
-      { bookmarks: [{ ...aBookmark({ itemId: 'other' }), ...extra }] },
-      bookmarkBatchSchema,
+      { bookmarks: [{ ...aBookmark({ updatedAt: START + 1 }), ...extra }] },
+      bookmarkReceiptSchema,
     ],
     ['PUT /settings', { ...DEFAULT_SETTINGS, updatedAt: START + 1, ...extra }, settingsSchema],
   ])('replies to %s with the documented fields and no others', async (route, body, schema) => {
@@ -113,7 +113,7 @@ describe.each(DATABASES)('accounts on %s', (kind) => {
       const { user, api } = await establishedLearner();
       await new SignInFlow(server).complete(user.email);
       await new SignInFlow(server).sendCode(user.email);
-      expect(await tablesMentioning(server.db, user.id)).toHaveLength(8);
+      expect(await tablesMentioning(server.db, user.id)).toHaveLength(9);
 
       await api.deleteAccount();
       expect(await tablesMentioning(server.db, user.id)).toEqual([]);

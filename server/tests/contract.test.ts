@@ -9,6 +9,7 @@ import { aLog, EDITOR_TOKEN, START } from './support/fixtures';
 import { call, cancelAt } from './support/requests';
 import { newPkce, SignInFlow } from './support/signInFlow';
 import { DATABASES } from './support/storage';
+import { backUpTables } from './support/tables';
 import { useServer } from './support/testServer';
 
 describe('the fake backend', () => {
@@ -22,6 +23,8 @@ describe('the fake backend', () => {
       return { code: fake.issueReturnCode(email, challenge), verifier, timezone: 'Asia/Tokyo' };
     },
     publish: async (deck) => fake.publish(deck),
+    allowItems: async (itemIds) => itemIds.forEach((id) => fake.publishedItems.add(id)),
+    backUp: async () => fake.backUp(),
     cancelSubscription: async (email) => fake.cancelSubscription(email),
     setWeights: async (email, weights) => fake.setWeights(email, weights),
   });
@@ -34,8 +37,13 @@ describe.each(DATABASES)('the HTTP client and the server on %s', (kind) => {
     setClock: (time) => (server.now = time),
     proveAddress: (email) => new SignInFlow(server).complete(email),
     async publish(deck) {
-      await call(server, 'POST /editor/decks', { token: EDITOR_TOKEN, body: { decks: [deck] } });
+      await call(server, 'POST /editor/decks', {
+        token: EDITOR_TOKEN,
+        body: { decks: [deck], allowRemovals: true },
+      });
     },
+    allowItems: (itemIds) => server.allowItems(itemIds),
+    backUp: () => backUpTables(server.db),
     async cancelSubscription(_email, api) {
       await cancelAt(await api.createManageLink());
     },

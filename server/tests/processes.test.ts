@@ -4,7 +4,7 @@ import { createHttpBackend } from '@/infrastructure/http/httpBackend';
 
 import { version } from '../../package.json';
 import { lockFolder } from '../database/folderLock';
-import { aDeck, EDITOR_TOKEN, manyLogs, newEmail } from './support/fixtures';
+import { aDeck, EDITOR_TOKEN, itemIds, manyLogs, newEmail } from './support/fixtures';
 import { allCards, allLogs, call, sortedIds } from './support/requests';
 import { ServerProcess } from './support/serverProcess';
 import { signIn, SignInFlow } from './support/signInFlow';
@@ -64,6 +64,7 @@ describe.each(DATABASES)('a process on %s', (kind) => {
   beforeAll(async () => {
     storage = await newStorage(kind);
     server = await run(storage).ready();
+    await server.allowItems(itemIds(5));
   });
 
   it(
@@ -128,7 +129,7 @@ describe.each(['linux', 'darwin'] as const)('the folder lock as on %s', (platfor
   beforeAll(async () => {
     // Both meet an empty database, and race to migrate it.
     const storage = await newStorage('PostgreSQL');
-    const start = () => run(storage, { EDITOR_TOKEN }).ready();
+    const start = () => run(storage).ready();
     [first, second] = await Promise.all([start(), start()]);
   });
 
@@ -158,6 +159,7 @@ describe.each(['linux', 'darwin'] as const)('the folder lock as on %s', (platfor
   });
 
   it('lets no cursor skip a log while both take uploads', async () => {
+    await first.allowItems(itemIds(5));
     const { token, api } = await signIn(first);
     const devices = [api, createHttpBackend(second.url).as(token)];
     const rounds = Array.from({ length: 40 }, aRound);

@@ -5,7 +5,7 @@ import { MAX_BATCH, PAGE_SIZE } from '@/domain/sync/api';
 import { readAccount } from '../account/accountTransaction';
 import { historyPage } from '../sync/pages';
 import { cardsOfItems, logsOfItems, logsWithIds } from '../sync/readRecords';
-import { manyLogs, START } from './support/fixtures';
+import { itemIds, manyLogs, START } from './support/fixtures';
 import { signIn } from './support/signInFlow';
 import { DATABASES } from './support/storage';
 import { useServer } from './support/testServer';
@@ -22,7 +22,7 @@ describe.each(DATABASES)('a large account that the statistics of %s have not met
     await api.recordPurchase('monthly');
     for (let batch = 0; batch < batches; batch++) {
       const logs = manyLogs(MAX_BATCH, (index) => ({
-        itemId: `word-${batch % ITEM_GROUPS}-${index}`,
+        itemId: `item-${(batch % ITEM_GROUPS) * MAX_BATCH + index}`,
         reviewedAt: START - batches + batch,
       }));
       await api.uploadReviews(logs);
@@ -32,6 +32,7 @@ describe.each(DATABASES)('a large account that the statistics of %s have not met
   }
 
   beforeAll(async () => {
+    await server.allowItems(itemIds(ITEM_GROUPS * MAX_BATCH));
     for (let learner = 0; learner < 20; learner++) await addLearner(1);
     await server.db.execute(sql`analyze`);
     userId = await addLearner(BATCHES);

@@ -24,8 +24,8 @@ import { tuningChange } from '@/domain/study/tuningChange';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { fitJobs } from '../database/schema';
-import { CLAIM_LIFE, claimJob } from '../tuning/fitJobs';
-import { aLog, START } from './support/fixtures';
+import { CLAIM_LIFE, claimJob, MAX_TRIES } from '../tuning/fitJobs';
+import { aLog, itemIds, START } from './support/fixtures';
 import { allCards, allLogs, upload } from './support/requests';
 import { ServerProcess } from './support/serverProcess';
 import { type Learner, signIn } from './support/signInFlow';
@@ -33,6 +33,7 @@ import { createStorage, DATABASES, hasPostgres } from './support/storage';
 import { tablesMentioning } from './support/tables';
 import { useServer } from './support/testServer';
 
+const ITEMS = ['unseen', ...itemIds(1500, 'word'), ...itemIds(1500, 'unseen')];
 const LONG_AGO = Date.UTC(2020, 0, 1);
 
 /** Words flipped and known on one day, and tested on the next. */
@@ -65,6 +66,7 @@ async function expectCardsToFollow({ api }: Learner, weights: Weights | null): P
 
 describe.each(DATABASES)('tuning on %s', (kind) => {
   const server = useServer(kind);
+  beforeAll(() => server.allowItems(ITEMS));
   const inDataDir = (name: string): string => path.join(server.storage.dataDir, name);
   const jobOf = async ({ user }: Learner) =>
     (await server.db.select().from(fitJobs).where(eq(fitJobs.userId, user.id)))[0];
@@ -266,6 +268,33 @@ describe.each(DATABASES)('tuning on %s', (kind) => {
     await settled(learner);
     expect((await tuningOf(await again(learner))).weights).not.toBeNull();
   });
+
+  it('gives up on a fit that keeps killing its process, until the switch is set again', async () => {
+    const learner = await learnerWith();
+    await setSwitch(learner, true);
+    await settled(learner);
+    const { weights } = await tuningOf(learner);
+    // What a process leaves behind when it dies in a fit: a claim, and nothing else.
+    await server.db
+      .update(fitJobs)
+      .set({ runAt: START + CLAIM_LIFE })
+      .where(eq(fitJobs.userId, learner.user.id));
+    for (let tries = 1; tries <= MAX_TRIES; tries++) {
+      expect(await claimJob(server.db, START + tries * CLAIM_LIFE)).toMatchObject({ tries });
+    }
+
+    server.now += (MAX_TRIES + 1) * CLAIM_LIFE;
+    await server.start();
+    const returned = await again(learner);
+    await until(() => server.log.includes('Gave up on a fit'));
+    await upload(returned, wordsTested(1000, 1500));
+    expect(await jobOf(learner)).toBeUndefined();
+    expect(await tuningOf(returned)).toMatchObject({ weights, failedAt: server.now });
+
+    await setSwitch(returned, false);
+    expect(await turnOn(returned)).toMatchObject({ fittedAt: server.now });
+    expect(await tuningOf(returned)).not.toHaveProperty('failedAt');
+  });
 });
 
 it('tunes every learner of the command, with two processes where they share PostgreSQL', async () => {
@@ -273,6 +302,7 @@ it('tunes every learner of the command, with two processes where they share Post
   const processes = Array.from({ length: hasPostgres ? 2 : 1 }, () => new ServerProcess(storage));
   try {
     await Promise.all(processes.map((server) => server.ready()));
+    await processes[0]!.allowItems(ITEMS);
     const learners: Learner[] = [];
     for (const server of [...processes, ...processes]) {
       const learner = await signIn(server);

@@ -8,14 +8,18 @@ import { MINUTE } from '@/domain/time';
 import type { Account, LockedAccount } from '../account/accountTransaction';
 import type { Database } from '../database/connection';
 import { prepared } from '../database/prepared';
-import { fitJobs, studyDays } from '../database/schema';
+import { fitJobs, studyDays, users } from '../database/schema';
 
 /** A job whose process died or failed is taken again after this long. */
 export const CLAIM_LIFE = 10 * MINUTE;
 
+export const MAX_TRIES = 3;
+
 export interface Claim {
   userId: string;
   token: string;
+  /** This one included. */
+  tries: number;
 }
 
 const isHeldBy = ({ userId, token }: Claim): SQL | undefined =>
@@ -70,21 +74,33 @@ export async function claimJob(db: Database, now: number): Promise<Claim | undef
     .for('update', { skipLocked: true });
   const [job] = await db
     .update(fitJobs)
-    .set({ runAt: now + CLAIM_LIFE, claimToken: token })
+    .set({ runAt: now + CLAIM_LIFE, claimToken: token, tries: sql`${fitJobs.tries} + 1` })
     .where(eq(fitJobs.userId, oldest))
-    .returning({ userId: fitJobs.userId });
+    .returning({ userId: fitJobs.userId, tries: fitJobs.tries });
   return job && { ...job, token };
 }
 
 export async function releaseJob(db: Database, claim: Claim, now: number): Promise<void> {
-  await db.update(fitJobs).set({ runAt: now, claimToken: null }).where(isHeldBy(claim));
+  await db
+    .update(fitJobs)
+    .set({ runAt: now, claimToken: null, tries: claim.tries - 1 })
+    .where(isHeldBy(claim));
+}
+
+/** No fit runs for the account again until its learner turns tuning off and on. */
+export async function abandonJob(account: LockedAccount, claim: Claim): Promise<void> {
+  const { tx, userId, now } = account;
+  const removed = await tx.delete(fitJobs).where(isHeldBy(claim)).returning();
+  if (!removed.length) return;
+  account.tuning = { ...account.tuning, failedAt: now };
+  await tx.update(users).set({ tuning: account.tuning }).where(eq(users.id, userId));
 }
 
 /** False if the claim is void: tuning was turned off meanwhile, or another process took over. */
 export async function finishJob(tx: Database, claim: Claim, testsFitted: number): Promise<boolean> {
   const finished = await tx
     .update(fitJobs)
-    .set({ runAt: null, claimToken: null, testsNeeded: testsForNextFit(testsFitted) })
+    .set({ runAt: null, claimToken: null, tries: 0, testsNeeded: testsForNextFit(testsFitted) })
     .where(isHeldBy(claim))
     .returning({ userId: fitJobs.userId });
   return finished.length > 0;

@@ -2,18 +2,10 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import type { Weights } from '@/domain/scheduling/memoryModel';
-import type { CardState, TuningChange } from '@/domain/scheduling/records';
 import type { Answer } from '@/domain/scheduling/replay';
 
-/** Pages of answers, then the weights that the fit replaces, which is the word to begin. */
-export type FitMessage = Answer[] | { replaces: Weights | null };
-
-export interface Fit {
-  weights: Weights | null;
-  /** Every card, replayed with those weights. */
-  cards: CardState[];
-  change: TuningChange;
-}
+/** Pages of answers, then the word to begin. */
+export type FitMessage = Answer[] | 'fit';
 
 /** A thread does not inherit tsx from its parent, so one started from the sources loads its own. */
 function startWorker(file: string): Worker {
@@ -28,9 +20,8 @@ function startWorker(file: string): Worker {
 export async function fitInThread(
   workerFile: string,
   pages: AsyncIterable<Answer[]>,
-  replaces: Weights | null,
   signal: AbortSignal,
-): Promise<Fit> {
+): Promise<Weights | null> {
   const worker = startWorker(workerFile);
   const reply = once(worker, 'message', { signal });
   // The thread may fail while pages are still being read. That is thrown below.
@@ -40,9 +31,9 @@ export async function fitInThread(
       signal.throwIfAborted();
       worker.postMessage(page satisfies FitMessage);
     }
-    worker.postMessage({ replaces } satisfies FitMessage);
-    const [fit] = await reply;
-    return fit;
+    worker.postMessage('fit' satisfies FitMessage);
+    const [weights] = await reply;
+    return weights;
   } finally {
     await worker.terminate();
   }

@@ -1,32 +1,24 @@
 import { setImmediate as letRequestsThrough } from 'node:timers/promises';
 
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { itemIdOf } from '@/domain/collections';
+import { inChunks } from '@/domain/collections';
 import type { Weights } from '@/domain/scheduling/memoryModel';
 import type { CardState, Tuning } from '@/domain/scheduling/records';
 
 import type { LockedAccount } from '../account/accountTransaction';
 import type { Database } from '../database/connection';
-import { cardStates, users } from '../database/schema';
-import { isOwnedBy, logsOfItems } from '../sync/readRecords';
+import { users } from '../database/schema';
 import { storeRecords } from '../sync/storeRecords';
-import { replayAll } from './replayAll';
+import { cardsSince, replayCards } from './histories';
 
-/** Few enough that parsing their logs holds up other requests only for a moment. */
+/** Few enough that storing them holds up other requests only for a moment. */
 const CARDS_AT_A_TIME = 200;
 
 /** Cards that were replayed beforehand, from at least the logs up to a revision. */
 export interface Replayed {
   cards: CardState[];
   revision: number;
-}
-
-async function* inBatches<Value>(values: Value[]): AsyncGenerator<Value[]> {
-  for (let start = 0; start < values.length; start += CARDS_AT_A_TIME) {
-    yield values.slice(start, start + CARDS_AT_A_TIME);
-    await letRequestsThrough();
-  }
 }
 
 /** Replays the cards that have changed since a revision; all of them since 0. */
@@ -36,15 +28,7 @@ export async function replaySince(
   revision: number,
   weights: Weights | null,
 ): Promise<CardState[]> {
-  const changed = await db
-    .select({ itemId: cardStates.itemId })
-    .from(cardStates)
-    .where(and(isOwnedBy(cardStates, userId), gt(cardStates.revision, revision)));
-  const cards: CardState[] = [];
-  for await (const itemIds of inBatches(changed.map(itemIdOf))) {
-    cards.push(...replayAll(await logsOfItems(db, userId, itemIds), weights));
-  }
-  return cards;
+  return replayCards(db, userId, await cardsSince(db, userId, revision), weights);
 }
 
 /** Stores the tuning together with the cards that follow from it, so both sync down. */
@@ -61,5 +45,8 @@ export async function reschedule(
 
   const newer = await replaySince(tx, userId, replayed.revision, tuning.weights);
   const latest = new Map([...replayed.cards, ...newer].map((card) => [card.itemId, card]));
-  for await (const cards of inBatches([...latest.values()])) await storeRecords(account, { cards });
+  for (const cards of inChunks([...latest.values()], CARDS_AT_A_TIME)) {
+    await storeRecords(account, { cards });
+    await letRequestsThrough();
+  }
 }

@@ -1,26 +1,22 @@
-import { setImmediate as letRequestsThrough } from 'node:timers/promises';
-
-import type { Answer } from '@/domain/scheduling/replay';
+import type { CardState } from '@/domain/scheduling/records';
+import { tuningChange } from '@/domain/study/tuningChange';
 
 import { readAccount, writeAccount } from '../account/accountTransaction';
 import type { Config } from '../config/config';
 import type { Database } from '../database/connection';
-import { reviewLogs } from '../database/schema';
-import { recordsAfter } from '../sync/readRecords';
 import { type Claim, finishJob, queueIfDue, recallTestsOf } from './fitJobs';
 import { fitInThread } from './fitThread';
+import { cardsSince, logsInGroups, replayCards } from './histories';
 import { reschedule } from './reschedule';
 
-const ANSWERS_AT_A_TIME = 1000;
+/** Bounds the thread's memory. It is well over what a fit uses. */
+const MOST_LOGS_SENT = 150_000;
 
-async function* answerPages(db: Database, userId: string): AsyncGenerator<Answer[]> {
-  for (let after = 0; ;) {
-    const page = await recordsAfter(db, userId, reviewLogs, after, ANSWERS_AT_A_TIME);
-    if (!page.length) return;
-    after = page.at(-1)!.revision;
-    yield page.map(({ record: { responseMs, flipped, deviceId, ...answer } }) => answer);
-    await letRequestsThrough();
-  }
+/** Every nth card, which follows from nothing in the answers. */
+function spreadOver(cards: CardState[]): CardState[] {
+  const step = Math.ceil(cards.reduce((sum, { reps }) => sum + reps, 0) / MOST_LOGS_SENT);
+  let room = MOST_LOGS_SENT;
+  return cards.filter(({ reps }, index) => index % step === 0 && (room -= reps) >= 0);
 }
 
 /** The account stays unlocked until the result is stored, so its learner can go on uploading. */
@@ -31,13 +27,15 @@ export async function runFit(
   signal: AbortSignal,
 ): Promise<void> {
   const { userId } = claim;
-  const { revision, replaces, tests } = await readAccount(db, userId, async (account) => ({
+  const { revision, tests } = await readAccount(db, userId, async (account) => ({
     revision: account.revision,
-    replaces: account.tuning.weights,
     tests: await recallTestsOf(account.tx, userId),
   }));
-  const pages = answerPages(db, userId);
-  const { weights, cards, change } = await fitInThread(fitWorkerFile, pages, replaces, signal);
+  const before = await cardsSince(db, userId, 0);
+  const sample = logsInGroups(db, userId, spreadOver(before));
+  const weights = await fitInThread(fitWorkerFile, sample, signal);
+  const cards = await replayCards(db, userId, before, weights, signal);
+  const change = tuningChange(before, cards);
 
   await writeAccount(db, userId, now(), async (account) => {
     if (!(await finishJob(account.tx, claim, tests))) return;

@@ -13,6 +13,12 @@ export function groupBy<Value, Key>(
   return groups;
 }
 
+export function inChunks<Value>(values: readonly Value[], size: number): Value[][] {
+  return Array.from({ length: Math.ceil(values.length / size) }, (_, chunk) =>
+    values.slice(chunk * size, (chunk + 1) * size),
+  );
+}
+
 /** A copy of `map` that also holds `values`; the same map when there are none. */
 export function withValues<Value>(
   map: ReadonlyMap<string, Value>,

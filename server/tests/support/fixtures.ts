@@ -9,12 +9,18 @@ export const EDITOR_TOKEN = 'an-editor-token-for-tests';
 /** As a rate limit. */
 export const UNLIMITED = 100_000_000;
 
+/** The fake and the test servers count it as published. */
+export const SAMPLE_ITEM = 'word';
+
+export const itemIds = (count: number, prefix = 'item'): string[] =>
+  Array.from({ length: count }, (_, index) => `${prefix}-${index}`);
+
 export const newEmail = (): string => `${randomUUID()}@example.com`;
 
 export function aLog(values: Partial<ReviewLog> = {}): ReviewLog {
   return {
     id: randomUUID(),
-    itemId: 'word',
+    itemId: SAMPLE_ITEM,
     rating: 3,
     responseMs: 4000,
     flipped: false,
@@ -30,12 +36,10 @@ export function manyLogs(count: number, valuesOf: (index: number) => Partial<Rev
 }
 
 export function aBookmark(values: Partial<Bookmark> = {}): Bookmark {
-  return { itemId: 'word', createdAt: START, updatedAt: START, deleted: false, ...values };
+  return { itemId: SAMPLE_ITEM, createdAt: START, updatedAt: START, deleted: false, ...values };
 }
 
-export function aDeck(id: string, itemIds: string[], version = 1, romaji = 'a'): DeckFile {
-  const items = itemIds.map(
-    (item) => ({ id: item, script: 'hiragana', char: 'あ', romaji }) as const,
-  );
+export function aDeck(id: string, ids: string[], version = 1, romaji = 'a'): DeckFile {
+  const items = ids.map((item) => ({ id: item, script: 'hiragana', char: 'あ', romaji }) as const);
   return { format: 1, id, level: 'KANA', version, kind: 'kana', items };
 }

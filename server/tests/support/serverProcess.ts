@@ -1,7 +1,8 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { UNLIMITED } from './fixtures';
+import { aDeck, EDITOR_TOKEN, UNLIMITED } from './fixtures';
+import { call } from './requests';
 import { printedCode, type Reachable } from './signInFlow';
 import type { Storage } from './storage';
 
@@ -26,6 +27,7 @@ export class ServerProcess implements Reachable {
         DECKS_DIR: dataDir,
         WEB_DIR: dataDir && `${dataDir}/web`,
         DATABASE_URL: databaseUrl,
+        EDITOR_TOKEN,
         CODES_PER_IP_PER_HOUR: String(UNLIMITED),
         REQUESTS_PER_IP_PER_MINUTE: String(UNLIMITED),
         REQUESTS_PER_USER_PER_MINUTE: String(UNLIMITED),
@@ -41,6 +43,13 @@ export class ServerProcess implements Reachable {
   async ready(): Promise<this> {
     this.url = await this.waitFor(() => /ready at (\S+)\n/.exec(this.output)?.[1]);
     return this;
+  }
+
+  /** Publishes these items in a deck of their own. */
+  async allowItems(itemIds: string[]): Promise<void> {
+    const body = { decks: [aDeck(`deck-of-${itemIds[0]}`, itemIds)] };
+    const reply = await call(this, 'POST /editor/decks', { token: EDITOR_TOKEN, body });
+    if (reply.status !== 200) throw new Error(reply.body.message);
   }
 
   codeFor(email: string): Promise<string> {

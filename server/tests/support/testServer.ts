@@ -1,8 +1,9 @@
 import path from 'node:path';
 
 import type { ServerOptions } from '../../config/config';
+import { addPublishedItems } from '../../decks/publishedItems';
 import { type RunningServer, startServer } from '../../startServer';
-import { EDITOR_TOKEN, START, UNLIMITED } from './fixtures';
+import { EDITOR_TOKEN, SAMPLE_ITEM, START, UNLIMITED } from './fixtures';
 import { printedCode, type Reachable } from './signInFlow';
 import { createStorage, type DatabaseKind, type Storage } from './storage';
 
@@ -27,6 +28,11 @@ export class TestServer implements Reachable {
 
   codeFor(email: string): string {
     return printedCode(this.printed, email);
+  }
+
+  /** Counts these items as published, and lists no deck for them. */
+  allowItems(itemIds: string[]): Promise<void> {
+    return addPublishedItems(this.db, itemIds);
   }
 
   /** Starts, or starts again on the same data. */
@@ -65,6 +71,7 @@ export function useServer(kind: DatabaseKind, options?: ServerOptions): TestServ
   beforeAll(async () => {
     server.storage = await createStorage(kind);
     await server.start(options);
+    await server.allowItems([SAMPLE_ITEM]);
   });
   beforeEach(() => {
     server.now = START;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { boundedList } from '@/domain/boundedList';
 import { LEVELS } from '@/domain/content/levels';
 import { idSchema, levelSchema } from '@/domain/content/schemas';
 import { instantSchema } from '@/domain/scheduling/schemas';
@@ -24,7 +25,7 @@ export const entitlementSchema = z.object({
 });
 
 export const settingsSchema = z.object({
-  activeLevels: z.array(levelSchema).max(LEVELS.length),
+  activeLevels: boundedList(levelSchema, LEVELS.length),
   dailyNewLimit: z.int().min(0).max(MAX_DAILY_NEW),
   reminderEnabled: z.boolean(),
   reminderHour: z.int().min(0).max(23),

@@ -3,8 +3,10 @@ import type { Entitlement } from '@/domain/account/entitlement';
 import type { Deck } from '@/domain/content/decks';
 import type { ReviewLog } from '@/domain/scheduling/records';
 import type {
+  BookmarkReceipt,
   ChangesPage,
   HistoryPage,
+  MissingLogs,
   ReviewReceipt,
   SessionReply,
   SessionRequest,
@@ -12,8 +14,11 @@ import type {
   SettingsUpload,
 } from '@/domain/sync/api';
 
-/** `unreachable` covers no network, a timeout, a 429 and a 5xx: all worth another try. */
-export type BackendFailure = 'unreachable' | 'unauthorized' | 'refused';
+/**
+ * `unreachable` covers no network, a timeout, a 429 and a 5xx: all worth another try. `restored`
+ * means that the server does not know the mark that was sent.
+ */
+export type BackendFailure = 'unreachable' | 'unauthorized' | 'refused' | 'restored';
 
 export class BackendError extends Error {
   constructor(
@@ -39,10 +44,12 @@ export interface AccountApi {
   /** The file's text, not yet validated. `onProgress` gets a share from 0 to 1. */
   getDeckFile(deck: Deck, onProgress: (share: number) => void): Promise<string>;
   putSettings(upload: SettingsUpload): Promise<SettingsReply>;
-  putBookmarks(bookmarks: Bookmark[]): Promise<Bookmark[]>;
-  uploadReviews(logs: ReviewLog[]): Promise<ReviewReceipt>;
-  getChanges(since: string | null): Promise<ChangesPage>;
-  getHistory(since: string | null): Promise<HistoryPage>;
+  /** Here and below, `mark` is that of the last reply that the device has acted on. */
+  putBookmarks(bookmarks: Bookmark[], mark?: string): Promise<BookmarkReceipt>;
+  uploadReviews(logs: ReviewLog[], mark?: string): Promise<ReviewReceipt>;
+  findMissingLogs(ids: string[], mark?: string): Promise<MissingLogs>;
+  getChanges(since: string | null, mark?: string): Promise<ChangesPage>;
+  getHistory(since: string | null, mark?: string): Promise<HistoryPage>;
 }
 
 export interface Backend {

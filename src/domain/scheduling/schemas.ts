@@ -53,4 +53,6 @@ export const tuningSchema = z.object({
   fittedAt: z.int().nullable(),
   /** What the last fit did to the cards: how many are mastered, and their median interval. */
   change: z.object({ mastered: beforeAndAfter, intervalDays: beforeAndAfter }).optional(),
+  /** When the server gave up on a fit that kept failing. Turning tuning off clears it. */
+  failedAt: z.int().optional(),
 });

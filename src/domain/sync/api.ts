@@ -6,7 +6,10 @@ import {
   settingsSchema,
   userSchema,
 } from '@/domain/account/schemas';
+import { SETTING_NAMES } from '@/domain/account/settings';
+import { boundedList } from '@/domain/boundedList';
 import { deckSchema, idSchema } from '@/domain/content/schemas';
+import type { ReviewLog } from '@/domain/scheduling/records';
 import {
   cardStateSchema,
   instantSchema,
@@ -17,7 +20,7 @@ import {
 
 /** Most logs or bookmarks in one upload. */
 export const MAX_BATCH = 500;
-/** Most card states or logs in one reply. */
+/** Most records in one reply, or log ids in one check. */
 export const PAGE_SIZE = 5000;
 
 export const APP_SCHEME = 'jlptflashcard';
@@ -45,7 +48,9 @@ export const deckListReplySchema = z.object({ decks: z.array(deckSchema) });
 export const deckItemIdsReplySchema = z.object({ itemIds: z.array(idSchema) });
 
 /** By setting's name. Names that the reader does not know are passed over. */
-const settingTimesSchema = z.record(z.string(), instantSchema);
+const settingTimesSchema = z.object(
+  Object.fromEntries(SETTING_NAMES.map((name) => [name, instantSchema.optional()])),
+);
 
 export const settingsUploadSchema = settingsSchema
   .partial()
@@ -58,22 +63,55 @@ export const settingsReplySchema = settingsSchema.extend({
 });
 export type SettingsReply = z.infer<typeof settingsReplySchema>;
 
+export type SentLog = ReviewLog | { fault: string };
+
+function checkedLog(sent: unknown): SentLog {
+  const { data, error } = reviewLogSchema.safeParse(sent);
+  if (data) return data;
+  return {
+    fault: error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '),
+  };
+}
+
 /** Each log is validated apart, so that a bad one does not block the rest. */
-export const reviewUploadSchema = z.object({ logs: z.array(z.unknown()).max(MAX_BATCH) });
+export const reviewUploadSchema = z.object({
+  logs: z
+    .array(z.unknown())
+    .max(MAX_BATCH)
+    .transform((logs) => logs.map(checkedLog)),
+});
+
+/** Names the account's records as they were at the reply. Sent back, it shows up a restore. */
+const mark = z.string();
+
+const refusalSchema = z.object({ index: z.int(), reason: z.string() });
+export type Refusal = z.infer<typeof refusalSchema>;
 
 export const reviewReceiptSchema = z.object({
   /** The stored copy of each accepted log, which replaces the device's. */
   logs: z.array(reviewLogSchema),
   cards: z.array(cardStateSchema),
   days: z.array(studyDaySchema),
-  refused: z.array(z.object({ index: z.int(), reason: z.string() })),
+  refused: z.array(refusalSchema),
+  mark,
 });
 export type ReviewReceipt = z.infer<typeof reviewReceiptSchema>;
 
-export const bookmarkBatchSchema = z.object({ bookmarks: z.array(bookmarkSchema).max(MAX_BATCH) });
+export const logCheckSchema = z.object({ ids: boundedList(reviewLogSchema.shape.id, PAGE_SIZE) });
+export const missingLogsSchema = z.object({ ids: z.array(z.string()), mark });
+export type MissingLogs = z.infer<typeof missingLogsSchema>;
+
+export const bookmarkBatchSchema = z.object({ bookmarks: boundedList(bookmarkSchema, MAX_BATCH) });
+
+export const bookmarkReceiptSchema = z.object({
+  bookmarks: z.array(bookmarkSchema),
+  refused: z.array(refusalSchema),
+  mark,
+});
+export type BookmarkReceipt = z.infer<typeof bookmarkReceiptSchema>;
 
 /** `cursor` is opaque, and is sent back as `since`. */
-const page = { cursor: z.string(), more: z.boolean() };
+const page = { cursor: z.string(), more: z.boolean(), mark };
 
 export const changesPageSchema = z.object({
   ...page,

@@ -9,7 +9,7 @@ import {
   type BackendFailure,
 } from '@/domain/ports/backend';
 import {
-  bookmarkBatchSchema,
+  bookmarkReceiptSchema,
   changesPageSchema,
   deckItemIdsReplySchema,
   deckListReplySchema,
@@ -17,6 +17,7 @@ import {
   errorReplySchema,
   historyPageSchema,
   manageLinkReplySchema,
+  missingLogsSchema,
   reviewReceiptSchema,
   sessionReplySchema,
   settingsReplySchema,
@@ -35,6 +36,7 @@ interface Client {
 
 function failureOf(status: number): BackendFailure {
   if (status === 401) return 'unauthorized';
+  if (status === 412) return 'restored';
   return status >= 500 || status === 408 || status === 429 ? 'unreachable' : 'refused';
 }
 
@@ -80,8 +82,8 @@ function accountApi(http: Client): AccountApi {
   };
   const entitlement = async (request: AxiosRequestConfig) =>
     (await ask(http, entitlementReplySchema, request)).entitlement;
-  const page = <Page>(schema: z.ZodType<Page>, url: string, since: string | null) =>
-    ask(http, schema, { url, params: { since }, timeout: TRANSFER_TIMEOUT });
+  const transfer = <Reply>(schema: z.ZodType<Reply>, request: AxiosRequestConfig) =>
+    ask(http, schema, { ...request, timeout: TRANSFER_TIMEOUT });
 
   return {
     signOut: () => remove('/auth/session'),
@@ -112,19 +114,31 @@ function accountApi(http: Client): AccountApi {
     },
     putSettings: (data) =>
       ask(http, settingsReplySchema, { method: 'PUT', url: '/settings', data }),
-    async putBookmarks(bookmarks) {
-      const request = { method: 'PUT', url: '/bookmarks', data: { bookmarks } };
-      return (await ask(http, bookmarkBatchSchema, request)).bookmarks;
-    },
-    uploadReviews: (logs) =>
-      ask(http, reviewReceiptSchema, {
+    putBookmarks: (bookmarks, mark) =>
+      transfer(bookmarkReceiptSchema, {
+        method: 'PUT',
+        url: '/bookmarks',
+        params: { mark },
+        data: { bookmarks },
+      }),
+    uploadReviews: (logs, mark) =>
+      transfer(reviewReceiptSchema, {
         method: 'POST',
         url: '/reviews',
+        params: { mark },
         data: { logs },
-        timeout: TRANSFER_TIMEOUT,
       }),
-    getChanges: (since) => page(changesPageSchema, '/sync', since),
-    getHistory: (since) => page(historyPageSchema, '/reviews', since),
+    findMissingLogs: (ids, mark) =>
+      transfer(missingLogsSchema, {
+        method: 'POST',
+        url: '/reviews/missing',
+        params: { mark },
+        data: { ids },
+      }),
+    getChanges: (since, mark) =>
+      transfer(changesPageSchema, { url: '/sync', params: { since, mark } }),
+    getHistory: (since, mark) =>
+      transfer(historyPageSchema, { url: '/reviews', params: { since, mark } }),
   };
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Bookmark } from '@/domain/account/bookmarks';
 import type { Subscription } from '@/domain/account/subscription';
 import type { User } from '@/domain/account/user';
@@ -14,14 +16,14 @@ import { replay } from '@/domain/scheduling/replay';
 import { emptyDay } from '@/domain/scheduling/studyDays';
 import { tuningChange } from '@/domain/study/tuningChange';
 import type { ChangesPage, HistoryPage } from '@/domain/sync/api';
+import type { BookmarkLedger } from '@/domain/sync/bookmarkIntake';
 import { cutPage, type Revised, revisionAfter } from '@/domain/sync/cursor';
-import { lastWrite } from '@/domain/sync/lastWrite';
 import type { ReviewLedger } from '@/domain/sync/reviewIntake';
 import { storedSettings } from '@/domain/sync/timedSettings';
 
 /** Records by key, kept in revision order. */
 class Table<Value> {
-  private readonly rows = new Map<string, Revised<Value>>();
+  rows = new Map<string, Revised<Value>>();
 
   constructor(
     private readonly keyOf: (record: Value) => string,
@@ -52,13 +54,14 @@ class Table<Value> {
 }
 
 /** What the server's tables hold for one learner. */
-export class FakeAccount implements ReviewLedger {
+export class FakeAccount {
   timedSettings = storedSettings({});
   tuning: Tuning = UNTUNED;
   subscription: Subscription | null = null;
 
-  private revision = 0;
-  private readonly nextRevision = (): number => ++this.revision;
+  /** Each revision's mark. */
+  private marks: string[] = [randomUUID()];
+  private readonly nextRevision = (): number => this.marks.push(randomUUID()) - 1;
   readonly logs = new Table<ReviewLog>(({ id }) => id, this.nextRevision);
   readonly cards = new Table<CardState>(itemIdOf, this.nextRevision);
   readonly days = new Table<StudyDay>(({ date }) => date, this.nextRevision);
@@ -66,39 +69,59 @@ export class FakeAccount implements ReviewLedger {
 
   constructor(readonly user: User) {}
 
-  async logsWithIds(ids: string[]): Promise<ReviewLog[]> {
-    return this.logs.getMany(ids);
+  get mark(): string {
+    return this.marks.at(-1)!;
   }
 
-  async logsOfItems(itemIds: string[]): Promise<ReviewLog[]> {
-    return this.logs.all().filter(({ itemId }) => itemIds.includes(itemId));
+  knows(mark: string): boolean {
+    return this.marks.includes(mark);
   }
 
-  async cardsOfItems(itemIds: string[]): Promise<CardState[]> {
-    return this.cards.getMany(itemIds);
+  /** Returns the function that puts everything back as it is now. */
+  backUp(): () => void {
+    const { timedSettings, tuning, subscription } = this;
+    const marks = [...this.marks];
+    const tables: { rows: Map<string, unknown> }[] = [
+      this.logs,
+      this.cards,
+      this.days,
+      this.bookmarks,
+    ];
+    const rows = tables.map((table) => [...table.rows]);
+    return () => {
+      Object.assign(this, { timedSettings, tuning, subscription, marks: [...marks] });
+      tables.forEach((table, index) => (table.rows = new Map(rows[index])));
+    };
   }
 
-  async append(logs: ReviewLog[], cards: CardState[], dayChanges: StudyDay[]): Promise<StudyDay[]> {
-    for (const log of logs) this.logs.put(log);
-    for (const card of cards) this.cards.put(card);
-    return dayChanges.map(({ date, reviews, recallTests, recalled }) => {
-      const day = this.days.get(date) ?? emptyDay(date);
-      return this.days.put({
+  ledger(now: number, published: ReadonlySet<string>): ReviewLedger & BookmarkLedger {
+    const { logs, cards, days, bookmarks } = this;
+    const addToDay = ({ date, reviews, recallTests, recalled }: StudyDay): StudyDay => {
+      const day = days.get(date) ?? emptyDay(date);
+      return days.put({
         date,
         reviews: day.reviews + reviews,
         recallTests: day.recallTests + recallTests,
         recalled: day.recalled + recalled,
       });
-    });
-  }
-
-  saveBookmarks(sent: Bookmark[], now: number): Bookmark[] {
-    for (const bookmark of sent) {
-      const stored = this.bookmarks.get(bookmark.itemId);
-      const kept = lastWrite(stored, bookmark, now);
-      if (kept !== stored) this.bookmarks.put(kept);
-    }
-    return this.bookmarks.getMany([...new Set(sent.map(itemIdOf))]);
+    };
+    return {
+      now,
+      weights: this.tuning.weights,
+      logCount: logs.rows.size,
+      publishedAmong: async (itemIds) => new Set(itemIds.filter((id) => published.has(id))),
+      logsWithIds: async (ids) => logs.getMany(ids),
+      logsOfItems: async (itemIds) => logs.all().filter(({ itemId }) => itemIds.includes(itemId)),
+      cardsOfItems: async (itemIds) => cards.getMany(itemIds),
+      async append(added, changed, dayChanges) {
+        for (const log of added) logs.put(log);
+        for (const card of changed) cards.put(card);
+        return dayChanges.map(addToDay);
+      },
+      bookmarksOfItems: async (itemIds) => bookmarks.getMany(itemIds),
+      countBookmarks: async () => bookmarks.rows.size,
+      replaceBookmarks: async (changed) => changed.map((bookmark) => bookmarks.put(bookmark)),
+    };
   }
 
   retune(weights: Weights | null, now: number): void {
@@ -111,17 +134,22 @@ export class FakeAccount implements ReviewLedger {
   }
 
   changesPage(since: string | null, size: number): ChangesPage {
-    const after = revisionAfter(since, this.revision);
+    const { revision, timedSettings, tuning, mark } = this;
+    const after = revisionAfter(since, revision);
     const changes = {
       cards: this.cards.after(after),
       days: this.days.after(after),
       bookmarks: this.bookmarks.after(after),
     };
-    return { ...cutPage(changes, size, this.revision), ...this.timedSettings, tuning: this.tuning };
+    return { ...cutPage(changes, size, revision), ...timedSettings, tuning, mark };
   }
 
   historyPage(since: string | null, size: number): HistoryPage {
     const logs = this.logs.after(revisionAfter(since, this.revision));
-    return cutPage({ logs }, size, this.revision);
+    return { ...cutPage({ logs }, size, this.revision), mark: this.mark };
+  }
+
+  private get revision(): number {
+    return this.marks.length - 1;
   }
 }

@@ -12,6 +12,7 @@ import type { CardState, ReviewLog, StudyDay } from '@/domain/scheduling/records
 import { serialQueue } from '@/domain/serialQueue';
 import {
   bookmarkBatchSchema,
+  logCheckSchema,
   PAGE_SIZE,
   reviewUploadSchema,
   type SessionReply,
@@ -19,15 +20,25 @@ import {
   sessionRequestSchema,
   settingsUploadSchema,
 } from '@/domain/sync/api';
+import { takeBookmarks } from '@/domain/sync/bookmarkIntake';
 import { cursorSchema } from '@/domain/sync/cursor';
 import { takeReviews } from '@/domain/sync/reviewIntake';
 import { replyTo, takeSettings } from '@/domain/sync/timedSettings';
 
+import { SAMPLE_ITEM } from '../../../server/tests/support/fixtures';
 import { FakeAccount } from './fakeAccount';
 
 /** As if it had crossed the network. */
 const copy = <Value>(value: Value): Value => value && JSON.parse(JSON.stringify(value));
 const accountKey = (email: string): string => email.trim().toLowerCase();
+
+function backUpMap(map: Map<string, unknown>): () => void {
+  const entries = [...map];
+  return () => {
+    map.clear();
+    for (const [key, value] of entries) map.set(key, value);
+  };
+}
 
 function refuse(message: string): never {
   throw new BackendError('refused', message);
@@ -45,6 +56,8 @@ export class FakeBackend implements Backend {
   /** Answers 401 to every token. */
   unauthorized = false;
   pageSize = PAGE_SIZE;
+  /** Those of every published deck, and the one that the tests' sample records are on. */
+  readonly publishedItems = new Set([SAMPLE_ITEM]);
 
   private readonly now: () => number;
   private readonly accounts = new Map<string, FakeAccount>();
@@ -87,6 +100,23 @@ export class FakeBackend implements Backend {
     const json = JSON.stringify(deckFileSchema.safeParse(file).data ?? file);
     const deck = { ...identity, itemCount: items.length, sizeBytes: Buffer.byteLength(json) };
     this.published.unshift({ deck, itemIds: items.map(({ id }) => id), json });
+    for (const { id } of items) this.publishedItems.add(id);
+  }
+
+  /** Returns the function that restores the backup, which can be done again and again. */
+  backUp(): () => Promise<void> {
+    const undoers = [
+      ...[...this.accounts.values()].map((account) => account.backUp()),
+      ...[this.accounts, this.sessions].map(backUpMap),
+    ];
+    const [published, itemIds] = [[...this.published], [...this.publishedItems]];
+    return () =>
+      this.inTurn(() => {
+        for (const undo of undoers) undo();
+        this.published.splice(0, Infinity, ...published);
+        this.publishedItems.clear();
+        for (const id of itemIds) this.publishedItems.add(id);
+      });
   }
 
   /** What the manage page's button does. */
@@ -127,6 +157,15 @@ export class FakeBackend implements Backend {
         }
         return handle(account);
       });
+    const marked = <Reply>(
+      mark: string | undefined,
+      handle: (account: FakeAccount) => Reply | Promise<Reply>,
+    ) =>
+      route(async (account) => {
+        if (mark && !account.knows(mark)) throw new BackendError('restored');
+        return { ...(await handle(account)), mark: account.mark };
+      });
+    const ledgerOf = (account: FakeAccount) => account.ledger(this.now(), this.publishedItems);
     const cursor = (since: string | null) => since && valid(cursorSchema, since);
 
     return {
@@ -158,21 +197,24 @@ export class FakeBackend implements Backend {
           account.timedSettings = takeSettings(account.timedSettings, sent, this.now());
           return replyTo(sent, account.timedSettings);
         }),
-      putBookmarks: (bookmarks) =>
-        route((account) =>
-          account.saveBookmarks(valid(bookmarkBatchSchema, { bookmarks }).bookmarks, this.now()),
+      putBookmarks: (bookmarks, mark) =>
+        marked(mark, (account) =>
+          takeBookmarks(ledgerOf(account), valid(bookmarkBatchSchema, { bookmarks }).bookmarks),
         ),
-      uploadReviews: (logs) => {
+      uploadReviews: (logs, mark) => {
         const upload = copy({ logs });
-        return route((account) =>
-          takeReviews(account, valid(reviewUploadSchema, upload).logs, {
-            now: this.now(),
-            weights: account.tuning.weights,
-          }),
+        return marked(mark, (account) =>
+          takeReviews((work) => work(ledgerOf(account)), valid(reviewUploadSchema, upload).logs),
         );
       },
-      getChanges: (since) => route((account) => account.changesPage(cursor(since), this.pageSize)),
-      getHistory: (since) => route((account) => account.historyPage(cursor(since), this.pageSize)),
+      findMissingLogs: (ids, mark) =>
+        marked(mark, ({ logs }) => ({
+          ids: valid(logCheckSchema, { ids }).ids.filter((id) => !logs.get(id)),
+        })),
+      getChanges: (since, mark) =>
+        marked(mark, (account) => account.changesPage(cursor(since), this.pageSize)),
+      getHistory: (since, mark) =>
+        marked(mark, (account) => account.historyPage(cursor(since), this.pageSize)),
     };
   }
 

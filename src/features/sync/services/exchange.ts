@@ -59,7 +59,9 @@ async function pushBookmarks(learner: Learner, api: AccountApi): Promise<void> {
   const waiting = [...learner.data.bookmarks.values()].filter(({ unsent }) => unsent);
   while (waiting.length) {
     const batch = waiting.splice(0, MAX_BATCH);
-    const stored = await api.putBookmarks(batch.map(({ unsent, ...bookmark }) => bookmark));
+    const { bookmarks: stored } = await api.putBookmarks(
+      batch.map(({ unsent, ...bookmark }) => bookmark),
+    );
     const sent = new Set<unknown>(batch);
     await learner.update(({ bookmarks }) => ({
       bookmarks: withValues(
