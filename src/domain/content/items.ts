@@ -66,3 +66,7 @@ export const partnerLabelOf = ({
   partOfSpeech,
 }: VocabItem): 'transitive' | 'intransitive' =>
   pairLabel ?? (partOfSpeech.includes('transitive') ? 'intransitive' : 'transitive');
+
+/** A pattern's examples take turns. A word keeps its first, which shows the sense asked for. */
+export const exampleInTurn = ({ kind, examples }: TaughtItem, turn: number): Example =>
+  examples[kind === 'grammar' ? turn % examples.length : 0] ?? examples[0];

@@ -23,6 +23,7 @@ export const item = {
   partner: (isTransitive: boolean): string =>
     isTransitive ? 'Transitive partner' : 'Intransitive partner',
   partnerElsewhere: 'This level holds the verb’s transitive or intransitive partner',
+  compare: { vocab: 'Don’t confuse with', grammar: 'Compare with' },
   forms: 'Forms',
   formNames: {
     plain: 'Plain',

@@ -10,14 +10,55 @@ import { strings } from '@/strings';
 
 import { SpeakButton } from './SpeakButton';
 
-export function Example({
-  example,
-  showsRomaji,
-}: {
+interface Props {
   example: ExampleSentence;
-  showsRomaji: boolean;
-}) {
+  /** Only a full one takes taps. A compact one has no furigana, and a question no translation. */
+  look?: 'full' | 'compact' | 'question';
+  showsFurigana?: boolean;
+  showsRomaji?: boolean;
+}
+
+export function Example({ example, look = 'full', showsFurigana = true, showsRomaji }: Props) {
   const speak = useSpeak();
+  const words = parseSentence(example.ruby);
+  const romaji = showsRomaji && (
+    <Copy variant="secondary" tone="muted" className="italic">
+      {sentenceRomaji(example.ruby)}
+    </Copy>
+  );
+  if (look === 'compact') {
+    return (
+      <View>
+        <View className="flex-row flex-wrap">
+          {words.map((word, wordIndex) => (
+            <Copy key={wordIndex} japanese>
+              {word.map((part, index) =>
+                part.marked ? (
+                  <Copy key={index} variant="strong" tone="primary">
+                    {part.text}
+                  </Copy>
+                ) : (
+                  part.text
+                ),
+              )}
+            </Copy>
+          ))}
+        </View>
+        <Copy variant="secondary" tone="muted">
+          {example.translation}
+        </Copy>
+      </View>
+    );
+  }
+  const sentence = <Ruby words={words} hidesReadings={!showsFurigana} />;
+  if (look === 'question') {
+    return (
+      <View className="items-center gap-1">
+        {sentence}
+        {romaji}
+      </View>
+    );
+  }
   const spoken = spokenSentence(example);
   return (
     <View className="gap-1 border-t border-border pt-3">
@@ -27,15 +68,11 @@ export function Example({
         onPress={() => speak(spoken)}
         className="min-h-11 justify-center active:opacity-60"
       >
-        <Ruby words={parseSentence(example.ruby)} />
+        {sentence}
       </Pressable>
       <View className="flex-row items-start gap-2">
         <View className="flex-1 gap-1">
-          {showsRomaji && (
-            <Copy variant="secondary" tone="muted" className="italic">
-              {sentenceRomaji(example.ruby)}
-            </Copy>
-          )}
+          {romaji}
           <Copy tone="muted">{example.translation}</Copy>
         </View>
         <SpeakButton text={spoken} label={strings.item.listenToExample} />

@@ -1,11 +1,12 @@
 import { Copy } from '@/components/Copy';
 import { View, Pressable } from '@/components/primitives';
-import { type Item, meaningOf, writtenForm } from '@/domain/content/items';
+import { exampleInTurn, type Item, meaningOf, writtenForm } from '@/domain/content/items';
 import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import { spokenWord } from '@/domain/japanese/speech';
 import { useSpeak } from '@/features/items/hooks/useSpeech';
 import { strings } from '@/strings';
 
+import { Comparisons } from './Comparisons';
 import { Example } from './Example';
 import { Headword } from './Headword';
 import { Labels } from './Labels';
@@ -24,8 +25,19 @@ function Fact({ name, value }: { name: string; value: string }) {
   );
 }
 
+interface Props {
+  item: Item;
+  showsRomaji: boolean;
+  /** Of the examples. The word's own reading is part of the answer. */
+  showsFurigana?: boolean;
+  /** Counts up as the item is answered, so that a pattern's examples take turns. */
+  exampleTurn?: number;
+  /** Every example and comparison, for a first meeting. */
+  whole?: boolean;
+}
+
 /** All that a card teaches: its back in a round, and the top of its own screen. */
-export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boolean }) {
+export function ItemAnswer({ item, exampleTurn = 0, whole, ...aids }: Props) {
   const speak = useSpeak();
   const spoken = spokenWord(item);
   return (
@@ -38,7 +50,7 @@ export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boo
       >
         <Headword item={item} largest={44} />
       </Pressable>
-      {showsRomaji && item.kind !== 'kana' && (
+      {aids.showsRomaji && item.kind !== 'kana' && (
         <Copy tone="muted" className="text-center italic">
           {itemRomaji(item)}
         </Copy>
@@ -55,7 +67,11 @@ export function ItemAnswer({ item, showsRomaji }: { item: Item; showsRomaji: boo
       )}
       {item.kind === 'grammar' && <Fact name={strings.item.structure} value={item.structure} />}
       {item.kind !== 'kana' && item.hint && <Fact name={strings.item.hint} value={item.hint} />}
-      {item.kind !== 'kana' && <Example example={item.examples[0]} showsRomaji={showsRomaji} />}
+      {item.kind !== 'kana' &&
+        (whole ? item.examples : [exampleInTurn(item, exampleTurn)]).map((example) => (
+          <Example key={example.ruby} example={example} {...aids} />
+        ))}
+      {whole && <Comparisons item={item} />}
     </View>
   );
 }
