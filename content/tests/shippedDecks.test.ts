@@ -93,6 +93,12 @@ it('speaks every item from kana', () => {
   expect(breaking(items, (item) => /^[ぁ-ヿ、]+$/.test(spokenWord(item)))).toEqual([]);
 });
 
+it('shows a word for every kana but four rare ones, and lookalikes with a tip', () => {
+  const kana = items.filter((item) => item.kind === 'kana');
+  expect(breaking(kana, ({ word }) => Boolean(word))).toEqual(['みゅ', 'ヲ', 'ヅ', 'ピャ']);
+  expect(breaking(kana, ({ lookalikes, tip }) => !lookalikes || Boolean(tip))).toEqual([]);
+});
+
 it('teaches all hiragana and then the same katakana, spelt as words spell them', () => {
   const kana = items.filter((item) => item.kind === 'kana');
   const sounds = (part: typeof kana) => part.map(({ script, romaji }) => [script, romaji]);

@@ -31,7 +31,7 @@ export const COLUMNS: Record<DeckKind, Columns> = {
     required: ['pattern', 'reading', 'meaning', 'structure', 'example', 'translation'],
     optional: ['id', 'hint', ...DEPTH, 'example2', 'translation2', 'example3', 'translation3'],
   },
-  kana: { required: ['char', 'romaji'], optional: ['id'] },
+  kana: { required: ['char', 'romaji'], optional: ['id', 'word', 'meaning', 'lookalikes', 'tip'] },
 };
 
 /** What `sources` holds beside the decks: under each name, one sheet or a folder of them. */

@@ -8,6 +8,7 @@ import { duplicateFaults } from './duplicates';
 import { type Entry, toEntry } from './entries';
 import { type Fault, faultAt } from './faults';
 import { idFaults, recordIds, withIds } from './ids';
+import { addKanaAids } from './kanaAids';
 import { type Manifest, MANIFEST_FILE, manifestText, readManifest } from './manifest';
 import { entryFinder } from './references';
 import { rowCauses } from './rowRules';
@@ -47,6 +48,7 @@ export function compile(contentDir: string): Compilation {
   const entries = withIds(read, before);
   const find = entryFinder(entries);
   const linkFaults = [
+    ...addKanaAids(entries),
     ...addSenses(sources.side.senses, find),
     ...addComparisons(sources.side.compare, find),
     ...pairVerbs(entries, sources.side['verb-pairs']),

@@ -3,6 +3,7 @@ import { browse, downloads } from './en/browse';
 import { check, flipping } from './en/check';
 import { common } from './en/common';
 import { item, memory } from './en/item';
+import { kana } from './en/kana';
 import { partsOfSpeech } from './en/partsOfSpeech';
 import { progress } from './en/progress';
 import { settings } from './en/settings';
@@ -18,6 +19,7 @@ export const strings = {
   flipping,
   home,
   item,
+  kana,
   memory,
   partsOfSpeech,
   paywall,

@@ -98,6 +98,11 @@ export const kanaRecordSchema = z.object({
   script: z.enum(['hiragana', 'katakana']),
   char: text,
   romaji: text,
+  /** A word that uses it. */
+  word: z.object({ kana: text, romaji: text, meaning: text }).optional(),
+  lookalikes: z.array(z.object({ char: text, romaji: text })).optional(),
+  /** How to tell it from them. */
+  tip: text.optional(),
 });
 
 const identity = { id: idSchema, level: levelSchema, version: z.int().min(1).max(1_000_000) };

@@ -9,6 +9,7 @@ import { strings } from '@/strings';
 import { Comparisons } from './Comparisons';
 import { Example } from './Example';
 import { Headword } from './Headword';
+import { KanaAids } from './KanaAids';
 import { Labels } from './Labels';
 import { SpeakButton } from './SpeakButton';
 
@@ -61,6 +62,7 @@ export function ItemAnswer({ item, exampleTurn = 0, whole, ...aids }: Props) {
         </Copy>
         <SpeakButton text={spoken} />
       </View>
+      {item.kind === 'kana' && <KanaAids item={item} />}
       {item.kind === 'vocab' && <Labels labels={item.partOfSpeech} />}
       {item.kind === 'vocab' && item.plainForm && (
         <Fact name={strings.item.plainForm} value={item.plainForm} />

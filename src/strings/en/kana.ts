@@ -1,0 +1,4 @@
+export const kana = {
+  lookalikes: 'Easily mistaken for',
+  not: 'not',
+};
