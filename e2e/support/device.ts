@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { AppServer } from './server';
 
+const DOUBLE_TAP_MS = 350;
+
 /** One install of the app, driven as a learner would. */
 export class Device {
   readonly card: Locator;
@@ -68,10 +70,16 @@ export class Device {
     await expect(this.heading(`${position} / ${cards}`)).toBeVisible();
   }
 
+  /** Long enough that the next tap or key is not the second half of a double tap. */
+  async pause(): Promise<void> {
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+  }
+
   /** Answers the card in hand, and waits until the round has moved on. */
   async answer(give: () => Promise<void>): Promise<void> {
     const counter = this.page.getByRole('heading', { name: /^\d+ \/ \d+$/ });
     const position = (await counter.textContent())!;
+    await this.pause();
     await give();
     await expect(this.heading(position)).toHaveCount(0);
   }

@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import type { Device } from './device';
 
 const STEPS = 6;
@@ -41,3 +43,32 @@ export async function touchDrag(device: Device, across: number, ms: number): Pro
   for (let step = 1; step <= STEPS; step++) await send('touchMove', step / STEPS);
   await send('touchEnd', 1);
 }
+
+/** Taps one spot, whatever comes to lie under it. As above, each event carries its own time. */
+export async function tapRepeatedly(
+  device: Device,
+  target: Locator,
+  taps: number,
+  gapMs: number,
+): Promise<void> {
+  await target.scrollIntoViewIfNeeded();
+  await device.pause();
+  const box = (await target.boundingBox())!;
+  const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const browser = await device.page.context().newCDPSession(device.page);
+  const began = Date.now();
+  for (let tap = 0; tap < taps; tap++) {
+    const click = {
+      ...spot,
+      button: 'left',
+      clickCount: 1,
+      timestamp: (began + tap * gapMs) / 1000,
+    } as const;
+    await browser.send('Input.dispatchMouseEvent', { ...click, type: 'mousePressed' });
+    await browser.send('Input.dispatchMouseEvent', { ...click, type: 'mouseReleased' });
+    await device.page.waitForTimeout(gapMs);
+  }
+}
+
+export const doubleTap = (device: Device, target: Locator, gapMs = 200) =>
+  tapRepeatedly(device, target, 2, gapMs);

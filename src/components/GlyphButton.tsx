@@ -9,6 +9,7 @@ interface Props {
   onPress(): void;
   look?: 'plain' | 'tinted' | 'solid';
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 const LOOKS = {
@@ -17,13 +18,14 @@ const LOOKS = {
   solid: { fill: 'bg-primary', tone: 'on-primary' },
 } as const;
 
-export function GlyphButton({ glyph, label, onPress, look = 'plain', disabled }: Props) {
+export function GlyphButton({ glyph, label, onPress, look = 'plain', disabled, repeats }: Props) {
   const { fill, tone } = LOOKS[look];
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${fill} ${disabled ? 'opacity-40' : ''}`}
     >

@@ -39,6 +39,7 @@ export function NumberRow({ label, detail, value, max, onChange }: Props) {
       <Row label={label} detail={detail}>
         <View className="flex-row items-center gap-1">
           <GlyphButton
+            repeats
             glyph="less"
             look="tinted"
             label={strings.common.less(label)}
@@ -57,6 +58,7 @@ export function NumberRow({ label, detail, value, max, onChange }: Props) {
             className="min-h-11 w-[3.25rem] rounded-xl border border-border bg-background text-center text-[1rem] font-semibold text-text"
           />
           <GlyphButton
+            repeats
             glyph="more"
             look="tinted"
             label={strings.common.more(label)}

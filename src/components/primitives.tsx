@@ -9,6 +9,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { isSecondTap } from './doubleTap';
+
 // The props are narrowed to those that the web twin also honours, or can do without.
 type Aria = 'label' | 'hidden' | 'live' | 'busy' | 'checked' | 'expanded' | 'selected';
 
@@ -53,9 +55,21 @@ export interface PressableProps
   extends SharedProps, Pick<NativeViewProps, 'accessibilityHint' | 'tabIndex'> {
   style?: Pick<ViewStyle, 'boxShadow'>;
   disabled?: boolean;
+  /** Every tap counts, however quick, as on a stepper. Otherwise a double tap acts once. */
+  repeats?: boolean;
   onPress(): void;
 }
 
 export const View = NativeView as ComponentType<ViewProps>;
 export const Text = NativeText as ComponentType<TextProps>;
-export const Pressable = NativePressable as ComponentType<PressableProps>;
+
+export function Pressable({ repeats, onPress, ...pressable }: PressableProps) {
+  return (
+    <NativePressable
+      {...pressable}
+      onPress={({ nativeEvent, timeStamp }) => {
+        if (repeats || !isSecondTap(nativeEvent, timeStamp)) onPress();
+      }}
+    />
+  );
+}

@@ -2,6 +2,7 @@
 // turn class names into styles and back, which slows every screen as it opens.
 import type { CSSProperties } from 'react';
 
+import { isSecondTap } from './doubleTap';
 import type { ViewProps, PressableProps, TextProps } from './primitives';
 
 export function View({
@@ -47,6 +48,7 @@ export function Text({
 export function Pressable({
   className = '',
   style,
+  repeats,
   onPress,
   accessibilityHint,
   ...aria
@@ -59,7 +61,7 @@ export function Pressable({
       onClick={(event) => {
         // As on a phone, only the innermost of nested targets takes a tap.
         event.stopPropagation();
-        onPress();
+        if (repeats || !isSecondTap(event, event.timeStamp)) onPress();
       }}
     />
   );

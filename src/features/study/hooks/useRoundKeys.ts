@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { isSecondKeyPress } from '@/components/doubleTap';
+
 /** Actions by `KeyboardEvent.key`, in lower case. Only the web build receives key presses. */
 export function useRoundKeys(
   isListening: boolean,
@@ -16,7 +18,7 @@ export function useRoundKeys(
       // Taken before a focused button sees it, so that Space always flips. Enter presses buttons.
       event.preventDefault();
       event.stopPropagation();
-      if (!event.repeat) action();
+      if (!event.repeat && !isSecondKeyPress(key, event.timeStamp)) action();
     };
     window.addEventListener('keydown', onKey, true);
     return () => window.removeEventListener('keydown', onKey, true);

@@ -51,8 +51,16 @@ async function signedInPhone(
 /** Moves the clock on, and lets the app finish what that sets off. */
 export const wait = (ms = SECOND / 10) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function press(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+let lastTapAt = 0;
+
+/** A tap in the same place as the last. Its event is dated `afterMs` later, whatever the clock says. */
+export const aTap = (afterMs = SECOND) => ({
+  nativeEvent: { pageX: 100, pageY: 100 },
+  timeStamp: (lastTapAt += afterMs),
+});
+
+export async function press(role: string, name: string | RegExp, afterMs?: number): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }), aTap(afterMs));
   await wait();
 }
 

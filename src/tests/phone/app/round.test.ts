@@ -84,3 +84,12 @@ it("plays a round by a screen reader's actions, with a haptic for each answer", 
   expect(haptics()).toEqual([Light, Medium, Light, Light]);
   expect(await ratingsOnServer()).toEqual({ cat: 4, dog: 1, bird: 4, fish: 2 });
 });
+
+it('takes a double tap as one answer, and two taps a second as two', async () => {
+  await press('button', 'Known');
+  await press('button', 'Known', 300);
+  expect(screen.getByText('2 / 4')).toBeOnTheScreen();
+
+  await press('button', 'Known', 200);
+  expect(screen.getByText('3 / 4')).toBeOnTheScreen();
+});
