@@ -78,5 +78,6 @@ export default typescript.config(
   layer(['src/app/**'], ['shell', 'features'], [climbing]),
   layer(['src/app/_layout.tsx'], ['shell', 'infrastructure'], [climbing]),
   layer(['server/**', 'content/**'], ['domain']),
+  layer(['server/pages/stylesheet.ts'], ['theme/palettes']),
   prettier,
 );

@@ -1,5 +1,5 @@
-import { doubleTap, tapRepeatedly } from './support/gestures';
 import { allLogs, expect, test } from './support/fixtures';
+import { doubleTap, tapRepeatedly } from './support/gestures';
 
 test('a double tap acts once, from Start to the Summary', async ({
   openDevice,

@@ -1,10 +1,18 @@
+import { timeReplySchema } from '@/domain/sync/api';
+
 import { bearerTokenOf } from '../auth/secrets';
 import { revokeSession } from '../auth/sessions';
 import type { Routes } from '../context';
-import { EMPTY_REPLY } from '../http/openApi';
+import { EMPTY_REPLY, replies } from '../http/openApi';
 import { deleteUser } from './users';
 
-export const accountRoutes: Routes = async (app, { context: { db } }) => {
+export const accountRoutes: Routes = async (app, { context: { db, now } }) => {
+  app.get(
+    '/time',
+    { schema: { summary: "The server's clock", response: replies(timeReplySchema) } },
+    () => ({ now: now() }),
+  );
+
   app.delete(
     '/auth/session',
     { schema: { summary: 'Revoke this session', response: EMPTY_REPLY } },

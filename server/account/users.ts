@@ -4,9 +4,10 @@ import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import type { User } from '@/domain/account/user';
 import { UNTUNED } from '@/domain/scheduling/records';
 
+import { hashOf } from '../auth/secrets';
 import { forgetSignIns } from '../auth/signInCodes';
 import type { Database } from '../database/connection';
-import { users } from '../database/schema';
+import { deletedAccounts, users } from '../database/schema';
 
 /** The account takes the time zone of its latest sign-in. */
 export async function findOrCreateUser(
@@ -32,6 +33,13 @@ export async function findOrCreateUser(
 export function deleteUser(db: Database, userId: string): Promise<void> {
   return db.transaction(async (tx) => {
     const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
-    if (user) await forgetSignIns(tx, user.email);
+    if (!user) return;
+    await forgetSignIns(tx, user.email);
+    await tx.insert(deletedAccounts).values({ idHash: hashOf(userId) });
   });
+}
+
+/** False for an account that is merely missing, as after a restore. */
+export async function wasDeleted(db: Database, userId: string): Promise<boolean> {
+  return (await db.$count(deletedAccounts, eq(deletedAccounts.idHash, hashOf(userId)))) > 0;
 }

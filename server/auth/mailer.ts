@@ -7,22 +7,31 @@ import { createTransport } from 'nodemailer';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import type { Config } from '../config/config';
-import { SIGN_IN_CODE_LIFE } from '../config/limits';
+import { LONG_CODE_LIFE, SIGN_IN_CODE_LIFE } from '../config/limits';
 
-export interface Mailer {
-  sendCode(email: string, code: string): Promise<void>;
+interface Codes {
+  /** Absent once the inbox has had its share of these for the hour. */
+  code?: string;
+  longCode: string;
 }
 
-function codeMessage(from: string, to: string, code: string) {
+export interface Mailer {
+  sendCodes(email: string, codes: Codes): Promise<void>;
+}
+
+const inGroups = (digits: string): string => digits.replace(/\d{4}(?=\d)/g, '$& ');
+
+function codeMessage(from: string, to: string, { code, longCode }: Codes) {
+  const paragraphs = [
+    code && `Your sign-in code is ${code}. It works for ${SIGN_IN_CODE_LIFE / MINUTE} minutes.`,
+    `If the page asks for the long code, type ${inGroups(longCode)}. It works for ${LONG_CODE_LIFE / MINUTE} minutes.`,
+    'A code works once. Never share it. If you did not ask for one, you can ignore this message.',
+  ];
   return {
     from,
     to,
-    subject: `${code} is your JLPT Flashcard code`,
-    text: [
-      `Your sign-in code is ${code}.`,
-      `It works once, for ${SIGN_IN_CODE_LIFE / MINUTE} minutes. Never share it.`,
-      'If you did not ask for it, you can ignore this message.',
-    ].join('\n\n'),
+    subject: code ? `${code} is your JLPT Flashcard code` : 'Your JLPT Flashcard long code',
+    text: paragraphs.filter(Boolean).join('\n\n'),
   };
 }
 
@@ -36,8 +45,8 @@ function smtpMailer(url: string, from: string): Mailer {
     socketTimeout: timeout,
   });
   return {
-    async sendCode(email, code) {
-      await transport.sendMail(codeMessage(from, email, code));
+    async sendCodes(email, codes) {
+      await transport.sendMail(codeMessage(from, email, codes));
     },
   };
 }
@@ -46,11 +55,12 @@ function outboxMailer({ dataDir, mailFrom, print }: Config): Mailer {
   const transport = createTransport({ streamTransport: true, buffer: true });
   const outbox = path.join(dataDir, 'outbox');
   return {
-    async sendCode(email, code) {
-      const { message } = await transport.sendMail(codeMessage(mailFrom, email, code));
+    async sendCodes(email, codes) {
+      const { message } = await transport.sendMail(codeMessage(mailFrom, email, codes));
       await mkdir(outbox, { recursive: true, mode: 0o700 });
       await writeFile(path.join(outbox, `${Date.now()}-${randomUUID()}.eml`), message);
-      print(`Sign-in code for ${email}: ${code}`);
+      if (codes.code) print(`Sign-in code for ${email}: ${codes.code}`);
+      print(`Long code for ${email}: ${inGroups(codes.longCode)}`);
     },
   };
 }

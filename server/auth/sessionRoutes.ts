@@ -1,6 +1,11 @@
-import { sessionReplySchema, sessionRequestSchema } from '@/domain/sync/api';
+import {
+  deletionCheckSchema,
+  deletionReplySchema,
+  sessionReplySchema,
+  sessionRequestSchema,
+} from '@/domain/sync/api';
 
-import { findOrCreateUser } from '../account/users';
+import { findOrCreateUser, wasDeleted } from '../account/users';
 import type { Routes } from '../context';
 import { HttpError } from '../http/HttpError';
 import { replies } from '../http/openApi';
@@ -25,5 +30,19 @@ export const sessionRoutes: Routes = async (app, { context: { db, now } }) => {
         const user = await findOrCreateUser(tx, email, body.timezone, now());
         return { token: await openSession(tx, user.id, now()), user };
       }),
+  );
+
+  // A POST, so that the id stays out of logs.
+  app.post(
+    '/auth/deletion-check',
+    {
+      schema: {
+        summary: 'Whether the account with this id was deleted',
+        security: [],
+        body: deletionCheckSchema,
+        response: replies(deletionReplySchema),
+      },
+    },
+    async ({ body }) => ({ deleted: await wasDeleted(db, body.userId) }),
   );
 };

@@ -1,51 +1,21 @@
-import { randomInt } from 'node:crypto';
-
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
-import { RETURN_CODE_LIFE, SIGN_IN_CODE_LIFE, SIGN_IN_CODE_TRIES } from '../config/limits';
+import { DAY } from '@/domain/time';
+
+import { RETURN_CODE_LIFE, SIGN_IN_CODE_TRIES, WRONG_CODES_PER_DAY } from '../config/limits';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
-import { returnCodes, signInAttempts } from '../database/schema';
-import { forgetQuota, refundQuota, spendQuota } from './mailQuota';
+import { longCodes, returnCodes, signInAttempts } from '../database/schema';
+import { forgetMails } from './mailRation';
+import { refundQuota, spendQuota } from './quotas';
 import { hashOf, newSecret } from './secrets';
 
 export const CODE_DIGITS = 6;
+/** Too many to guess, so its tries need no cap that a stranger could use up. */
+export const LONG_CODE_DIGITS = 16;
 
-/** Six digits alone could be found from their hash. Only the browser holds `attempt`. */
-const codeHashOf = (attempt: string, code: string): string => hashOf(`${attempt}:${code}`);
-
-export type Mailing =
-  | { outcome: 'sent'; attempt: string }
-  | { outcome: 'limited'; waitMs: number }
-  | { outcome: 'failed'; error: unknown };
-
-/** Never looks at the accounts, so nothing in its result or timing tells whether one exists. */
-export async function mailCode(
-  { db, mailer, config: { rateLimits }, now }: Context,
-  { email, challenge, ip }: { email: string; challenge: string; ip: string },
-): Promise<Mailing> {
-  const waitMs =
-    (await spendQuota(db, ip, rateLimits.codesPerIpPerHour, now())) ||
-    (await spendQuota(db, email, rateLimits.codesPerEmailPerHour, now()));
-  if (waitMs) return { outcome: 'limited', waitMs };
-
-  const attempt = newSecret();
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-  try {
-    await mailer.sendCode(email, code);
-  } catch (error) {
-    await refundQuota(db, email);
-    return { outcome: 'failed', error };
-  }
-  await db.insert(signInAttempts).values({
-    tokenHash: hashOf(attempt),
-    codeHash: codeHashOf(attempt, code),
-    email,
-    challenge,
-    expiresAt: now() + SIGN_IN_CODE_LIFE,
-  });
-  return { outcome: 'sent', attempt };
-}
+/** Six digits alone could be found from their hash, so theirs is salted with the browser's `attempt`. */
+export const codeHashOf = (salt: string, code: string): string => hashOf(`${salt}:${code}`);
 
 export async function withdrawCode(db: Database, attempt: string): Promise<void> {
   await db.delete(signInAttempts).where(eq(signInAttempts.tokenHash, hashOf(attempt)));
@@ -54,7 +24,22 @@ export async function withdrawCode(db: Database, attempt: string): Promise<void>
 export type CodeCheck =
   | { outcome: 'right'; returnCode: string }
   | { outcome: 'wrong'; triesLeft: number }
-  | { outcome: 'expired' };
+  | { outcome: 'expired' | 'overGuessed' | 'wrongLongCode' };
+
+interface Claim {
+  email: string;
+  challenge: string;
+}
+
+async function accept(tx: Database, { email, challenge }: Claim, now: number): Promise<CodeCheck> {
+  const returnCode = newSecret();
+  await tx.delete(longCodes).where(eq(longCodes.email, email));
+  await forgetMails(tx, email);
+  await tx
+    .insert(returnCodes)
+    .values({ codeHash: hashOf(returnCode), email, challenge, expiresAt: now + RETURN_CODE_LIFE });
+  return { outcome: 'right', returnCode };
+}
 
 export function checkCode({ db, now }: Context, attempt: string, code: string): Promise<CodeCheck> {
   return db.transaction(async (tx) => {
@@ -71,20 +56,32 @@ export function checkCode({ db, now }: Context, attempt: string, code: string): 
       )
       .returning();
     if (!tried) return { outcome: 'expired' };
+    const guesses = `guesses ${tried.email}`;
+    if (await spendQuota(tx, guesses, { allowed: WRONG_CODES_PER_DAY, span: DAY }, now()))
+      return { outcome: 'overGuessed' };
     if (tried.codeHash !== codeHashOf(attempt, code)) {
       return { outcome: 'wrong', triesLeft: SIGN_IN_CODE_TRIES - tried.tries };
     }
 
-    const returnCode = newSecret();
+    await refundQuota(tx, guesses);
     await withdrawCode(tx, attempt);
-    await forgetQuota(tx, tried.email);
-    await tx.insert(returnCodes).values({
-      codeHash: hashOf(returnCode),
-      email: tried.email,
-      challenge: tried.challenge,
-      expiresAt: now() + RETURN_CODE_LIFE,
-    });
-    return { outcome: 'right', returnCode };
+    return accept(tx, tried, now());
+  });
+}
+
+export function checkLongCode(
+  { db, now }: Context,
+  claim: Claim,
+  code: string,
+): Promise<CodeCheck> {
+  return db.transaction(async (tx) => {
+    const [used] = await tx
+      .delete(longCodes)
+      .where(
+        and(eq(longCodes.codeHash, codeHashOf(claim.email, code)), gt(longCodes.expiresAt, now())),
+      )
+      .returning();
+    return used ? accept(tx, claim, now()) : { outcome: 'wrongLongCode' };
   });
 }
 
@@ -108,7 +105,7 @@ export async function redeemReturnCode(
 }
 
 export async function forgetSignIns(db: Database, email: string): Promise<void> {
-  await db.delete(signInAttempts).where(eq(signInAttempts.email, email));
-  await db.delete(returnCodes).where(eq(returnCodes.email, email));
-  await forgetQuota(db, email);
+  for (const table of [signInAttempts, longCodes, returnCodes])
+    await db.delete(table).where(eq(table.email, email));
+  await forgetMails(db, email);
 }

@@ -3,7 +3,7 @@ import { MINUTE } from '@/domain/time';
 import { SIGN_IN_CODE_LIFE } from '../config/limits';
 import { type Html, html } from '../pages/html';
 import type { Page } from '../pages/layout';
-import { CODE_DIGITS } from './signInCodes';
+import { CODE_DIGITS, LONG_CODE_DIGITS } from './signInCodes';
 
 export const SIGN_IN_PATH = '/auth/sign-in';
 export const VERIFY_PATH = '/auth/verify';
@@ -14,8 +14,8 @@ export interface Flow {
   returnTo: string;
 }
 
-const addressOf = (path: string, { challenge, returnTo }: Flow): string =>
-  `${path}?${new URLSearchParams({ challenge, returnTo })}`;
+export const addressOf = (path: string, { challenge, returnTo }: Flow, step?: CodeStep): string =>
+  `${path}?${new URLSearchParams({ challenge, returnTo, ...step })}`;
 
 function cspSourceOf({ returnTo }: Flow): string {
   const { protocol, origin } = new URL(returnTo);
@@ -44,26 +44,41 @@ export function emailPage(flow: Flow, { email, error }: { email?: string; error?
   };
 }
 
-interface CodeStep {
+export const MAILINGS = ['sent', 'resent', 'crowded'] as const;
+
+export interface CodeStep {
   email: string;
+  /** Empty when only a long code will do. */
   attempt: string;
-  /** Whether the code went to the terminal, for want of a mail server. */
-  printed: boolean;
-  resent?: boolean;
-  error?: string;
+  mailing: (typeof MAILINGS)[number];
 }
 
-export function codePage(flow: Flow, { email, attempt, printed, resent, error }: CodeStep): Page {
+function leadOf({ email, mailing }: CodeStep): Html {
+  const address = html`<strong>${email}</strong>`;
+  return mailing === 'crowded'
+    ? html`Many codes have been asked for this inbox, so a new mail may not come for an hour. Type
+      the ${LONG_CODE_DIGITS}-digit long code from our latest mail to ${address}.`
+    : html`We sent ${mailing === 'resent' ? 'a new code' : 'a code'} to ${address}. It works for
+      ${SIGN_IN_CODE_LIFE / MINUTE} minutes.`;
+}
+
+/** `printed` is whether codes go to the terminal, for want of a mail server. */
+export function codePage(
+  flow: Flow,
+  step: CodeStep,
+  { printed, error }: { printed: boolean; error?: string },
+): Page {
+  const { email, attempt, mailing } = step;
   const attributes = html`inputmode="numeric" autocomplete="one-time-code" enterkeyhint="go"`;
   const carried = html`<input type="hidden" name="email" value="${email}" />
-    <input type="hidden" name="attempt" value="${attempt}" />`;
+    <input type="hidden" name="attempt" value="${attempt}" />
+    <input type="hidden" name="mailing" value="${mailing}" />`;
   const terminalNote = html`<p class="panel note">
     This server has no mail set up, so the code is printed in the terminal where it runs.
   </p>`;
   return {
     title: 'Check your inbox',
-    lead: html`We sent ${resent ? 'a new code' : 'a code'} to <strong>${email}</strong>. It works
-      for ${SIGN_IN_CODE_LIFE / MINUTE} minutes.`,
+    lead: leadOf(step),
     leadsTo: cspSourceOf(flow),
     content: html`${printed && terminalNote}
       <form method="post" action="${addressOf(VERIFY_PATH, flow)}" novalidate>

@@ -1,4 +1,3 @@
-import { LOCAL_STORE_PLANS } from '@/domain/account/entitlement';
 import {
   entitlementReplySchema,
   manageLinkReplySchema,
@@ -7,9 +6,8 @@ import {
 
 import { writeAccount } from '../account/accountTransaction';
 import type { Routes } from '../context';
-import { HttpError } from '../http/HttpError';
 import { replies } from '../http/openApi';
-import { purchase, readEntitlement } from './localStore';
+import { planOnSale, purchase, readEntitlement } from './localStore';
 import { issueManageToken, MANAGE_PATH } from './manageLinks';
 
 export const billingRoutes: Routes = async (app, { context: { db, config, now } }) => {
@@ -34,11 +32,7 @@ export const billingRoutes: Routes = async (app, { context: { db, config, now } 
       },
     },
     async ({ userId, body }) => {
-      if (!config.localStorePurchases) {
-        throw new HttpError(403, 'Purchases are turned off on this server.');
-      }
-      const plan = LOCAL_STORE_PLANS.find(({ productId }) => productId === body.productId);
-      if (!plan) throw new HttpError(400, `There is no plan "${body.productId}".`);
+      const plan = planOnSale(config, body.productId);
       return writeAccount(db, userId, now(), async (account) => ({
         entitlement: await purchase(account, plan),
       }));
@@ -49,7 +43,7 @@ export const billingRoutes: Routes = async (app, { context: { db, config, now } 
     '/billing/manage-link',
     {
       schema: {
-        summary: 'A short-lived link to the page that cancels the subscription',
+        summary: 'A short-lived link to the page that cancels, resumes or changes the subscription',
         response: replies(manageLinkReplySchema),
       },
     },

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Entitlement, Plan } from '@/domain/account/entitlement';
+import { type Entitlement, LOCAL_STORE_PLANS, type Plan } from '@/domain/account/entitlement';
 import {
   afterCancelling,
   afterPurchase,
@@ -9,8 +9,10 @@ import {
 } from '@/domain/account/subscription';
 
 import type { LockedAccount } from '../account/accountTransaction';
+import type { Config } from '../config/config';
 import type { Database } from '../database/connection';
 import { subscriptions } from '../database/schema';
+import { HttpError } from '../http/HttpError';
 
 async function subscriptionOf(db: Database, userId: string): Promise<Subscription | null> {
   const [row] = await db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
@@ -31,6 +33,13 @@ export async function readEntitlement(
 ): Promise<Entitlement | null> {
   const subscription = await subscriptionOf(db, userId);
   return subscription && entitlementOf(subscription, now);
+}
+
+export function planOnSale({ localStorePurchases }: Config, productId: string): Plan {
+  if (!localStorePurchases) throw new HttpError(403, 'Purchases are turned off on this server.');
+  const plan = LOCAL_STORE_PLANS.find((each) => each.productId === productId);
+  if (!plan) throw new HttpError(400, `There is no plan "${productId}".`);
+  return plan;
 }
 
 export async function purchase(account: LockedAccount, plan: Plan): Promise<Entitlement> {

@@ -1,6 +1,6 @@
-import type { Entitlement } from '@/domain/account/entitlement';
+import type { Entitlement, Plan } from '@/domain/account/entitlement';
 
-import { html } from '../pages/html';
+import { Html, html } from '../pages/html';
 import type { Page } from '../pages/layout';
 
 function dateIn(timeZone: string, instant: number): string {
@@ -12,9 +12,26 @@ function dateIn(timeZone: string, instant: number): string {
   }
 }
 
+/** The running plan if it was cancelled, and each of the others. */
+function planButtons({ productId: running, renews }: Entitlement, plans: readonly Plan[]): Html {
+  const buttons = plans
+    .filter(({ productId }) => !renews || productId !== running)
+    .map(
+      ({ productId, price, period }) =>
+        html`<form method="post">
+          <input type="hidden" name="productId" value="${productId}" />
+          <button class="second">
+            ${productId === running ? 'Resume' : 'Change to'} ${productId}, ${price} a ${period}
+          </button>
+        </form>`,
+    );
+  return new Html(buttons.map(({ markup }) => markup).join(''));
+}
+
 export function managePage(
   { email, timezone }: { email: string; timezone: string },
   entitlement: Entitlement | null,
+  plans: readonly Plan[],
 ): Page {
   const lead = html`For <strong>${email}</strong>. The local store takes no money.`;
   if (!entitlement?.active) {
@@ -23,20 +40,22 @@ export function managePage(
   }
 
   const date = html`<strong>${dateIn(timezone, entitlement.expiresAt)}</strong>`;
+  const choices = planButtons(entitlement, plans);
   if (!entitlement.renews) {
     const content = html`<p class="panel">
-      You keep full access until ${date}, and your progress stays saved after that. You can close
-      this page.
-    </p>`;
+        You keep full access until ${date}, and your progress stays saved after that.
+      </p>
+      ${choices}`;
     return { title: 'Subscription cancelled', lead, content };
   }
   return {
     title: 'Your subscription',
     lead,
     content: html`<p class="panel">
-        Your ${entitlement.productId} plan renews on ${date}. If you cancel, you keep full access
-        until then.
+        Your subscription runs until ${date}, and then renews ${entitlement.productId}. If you
+        cancel or change plan, you keep all of that time.
       </p>
+      ${choices}
       <form method="post"><button class="danger">Cancel subscription</button></form>`,
   };
 }

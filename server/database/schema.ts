@@ -175,6 +175,16 @@ export const signInAttempts = pgTable('sign_in_attempts', {
   expiresAt: instant().notNull(),
 });
 
+/** The long code of a mail, which works on any sign-in page for that address. */
+export const longCodes = pgTable('long_codes', {
+  codeHash: text().primaryKey(),
+  email: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** Lets a device learn that its account was deleted. The hash of a random id names nobody. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() });
+
 /** A proven address, on its way back to the app that began the sign-in. */
 export const returnCodes = pgTable('return_codes', {
   codeHash: text().primaryKey(),

@@ -37,7 +37,7 @@ describe.each(DATABASES)('accounts on %s', (kind) => {
     Promise.all([api.getChanges(null), api.getHistory(null), api.getEntitlement()]);
 
   describe('isolation', () => {
-    it('closes every documented route but two to a caller without a valid token', async () => {
+    it('closes every documented route but three to a caller without a valid token', async () => {
       const { paths } = (await call(server, 'GET /openapi.json')).body;
       const routes = Object.entries<object>(paths).flatMap(([path, methods]) =>
         Object.keys(methods).map(
@@ -52,7 +52,11 @@ describe.each(DATABASES)('accounts on %s', (kind) => {
         }
       }
       expect(routes.length).toBeGreaterThanOrEqual(18);
-      expect([...open].sort()).toEqual(['GET /health', 'POST /auth/session']);
+      expect([...open].sort()).toEqual([
+        'GET /health',
+        'POST /auth/deletion-check',
+        'POST /auth/session',
+      ]);
     });
 
     it("shows one learner nothing of another's, even when asked by id", async () => {
@@ -173,6 +177,20 @@ describe.each(DATABASES)('accounts on %s', (kind) => {
       expect(await (await cancelAt(link)).text()).toContain('Subscription cancelled');
       expect(await api.getEntitlement()).toMatchObject({ active: true, renews: false });
       expect(await api.recordPurchase('yearly')).toMatchObject({ renews: true });
+    });
+
+    it('resumes and changes the plan, and keeps the paid time', async () => {
+      const { api } = await establishedLearner();
+      const link = await api.createManageLink();
+      const { expiresAt } = await api.getEntitlement();
+      const choose = async (productId) =>
+        (await fetch(link, { method: 'POST', body: new URLSearchParams({ productId }) })).text();
+
+      expect(await (await cancelAt(link)).text()).toMatch(/Change to\s+monthly.*Resume\s+yearly/s);
+      await choose('yearly');
+      expect(await api.getEntitlement()).toMatchObject({ renews: true, expiresAt });
+      expect(await choose('monthly')).toMatch(/February 29, 2028.*renews\s+monthly/s);
+      expect(await api.getEntitlement()).toMatchObject({ productId: 'monthly', expiresAt });
     });
 
     it('stops working after 15 minutes', async () => {

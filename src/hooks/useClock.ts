@@ -1,5 +1,5 @@
-import type { Clock } from '@/domain/ports/platform';
+import type { TrueClock } from '@/state/trueClock';
 
 import { serviceContext } from './serviceContext';
 
-export const [ClockContext, useClock] = serviceContext<Clock>();
+export const [ClockContext, useClock] = serviceContext<Omit<TrueClock, 'check'>>();

@@ -14,7 +14,13 @@ type Compute<View> = (data: LearnerData, now: number) => View;
 function look<View>(compute: Compute<View>, data: LearnerData, now: number) {
   const view = compute(data, now);
   const nextDue = (view as { nextDue?: number | null } | null)?.nextDue ?? Infinity;
-  return { compute, data, view, until: Math.min(now - (now % MINUTE) + MINUTE, nextDue) };
+  return {
+    compute,
+    data,
+    view,
+    since: now,
+    until: Math.min(now - (now % MINUTE) + MINUTE, nextDue),
+  };
 }
 
 /**
@@ -33,7 +39,8 @@ export function useLiveView<View>(compute: Compute<View>): View {
       if (navigation.isFocused()) setShown(look(compute, learner.data, clock.now()));
     };
     const refreshIfStale = (): void => {
-      const isCurrent = compute === shown.compute && clock.now() < shown.until;
+      const now = clock.now();
+      const isCurrent = compute === shown.compute && now >= shown.since && now < shown.until;
       if (!isCurrent || !isSameForStudy(learner.data, shown.data)) refresh();
     };
     refreshIfStale();

@@ -10,9 +10,10 @@ import { onDeviceEvent } from './network/deviceEvents';
 import { serverOrigin } from './network/serverOrigin';
 import { deviceNotifier } from './notifications/deviceNotifier';
 import { deviceSpeaker } from './speech/deviceSpeaker';
+import { claimStorage } from './storage/claimStorage';
 import { deckFiles } from './storage/deckFiles';
 import { deviceStore } from './storage/deviceStore';
-import { openLearnerArchive } from './storage/learnerArchive';
+import { openLearnerArchive, storedUserIds } from './storage/learnerArchive';
 import { deviceWidgets } from './widgets/deviceWidgets';
 
 async function deviceId(): Promise<string> {
@@ -28,6 +29,8 @@ export const devicePlatform: AppPlatform = {
   backend: createHttpBackend(serverOrigin),
   billingFor: localBilling,
   archiveFor: (userId) => openLearnerArchive(deviceStore, userId),
+  storedUserIds: () => storedUserIds(deviceStore),
+  claimStorage,
   deckFiles,
   vault: sessionVault,
   signInPage: hostedSignInPage(serverOrigin),

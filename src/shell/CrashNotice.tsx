@@ -8,16 +8,18 @@ import { strings } from '@/strings';
 export function FailureScreen({
   title,
   detail,
+  retryLabel = strings.common.retry,
   onRetry,
 }: {
   title: string;
   detail: string;
+  retryLabel?: string;
   onRetry(): void;
 }) {
   return (
     <Screen>
       <Notice glyph="warning" title={title} detail={detail}>
-        <Button label={strings.common.retry} onPress={onRetry} />
+        <Button label={retryLabel} onPress={onRetry} />
       </Notice>
     </Screen>
   );

@@ -27,6 +27,17 @@ export function GuardedRoutes({ session }: Pick<App, 'session'>) {
   }, [isStarting]);
 
   if (isStarting) return null;
+  if (state.phase === 'elsewhere') {
+    const { elsewhere, elsewhereDetail, useHere } = strings.welcome;
+    return (
+      <FailureScreen
+        title={elsewhere}
+        detail={elsewhereDetail}
+        retryLabel={useHere}
+        onRetry={() => session.resume()}
+      />
+    );
+  }
   if (state.phase === 'unreadable') {
     const { unreadable, newerFormat, unreadableDetail } = strings.welcome;
     return (

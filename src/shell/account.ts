@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { User } from '@/domain/account/user';
 import type { AccountApi } from '@/domain/ports/backend';
-import type { AppPlatform, Clock, DeviceEvent } from '@/domain/ports/platform';
+import type { AppPlatform, DeviceEvent } from '@/domain/ports/platform';
 import type { OpenAccount } from '@/features/account/services/appSession';
 import { Membership } from '@/features/account/services/membership';
 import { BookmarkEditor } from '@/features/bookmarks/services/bookmarkEditor';
@@ -15,10 +15,11 @@ import { syncPass } from '@/features/sync/services/syncPass';
 import { SyncRunner } from '@/features/sync/services/syncRunner';
 import { WidgetKeeper } from '@/features/widgets/services/widgetKeeper';
 import { Learner } from '@/state/learner';
+import { TrueClock } from '@/state/trueClock';
 
 /** Wires together the services that work on a signed-in learner's data, until `close`. */
 export class Account implements OpenAccount {
-  readonly clock: Clock;
+  readonly clock: TrueClock;
   readonly membership: Membership;
   readonly settings: SettingsEditor;
   readonly bookmarks: BookmarkEditor;
@@ -38,15 +39,16 @@ export class Account implements OpenAccount {
     readonly learner: Learner,
     deviceId: string,
   ) {
-    const { clock, newId, deckFiles } = platform;
+    const { newId, deckFiles } = platform;
     const requestSync = (): void => void this.sync.request();
-    this.clock = clock;
+    const clock = (this.clock = new TrueClock(platform.clock, learner, requestSync));
     this.membership = new Membership(user, {
       learner,
       api,
       billing: platform.billingFor(api),
       queries,
-      onUnlock: requestSync,
+      clock,
+      requestSync,
     });
     this.settings = new SettingsEditor(learner, clock, requestSync);
     this.bookmarks = new BookmarkEditor(learner, clock, requestSync);
@@ -77,6 +79,7 @@ export class Account implements OpenAccount {
         api,
         clock,
         releasedAnswers: () => this.rounds.releasedAnswers(),
+        checkClock: () => clock.check(api.getTime),
         checkEntitlement: () => this.membership.check(),
         downloads: this.downloads,
       }),
@@ -114,6 +117,7 @@ export class Account implements OpenAccount {
     await this.rounds.leave();
     await this.widgets.refresh();
     await this.learner.close();
+    this.membership.stop();
     // Nothing read for this account may show to the next.
     this.queries.removeQueries();
   }

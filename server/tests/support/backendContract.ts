@@ -1,5 +1,5 @@
-import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import type { Bookmark } from '@/domain/account/bookmarks';
+import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import type { DeckFile } from '@/domain/content/decks';
 import { deckFileSchema } from '@/domain/content/schemas';
 import type { AccountApi, Backend } from '@/domain/ports/backend';
@@ -85,6 +85,19 @@ export function backendContract(subject: Subject): void {
       await expect(other.getEntitlement()).resolves.toBeNull();
     });
 
+    it('proves the deletion of an account, and of no other', async () => {
+      const { user } = await openSession(email);
+      expect(await subject.backend().wasDeleted(user.id)).toBe(false);
+      await api.deleteAccount();
+      expect(await subject.backend().wasDeleted(user.id)).toBe(true);
+      expect(await subject.backend().wasDeleted(aLog().id)).toBe(false);
+    });
+
+    it('tells the time', async () => {
+      subject.setClock(START + DAY);
+      expect(await api.getTime()).toBe(START + DAY);
+    });
+
     it('deletes the account for every device, and starts afresh after', async () => {
       const other = await device(email);
       await api.recordPurchase('monthly');
@@ -106,6 +119,16 @@ export function backendContract(subject: Subject): void {
       const later = { ...bought, checkedAt: START + DAY };
       expect(await (await device(email)).getEntitlement()).toEqual(later);
       expect(await api.recordPurchase('yearly')).toEqual(later);
+    });
+
+    it('begins another plan when the paid time ends', async () => {
+      const { expiresAt } = (await api.recordPurchase('yearly'))!;
+      subject.setClock(START + DAY);
+      expect(await api.recordPurchase('monthly')).toMatchObject({ expiresAt });
+      subject.setClock(expiresAt);
+      expect(await (await device(email)).getEntitlement()).toMatchObject({
+        expiresAt: expiresAt + 30 * DAY,
+      });
     });
 
     it('refuses a plan that does not exist', async () => {

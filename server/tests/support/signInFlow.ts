@@ -34,6 +34,7 @@ export class SignInFlow {
   email = '';
   attempt = '';
   headers: Record<string, string> = {};
+  private location = '';
 
   constructor(
     public server: Reachable,
@@ -45,10 +46,16 @@ export class SignInFlow {
   }
 
   async sendCode(email: string, fields: Record<string, string> = {}): Promise<PageReply> {
-    const page = await this.visit('/auth/sign-in', { email, ...fields });
+    const posted = await this.visit('/auth/sign-in', { email, ...fields });
+    this.location = posted.headers.get('location') ?? '';
+    const page = this.location ? await this.reload() : posted;
     this.email = /name="email" value="([^"]*)"/.exec(page.text)?.[1] ?? '';
     this.attempt = /name="attempt" value="([^"]*)"/.exec(page.text)?.[1] ?? '';
     return page;
+  }
+
+  reload(): Promise<PageReply> {
+    return this.fetch(this.location);
   }
 
   resend(): Promise<PageReply> {
@@ -67,9 +74,13 @@ export class SignInFlow {
     return { code, verifier: this.pkce.verifier, timezone: 'Asia/Tokyo' };
   }
 
-  private async visit(path: string, form?: Record<string, string>): Promise<PageReply> {
+  private visit(path: string, form?: Record<string, string>): Promise<PageReply> {
     const query = new URLSearchParams({ challenge: this.pkce.challenge, returnTo: this.returnTo });
-    const reply = await fetch(`${this.server.url}${path}?${query}`, {
+    return this.fetch(`${path}?${query}`, form);
+  }
+
+  private async fetch(address: string, form?: Record<string, string>): Promise<PageReply> {
+    const reply = await fetch(`${this.server.url}${address}`, {
       method: form ? 'POST' : 'GET',
       body: form && new URLSearchParams(form),
       headers: this.headers,

@@ -17,6 +17,15 @@ export function unlockedUntil(entitlement: Entitlement | null): number {
 export const isRenewalExpected = (entitlement: Entitlement | null): boolean =>
   entitlement !== null && entitlement.active && entitlement.renews;
 
+/** `grace` and `lapsed` are past the cached period's end, with the store not heard from since. */
+export type Standing = 'none' | 'renews' | 'ends' | 'grace' | 'lapsed';
+
+export function standingAt(entitlement: Entitlement | null, now: number): Standing {
+  if (!entitlement?.active) return 'none';
+  if (now < entitlement.expiresAt) return entitlement.renews ? 'renews' : 'ends';
+  return now < unlockedUntil(entitlement) ? 'grace' : 'lapsed';
+}
+
 export interface Plan {
   productId: string;
   period: 'month' | 'year';

@@ -8,6 +8,7 @@ const PERIOD_LENGTH: Record<Plan['period'], number> = { month: 30 * DAY, year: 3
 export interface Subscription {
   productId: string;
   period: Plan['period'];
+  /** Still to come after a change of plan, while the time paid for earlier runs out. */
   startedAt: number;
   /** Set by cancelling. */
   endsAt: number | null;
@@ -15,7 +16,7 @@ export interface Subscription {
 
 export function entitlementOf(subscription: Subscription, now: number): Entitlement {
   const { productId, period, startedAt, endsAt } = subscription;
-  const periodsBegun = Math.floor(Math.max(0, now - startedAt) / PERIOD_LENGTH[period]) + 1;
+  const periodsBegun = Math.max(0, Math.floor((now - startedAt) / PERIOD_LENGTH[period]) + 1);
   const expiresAt = endsAt ?? startedAt + periodsBegun * PERIOD_LENGTH[period];
   return {
     active: now < expiresAt,
@@ -27,10 +28,9 @@ export function entitlementOf(subscription: Subscription, now: number): Entitlem
   };
 }
 
-/** Buying the running plan again keeps its dates, and takes back a cancellation. */
+/** Paid time is never shortened: the plan begins when it ends, and a cancellation is taken back. */
 export function afterPurchase(current: Subscription | null, plan: Plan, now: number): Subscription {
-  const resumes = current?.productId === plan.productId && entitlementOf(current, now).active;
-  const startedAt = resumes ? current.startedAt : now;
+  const startedAt = Math.max(now, current ? entitlementOf(current, now).expiresAt : 0);
   return { productId: plan.productId, period: plan.period, startedAt, endsAt: null };
 }
 

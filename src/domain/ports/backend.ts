@@ -36,6 +36,7 @@ export const failedAs = (error: unknown, failure: BackendFailure): error is Back
 export interface AccountApi {
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  getTime(): Promise<number>;
   getEntitlement(): Promise<Entitlement | null>;
   recordPurchase(productId: string): Promise<Entitlement | null>;
   createManageLink(): Promise<string>;
@@ -54,6 +55,8 @@ export interface AccountApi {
 
 export interface Backend {
   createSession(request: SessionRequest): Promise<SessionReply>;
+  /** True only on the server's proof. An account that is merely missing was not deleted. */
+  wasDeleted(userId: string): Promise<boolean>;
   /** `onUnauthorized` hears of every 401, whichever route met it. */
   as(token: string, onUnauthorized?: () => void): AccountApi;
 }

@@ -16,6 +16,9 @@ export interface Clock {
 export interface SessionVault {
   read(): Promise<SessionReply | null>;
   write(session: SessionReply | null): Promise<void>;
+  /** Tokens that were signed out of while the server could not be told. */
+  readUnrevoked(): Promise<string[]>;
+  writeUnrevoked(tokens: string[]): Promise<void>;
 }
 
 export interface SignInPage {
@@ -35,6 +38,10 @@ export interface AppPlatform {
   backend: Backend;
   billingFor(api: AccountApi): BillingService;
   archiveFor(userId: string): LearnerArchive;
+  /** The accounts that have data on this device. */
+  storedUserIds(): Promise<string[]>;
+  /** Makes this the one copy of the app that writes. `onLost` is called when another takes over. */
+  claimStorage(onLost: () => void): Promise<void>;
   deckFiles: DeckFileStore;
   vault: SessionVault;
   signInPage: SignInPage;

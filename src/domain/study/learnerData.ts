@@ -11,6 +11,7 @@ import {
   UNTUNED,
 } from '@/domain/scheduling/records';
 import type { TimedSettings } from '@/domain/sync/timedSettings';
+import type { ClockCheck } from '@/domain/sync/trueTime';
 
 export type Hint = 'startingPoint' | 'flipping' | 'tuning' | `check ${Level}`;
 
@@ -25,6 +26,7 @@ export interface Profile extends TimedSettings {
   /** Every log behind the stored cards is on the device, so they could be replayed. */
   hasHistory: boolean;
   lastSyncAt: number | null;
+  clockCheck: ClockCheck | null;
   hasSeenGuide: boolean;
   showsFurigana: boolean;
   /** Shown once, or until they are answered. */
@@ -46,6 +48,7 @@ export const NEW_PROFILE: Profile = {
   historyCursor: null,
   hasHistory: false,
   lastSyncAt: null,
+  clockCheck: null,
   hasSeenGuide: false,
   showsFurigana: true,
   seenHints: [],
@@ -75,8 +78,16 @@ export interface LearnerData {
 export const hasArrived = ({ profile, shelf }: LearnerData): boolean =>
   profile.hasSchedule && shelf.length > 0;
 
-const studyProfile = ({ profile: { settings, tuning, hasSchedule } }: LearnerData): string =>
-  JSON.stringify([settings, tuning, hasSchedule]);
+const studyProfile = ({
+  profile: { settings, tuning, hasSchedule, entitlement, clockCheck },
+}: LearnerData): string =>
+  JSON.stringify([
+    settings,
+    tuning,
+    hasSchedule,
+    entitlement && { ...entitlement, checkedAt: 0 },
+    clockCheck?.offset,
+  ]);
 
 /** True when only bookkeeping differs, as after a sync that brought nothing new. */
 export function isSameForStudy(one: LearnerData, other: LearnerData): boolean {

@@ -40,6 +40,10 @@ export type SessionRequest = z.infer<typeof sessionRequestSchema>;
 export const sessionReplySchema = z.object({ token: z.string(), user: userSchema });
 export type SessionReply = z.infer<typeof sessionReplySchema>;
 
+export const deletionCheckSchema = z.object({ userId: userSchema.shape.id });
+export const deletionReplySchema = z.object({ deleted: z.boolean() });
+export const timeReplySchema = z.object({ now: z.int() });
+
 export const entitlementReplySchema = z.object({ entitlement: entitlementSchema.nullable() });
 export const purchaseRequestSchema = z.object({ productId: idSchema });
 export const manageLinkReplySchema = z.object({ url: z.string() });

@@ -16,4 +16,6 @@ export const sessionVault: SessionVault = {
       // Unreadable, as after a restore to another phone: the learner signs in again.
       .catch(() => null),
   write: (session) => writeSecret('session', session && JSON.stringify(session)),
+  readUnrevoked: async () => (await readSecret('unrevoked'))?.split(' ') ?? [],
+  writeUnrevoked: (tokens) => writeSecret('unrevoked', tokens.join(' ') || null),
 };

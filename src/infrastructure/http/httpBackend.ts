@@ -13,6 +13,7 @@ import {
   changesPageSchema,
   deckItemIdsReplySchema,
   deckListReplySchema,
+  deletionReplySchema,
   entitlementReplySchema,
   errorReplySchema,
   historyPageSchema,
@@ -21,6 +22,7 @@ import {
   reviewReceiptSchema,
   sessionReplySchema,
   settingsReplySchema,
+  timeReplySchema,
 } from '@/domain/sync/api';
 import { SECOND } from '@/domain/time';
 
@@ -88,6 +90,7 @@ function accountApi(http: Client): AccountApi {
   return {
     signOut: () => remove('/auth/session'),
     deleteAccount: () => remove('/account'),
+    getTime: async () => (await ask(http, timeReplySchema, { url: '/time' })).now,
     getEntitlement: () => entitlement({ url: '/entitlement' }),
     recordPurchase: (productId) =>
       entitlement({ method: 'POST', url: '/billing/purchase', data: { productId } }),
@@ -153,9 +156,14 @@ export function createHttpBackend(origin: string): Backend {
         validateStatus: null,
       }),
     );
+  const signedOut = { instance: instanceWith({}) };
   return {
+    async wasDeleted(userId) {
+      const request = { method: 'POST', url: '/auth/deletion-check', data: { userId } };
+      return (await ask(signedOut, deletionReplySchema, request)).deleted;
+    },
     createSession: (data) =>
-      ask({ instance: instanceWith({}) }, sessionReplySchema, {
+      ask(signedOut, sessionReplySchema, {
         method: 'POST',
         url: '/auth/session',
         data,

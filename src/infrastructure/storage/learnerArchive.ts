@@ -20,3 +20,7 @@ export function openLearnerArchive(device: KeyValueStore, userId: string): Learn
     wipe: async () => store.remove([...(await store.keys())]),
   };
 }
+
+export async function storedUserIds(device: KeyValueStore): Promise<string[]> {
+  return (await device.keys()).flatMap((key) => /^learner\/(.+)\/format$/.exec(key)?.[1] ?? []);
+}

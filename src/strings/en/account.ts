@@ -13,6 +13,9 @@ export const welcome = {
     deleted: 'Your account has been deleted.',
     failed: 'Signing in did not work. Check your connection and try again.',
   },
+  elsewhere: 'The app is open in another tab',
+  elsewhereDetail: 'It works in one tab at a time, so that nothing is lost.',
+  useHere: 'Use it here',
   unreadable: 'Your data could not be opened',
   unreadableDetail:
     'Nothing has been changed. Check that this device has free space, then try again.',
@@ -36,6 +39,8 @@ export const paywall = {
   restored: 'Your subscription is active.',
   noneFound: 'No active subscription found',
   cancelled: 'The purchase was cancelled.',
+  unchecked: 'Your subscription could not be checked',
+  uncheckedDetail: 'If you already have one, there is no need to buy it again.',
   storeError: 'The store cannot be reached. Check your connection and try again.',
 };
 
@@ -51,17 +56,26 @@ export const account = {
   title: 'Account',
   signedInAs: 'Signed in as',
   subscription: 'Subscription',
-  inactive: 'Not subscribed',
-  renews: (date: string): string => `Active, renews on ${date}`,
-  ends: (date: string): string => `Cancelled, ends on ${date}`,
+  standings: {
+    none: (): string => 'Not subscribed',
+    renews: (end: string): string => `Active, renews on ${end}`,
+    ends: (end: string): string => `Cancelled, ends on ${end}`,
+    grace: (end: string, graceEnd: string): string =>
+      `Its period ended on ${end}. Go online by ${graceEnd} to check it`,
+    lapsed: (end: string): string => `Its period ended on ${end}. Go online to check it`,
+  },
   manage: 'Manage',
   manageSpoken: 'Manage subscription',
   restore: 'Restore purchases',
   signOut: 'Sign out',
+  signOutOffline:
+    'The server cannot be reached. Signing in again needs a network, so you cannot study until you have one.',
   signOutWaiting: (answers: number): string =>
     `${count(answers, 'answer')} not yet synced will stay on this device, and upload when you next sign in here.`,
   delete: 'Delete account',
   deleteWarning:
     'This deletes your schedule, history, bookmarks and subscription record from the server and from this device, and signs out your other devices. It cannot be undone.',
+  deleteUnconfirmed:
+    'The server did not answer, so the deletion is not confirmed. Try again when you are online.',
   deleteConfirm: 'Delete everything',
 };

@@ -9,6 +9,8 @@ export const common = {
   loading: 'Loading…',
   saveFailed: 'That could not be saved. Free some space on this device and try again.',
   unreachable: 'The server cannot be reached. Check your connection and try again.',
+  wrongClock:
+    'This device’s clock is off, so your schedule goes by the server’s time, as last heard.',
   less: (what: string): string => `${what}: less`,
   more: (what: string): string => `${what}: more`,
   wholeNumber: (max: number): string => `Enter a whole number from 0 to ${max}.`,

@@ -43,6 +43,7 @@ export class FlakyDevice {
     const isAlive = () => this.store === store && !this.hasCrashed;
     const network: Backend = {
       createSession: (request) => backend.createSession(request),
+      wasDeleted: (userId) => backend.wasDeleted(userId),
       as: (token, onUnauthorized) => this.overNetwork(backend.as(token, onUnauthorized), isAlive),
     };
     const skewed = { now: () => clock.now() + this.skew, monotonic: clock.monotonic };

@@ -64,6 +64,7 @@ export class FakeBackend implements Backend {
   private readonly sessions = new Map<string, FakeAccount>();
   private readonly returnCodes = new Map<string, { email: string; challenge?: string }>();
   private readonly published: { deck: Deck; itemIds: string[]; json: string }[] = [];
+  private readonly deletedIds = new Set<string>();
   private readonly inTurn = serialQueue();
 
   constructor({
@@ -147,6 +148,10 @@ export class FakeBackend implements Backend {
     });
   }
 
+  wasDeleted(userId: string): Promise<boolean> {
+    return this.serve(() => this.deletedIds.has(userId));
+  }
+
   as(token: string, onUnauthorized?: () => void): AccountApi {
     const route = <Reply>(handle: (account: FakeAccount) => Reply | Promise<Reply>) =>
       this.serve(() => {
@@ -171,6 +176,7 @@ export class FakeBackend implements Backend {
     return {
       signOut: () => route(() => void this.sessions.delete(token)),
       deleteAccount: () => route((account) => this.deleteAccount(account)),
+      getTime: () => route(this.now),
       getEntitlement: () => route((account) => this.entitlementOf(account)),
       recordPurchase: (productId) =>
         route((account) => {
@@ -233,6 +239,7 @@ export class FakeBackend implements Backend {
 
   private deleteAccount(account: FakeAccount): void {
     this.accounts.delete(account.user.email);
+    this.deletedIds.add(account.user.id);
     for (const [token, holder] of this.sessions)
       if (holder === account) this.sessions.delete(token);
   }

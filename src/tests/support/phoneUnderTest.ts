@@ -56,7 +56,7 @@ export class Phone {
     return scheduleOf(this.data).cards;
   }
   get home() {
-    return homeOverview(this.data, this.clock.now())!;
+    return homeOverview(this.data, this.account.clock.now())!;
   }
   get rounds() {
     return this.account.rounds;

@@ -4,7 +4,7 @@ import type { AppPlatform, Clock, DeviceEvent } from '@/domain/ports/platform';
 import type { WidgetSnapshot } from '@/domain/ports/widgets';
 import { localBilling } from '@/infrastructure/billing/localBilling';
 import { scopedStore } from '@/infrastructure/storage/keyValueStore';
-import { openLearnerArchive } from '@/infrastructure/storage/learnerArchive';
+import { openLearnerArchive, storedUserIds } from '@/infrastructure/storage/learnerArchive';
 
 import { FakeBackend } from './fakeBackend';
 import { MemoryStore } from './memoryStore';
@@ -55,6 +55,8 @@ export function testPlatform({
     notifier: new RecordingNotifier(),
     billingFor: localBilling,
     archiveFor: (userId) => openLearnerArchive(store, userId),
+    storedUserIds: () => storedUserIds(store),
+    claimStorage: async () => undefined,
     deckFiles: {
       read: async (path) => (await files.read([path]))[0] ?? Promise.reject(new Error('No file')),
       write: (path, text) => files.write([[path, text]]),
@@ -64,6 +66,8 @@ export function testPlatform({
       read: async () => JSON.parse(store.values.get('session') ?? 'null'),
       write: (session) =>
         session ? store.write([['session', JSON.stringify(session)]]) : store.remove(['session']),
+      readUnrevoked: async () => JSON.parse(store.values.get('unrevoked') ?? '[]'),
+      writeUnrevoked: (tokens) => store.write([['unrevoked', JSON.stringify(tokens)]]),
     },
     signInPage: {
       open: async () => {

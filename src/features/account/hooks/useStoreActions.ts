@@ -1,9 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { failedAs } from '@/domain/ports/backend';
 import { useMembership } from '@/features/account/hooks/useMembership';
 import { strings } from '@/strings';
 
 const OUTCOMES = { cancelled: strings.paywall.cancelled, none: strings.paywall.noneFound };
+
+const causeOf = (error: Error): string =>
+  failedAs(error, 'refused') ? error.message : strings.paywall.storeError;
 
 interface StoreActions {
   purchase(productId: string): void;
@@ -26,7 +30,7 @@ export function useStoreActions(): StoreActions {
     purchase: (productId) => action.mutate(productId),
     restore: () => action.mutate(null),
     running: action.isPending ? (action.variables ? 'purchase' : 'restore') : null,
-    problem: action.isError ? strings.paywall.storeError : (action.data ?? null),
+    problem: action.isError ? causeOf(action.error) : (action.data ?? null),
     hasUnlocked: action.data === null,
   };
 }

@@ -1,11 +1,11 @@
-import { useStore } from 'zustand';
+import { useQuery } from '@tanstack/react-query';
 
 import { Button } from '@/components/Button';
 import { Notice, Waiting } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { isRenewalExpected } from '@/domain/account/entitlement';
 import { LockedHeading } from '@/features/account/components/LockedHeading';
-import { useSync } from '@/features/sync/hooks/useSync';
+import { useMembership } from '@/features/account/hooks/useMembership';
 import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
@@ -14,20 +14,19 @@ import { PaywallScreen } from './PaywallScreen';
 const { renewal, common } = strings;
 
 function RenewalCheck() {
-  const sync = useSync();
-  const { isRunning, failures } = useStore(sync.status);
+  const check = useQuery({ ...useMembership().entitlementQuery, enabled: false });
   return (
     <Screen>
       <LockedHeading title={renewal.title} />
-      {isRunning && !failures ? (
+      {!check.isFetched ? (
         <Waiting label={renewal.checking} />
       ) : (
         <Notice glyph="offline" title={renewal.unconfirmed} detail={renewal.unconfirmedDetail}>
           <Button
             look="tinted"
             label={common.retry}
-            busy={isRunning}
-            onPress={() => sync.request()}
+            busy={check.isFetching}
+            onPress={() => check.refetch()}
           />
         </Notice>
       )}

@@ -49,6 +49,7 @@ function PlanOption({
 export function PaywallScreen() {
   const membership = useMembership();
   const plans = useQuery({ queryKey: ['plans'], queryFn: () => membership.plans() });
+  const check = useQuery({ ...membership.entitlementQuery, enabled: false });
   const [picked, setPicked] = useState<string>();
   const chosen = picked ?? plans.data?.[0]?.productId;
   const { purchase, restore, running, problem } = useStoreActions();
@@ -74,6 +75,11 @@ export function PaywallScreen() {
       }
     >
       <LockedHeading title={paywall.title} />
+      {check.isError && (
+        <Notice glyph="offline" title={paywall.unchecked} detail={paywall.uncheckedDetail}>
+          <Button look="tinted" label={strings.common.retry} onPress={() => check.refetch()} />
+        </Notice>
+      )}
       <PointList points={POINTS} />
       {plans.isPending && <Waiting />}
       {plans.isError && (

@@ -8,6 +8,7 @@ import { serialQueue } from '@/domain/serialQueue';
 import type { SessionReply } from '@/domain/sync/api';
 import type { LearnerReader } from '@/state/learner';
 
+import { deletedUserIds, revokeLeftSessions, wipeAccount } from './formerAccounts';
 import type { Membership } from './membership';
 
 /** What a session needs of the services that run while a learner is signed in. */
@@ -24,16 +25,21 @@ export interface OpenAccount {
   close(): Promise<void>;
 }
 
+type SignOutCause = 'expired' | 'deleted';
+
 export type SessionState<Account> =
   | { phase: 'starting' }
   | { phase: 'unreadable'; isNewerFormat: boolean }
-  | { phase: 'signedOut'; notice?: 'expired' | 'deleted' | 'failed' }
+  /** Another tab of the browser has taken over. */
+  | { phase: 'elsewhere' }
+  | { phase: 'signedOut'; notice?: SignOutCause | 'failed' }
   | { phase: 'signedIn'; account: Account };
 
 /** Who is signed in on this device. */
 export class AppSession<Account extends OpenAccount = OpenAccount> {
   readonly store = createStore<SessionState<Account>>(() => ({ phase: 'starting' }));
   private readonly inTurn = serialQueue();
+  private stopListening?: () => void;
 
   constructor(
     private readonly platform: AppPlatform,
@@ -42,10 +48,13 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
 
   /** Opens from local data alone. The network waits for `wake`. */
   resume(): Promise<void> {
+    this.stopListening ??= this.platform.onDeviceEvent(
+      (event) => event === 'reconnected' && this.settleFormerAccounts(),
+    );
     return this.inTurn(async () => {
       try {
         const session = await this.platform.vault.read();
-        if (session) return void this.enter(await this.open(session));
+        if (session) return this.show({ phase: 'signedIn', account: await this.open(session) });
         this.show({ phase: 'signedOut' });
         // A widget has nothing to draw until the app has published once.
         await this.platform.widgets?.publish(null).catch(() => undefined);
@@ -56,10 +65,14 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
   }
 
   /** For when the first screen has been drawn. */
-  readonly wake = async (): Promise<void> => this.account?.wake();
+  readonly wake = async (): Promise<void> => {
+    await Promise.all([this.account?.wake(), this.settleFormerAccounts()]);
+  };
 
   /** Stops all background work when the app's root goes away. The learner stays signed in. */
   suspend(): Promise<void> {
+    this.stopListening?.();
+    this.stopListening = undefined;
     return this.inTurn(() => this.account?.suspend());
   }
 
@@ -88,33 +101,38 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
         const session = await backend.createSession({ code, verifier, timezone });
         await vault.write(session);
         const account = await this.open(session);
-        // Read before any screen shows, so that a subscriber never sees the Paywall. Restore covers a failure.
+        // Read before any screen shows, so that a subscriber never sees the Paywall. That says if this fails.
         await account.membership.check().catch(() => undefined);
-        this.enter(account).wake();
+        this.show({ phase: 'signedIn', account });
+        this.wake();
       } catch {
         this.show({ phase: 'signedOut', notice: 'failed' });
       }
     });
   }
 
-  async signOut(): Promise<void> {
-    const { account } = this;
-    if (!account) return;
-    await this.leave(account);
-    // Offline, the token is gone from the device and expires on the server by itself.
-    await account.api.signOut().catch(() => undefined);
+  async canReachServer(): Promise<boolean> {
+    return Boolean(await this.account?.api.getTime().catch(() => false));
   }
 
-  /** Rejects, with nothing changed, when the server cannot be reached. */
-  async deleteAccount(): Promise<void> {
+  /** The token is kept until the server has revoked it, which offline is later. */
+  async signOut(): Promise<void> {
     const { account, platform } = this;
-    if (!account) return;
-    await account.api.deleteAccount();
+    const session = await platform.vault.read();
+    if (!account || !session) return;
+    await platform.vault.writeUnrevoked([...(await platform.vault.readUnrevoked()), session.token]);
     await this.leave(account);
-    await platform.archiveFor(account.user.id).wipe();
-    for (const { installed } of account.learner.data.shelf)
-      if (installed) await platform.deckFiles.remove(installed.localPath);
-    this.show({ phase: 'signedOut', notice: 'deleted' });
+    await this.settleFormerAccounts();
+  }
+
+  /** Rejects unless the deletion is certain. If only its reply was lost, the next sync finds out. */
+  async deleteAccount(): Promise<void> {
+    const { account } = this;
+    if (!account) return;
+    await account.api.deleteAccount().catch(async (error) => {
+      if (!(await this.isProvenDeleted(account))) throw error;
+    });
+    await this.leave(account, 'deleted');
   }
 
   private get account(): Account | null {
@@ -123,23 +141,47 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
   }
 
   private async open({ token, user }: SessionReply): Promise<Account> {
-    const api = this.platform.backend.as(token, () => this.leave(account, 'expired'));
-    const account: Account = await this.openAccount(user, api);
-    return account;
+    let account: Account | undefined = undefined;
+    await this.platform.claimStorage(() => this.inTurn(() => this.giveWay(account)));
+    const api = this.platform.backend.as(token, () => account && this.turnAway(account));
+    return (account = await this.openAccount(user, api));
   }
 
-  private enter(account: Account): Account {
-    this.show({ phase: 'signedIn', account });
-    return account;
+  private async giveWay(account?: Account): Promise<void> {
+    if (this.account !== account) return;
+    await account.suspend();
+    this.show({ phase: 'elsewhere' });
   }
 
-  private leave(account: Account, notice?: 'expired'): Promise<void> {
+  /** The server no longer takes the account's token. */
+  private async turnAway(account: Account): Promise<void> {
+    await this.leave(account, (await this.isProvenDeleted(account)) ? 'deleted' : 'expired');
+  }
+
+  private isProvenDeleted({ user }: Account): Promise<boolean> {
+    return this.platform.backend.wasDeleted(user.id).catch(() => false);
+  }
+
+  private leave(account: Account, notice?: SignOutCause): Promise<void> {
     return this.inTurn(async () => {
       if (this.account !== account) return;
       await account.close();
       await this.platform.vault.write(null);
+      if (notice === 'deleted') await wipeAccount(this.platform, account.user.id);
       this.show({ phase: 'signedOut', notice });
     });
+  }
+
+  /** What could not be done on leaving an account. A failure is tried again when next online. */
+  private async settleFormerAccounts(): Promise<void> {
+    const wipeDeleted = async (): Promise<void> => {
+      for (const userId of await deletedUserIds(this.platform, this.account?.user.id)) {
+        await this.inTurn(() => wipeAccount(this.platform, userId));
+        if (this.store.getState().phase === 'signedOut')
+          this.show({ phase: 'signedOut', notice: 'deleted' });
+      }
+    };
+    await Promise.allSettled([revokeLeftSessions(this.platform), wipeDeleted()]);
   }
 
   private show(state: SessionState<Account>): void {

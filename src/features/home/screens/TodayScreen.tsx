@@ -12,6 +12,7 @@ import { type HomeOverview, homeOverview } from '@/features/home/services/homeOv
 import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
 import { RoundPrefetch } from '@/features/study/components/RoundPrefetch';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
+import { ClockNotice } from '@/features/sync/components/ClockNotice';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
@@ -53,6 +54,7 @@ export function TodayScreen() {
   return (
     <Screen inTabs>
       <Heading title={home.title} />
+      <ClockNotice />
       {overview ? <Overview overview={overview} /> : <AwaitingSchedule />}
       <RoundPrefetch />
     </Screen>

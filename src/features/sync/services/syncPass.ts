@@ -9,14 +9,17 @@ interface SyncServices {
   api: AccountApi;
   clock: Clock;
   releasedAnswers: ReleasedAnswers;
+  checkClock(): Promise<void>;
   checkEntitlement(): Promise<void>;
   downloads: { refreshShelf(): Promise<void>; downloadWanted(): Promise<void> };
 }
 
 /** History comes last and a page at a time, so that new answers never queue behind it. */
 export async function syncPass(services: SyncServices): Promise<boolean> {
-  const { learner, api, clock, releasedAnswers, checkEntitlement, downloads } = services;
+  const { learner, api, clock, releasedAnswers, checkClock, checkEntitlement, downloads } =
+    services;
   const steps = await Promise.allSettled([
+    checkClock(),
     exchangeChanges(learner, api, releasedAnswers),
     checkEntitlement(),
     downloads.refreshShelf(),

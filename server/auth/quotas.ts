@@ -1,7 +1,5 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 
-import { HOUR } from '@/domain/time';
-
 import type { Database } from '../database/connection';
 import { mailQuotas } from '../database/schema';
 import { hashOf } from './secrets';
@@ -10,20 +8,20 @@ import { hashOf } from './secrets';
 
 const quotaOf = (key: string) => eq(mailQuotas.keyHash, hashOf(key));
 
-/** Counts one mail against an email or IP address. Returns how long it must wait, or 0. */
+/** Counts one use of `allowed` in each `span`. Returns how long the next must wait, or 0. */
 export async function spendQuota(
   db: Database,
   key: string,
-  perHour: number,
+  { allowed, span }: { allowed: number; span: number },
   now: number,
 ): Promise<number> {
   await db.delete(mailQuotas).where(and(quotaOf(key), lte(mailQuotas.expiresAt, now)));
   const [quota] = await db
     .insert(mailQuotas)
-    .values({ keyHash: hashOf(key), used: 1, expiresAt: now + HOUR })
+    .values({ keyHash: hashOf(key), used: 1, expiresAt: now + span })
     .onConflictDoUpdate({ target: mailQuotas.keyHash, set: { used: sql`${mailQuotas.used} + 1` } })
     .returning();
-  return quota!.used > perHour ? quota!.expiresAt - now : 0;
+  return quota!.used > allowed ? quota!.expiresAt - now : 0;
 }
 
 export async function refundQuota(db: Database, key: string): Promise<void> {
