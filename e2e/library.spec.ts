@@ -8,6 +8,7 @@ test('a failed download offers Retry', async ({ app }) => {
   await app.button('Download N4').click();
   await expect(app.group('N4 download')).toContainText('The download failed');
   await app.page.unrouteAll();
+  await app.pause();
   await app.button('Retry N4').click();
   await expect(app.group('N4 download')).toContainText('On this device');
 });
