@@ -59,8 +59,10 @@ it('writes a deck file of each kind, with everything derived', () => {
         exampleJa: 'パンを食べます。',
         exampleRuby: 'パン を *食[た]べます*。',
         exampleEn: 'I eat bread.',
+        exampleWords: [0],
       },
     ],
+    words: [['食べます', 'たべます', '食べる', 'たべる', 'ichidan-verb', 'to eat', ['polite'], id]],
   });
   expect(deck('n4-grammar').items).toMatchObject([
     { id, pattern: '〜と思う', patternKana: '〜と おもう' },

@@ -1,4 +1,5 @@
 import { checkDecks } from '../tool/check';
+import { compile } from '../tool/compile';
 import {
   COFFEE,
   contentFolder,
@@ -104,11 +105,11 @@ describe('the whole check', () => {
 
   it('passes once the sources are built, until they change', () => {
     const folder = expecting(2, 2);
-    expect(() => checkDecks(folder.dir)).toThrow('run "npm run decks:build"');
+    expect(() => checkDecks(compile(folder.dir))).toThrow('run "npm run decks:build"');
     const decks = folder.build();
-    expect(checkDecks(folder.dir)).toEqual(decks);
+    expect(checkDecks(compile(folder.dir))).toEqual(decks);
     folder.edit(WORDS, (text) => text.replace('to eat', 'to dine'));
-    expect(() => checkDecks(folder.dir)).toThrow('run "npm run decks:build"');
+    expect(() => checkDecks(compile(folder.dir))).toThrow('run "npm run decks:build"');
   });
 
   it.each([
@@ -117,7 +118,7 @@ describe('the whole check', () => {
   ])('holds the sources to their counts, which a build does not', (total, size, cause) => {
     const folder = expecting(total, size);
     folder.build();
-    expect(() => checkDecks(folder.dir)).toThrow(cause);
+    expect(() => checkDecks(compile(folder.dir))).toThrow(cause);
   });
 
   it('blames an unreadable sheet, and not the counts or pairs that miss its rows', () => {
@@ -127,7 +128,7 @@ describe('the whole check', () => {
       'sources/verb-pairs.tsv',
       tsv(['intransitive', 'transitive'], ['開く あく', '開ける あける']),
     );
-    expect(() => checkDecks(folder.dir)).toThrow(
+    expect(() => checkDecks(compile(folder.dir))).toThrow(
       new Error(`${WORDS}:1: the header has no "labels" column\n1 fault.`),
     );
   });
@@ -136,11 +137,11 @@ describe('the whole check', () => {
     const folder = expecting(2, 2);
     const decks = folder.build();
     folder.edit('manifest.json', (text) => `\ufeff${text}`);
-    expect(checkDecks(folder.dir)).toEqual(decks);
+    expect(checkDecks(compile(folder.dir))).toEqual(decks);
   });
 
   it('explains a broken manifest', () => {
     const { dir } = contentFolder({ 'manifest.json': '<<<<<<< HEAD' });
-    expect(() => checkDecks(dir)).toThrow('manifest.json cannot be read');
+    expect(() => checkDecks(compile(dir))).toThrow('manifest.json cannot be read');
   });
 });

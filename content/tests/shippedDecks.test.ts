@@ -20,7 +20,8 @@ import { compile } from '../tool/compile';
 import { readingFits } from '../tool/exampleRules';
 
 const CONTENT = join(__dirname, '..');
-const items = compile(CONTENT).decks.flatMap(itemsOf);
+const compilation = compile(CONTENT);
+const items = compilation.decks.flatMap(itemsOf);
 const taught = items.flatMap((item) => (item.kind === 'kana' ? [] : item));
 const inflecting = items
   .filter((item) => item.kind === 'vocab')
@@ -31,7 +32,7 @@ const breaking = <Kind extends Item>(among: Kind[], holds: (item: Kind) => boole
   among.filter((item) => !holds(item)).map(writtenForm);
 
 it('passes decks:check', () => {
-  expect(() => checkDecks(CONTENT)).not.toThrow();
+  expect(() => checkDecks(compilation)).not.toThrow();
 });
 
 /** The forms that tell a godan verb from an ichidan one. */

@@ -34,10 +34,18 @@ export const COLUMNS: Record<DeckKind, Columns> = {
   kana: { required: ['char', 'romaji'], optional: ['id', 'word', 'meaning', 'lookalikes', 'tip'] },
 };
 
+const RULING = ['reading', 'meaning', 'here'];
+
 /** What `sources` holds beside the decks: under each name, one sheet or a folder of them. */
 export const SIDE_SHEETS = {
   'verb-pairs': { required: ['intransitive', 'transitive'], optional: [] },
   senses: { required: ['word', 'meaning', 'labels', 'example', 'translation'], optional: ['id'] },
   compare: { required: ['item', 'other', 'difference'], optional: ['id', 'otherid'] },
+  glossary: { required: ['word', 'reading', 'labels', 'meaning'], optional: [] },
+  'word-defaults': { required: ['written', 'word'], optional: RULING },
+  'word-choices': {
+    required: ['sentence', 'written', 'word'],
+    optional: [...RULING, 'occurrence'],
+  },
 } satisfies Record<string, Columns>;
 export type SideSheet = keyof typeof SIDE_SHEETS;

@@ -1,6 +1,6 @@
 import type { DeckFile } from '@/domain/content/decks';
 
-import { type Compilation, compile } from './compile';
+import type { Compilation } from './compile';
 import { type Fault, refuseIfAny } from './faults';
 import { MANIFEST_FILE } from './manifest';
 
@@ -29,12 +29,12 @@ export const unbuiltFaults = ({ rewrites }: Compilation): Fault[] =>
     : [];
 
 /** The decks, if the sources are faultless, of the expected size, and as last built. */
-export function checkDecks(contentDir: string): DeckFile[] {
-  const compilation = compile(contentDir);
+export function checkDecks(compilation: Compilation): DeckFile[] {
   // Counts mean nothing while rows are unread or repeated.
   refuseIfAny(compilation.faults);
   refuseIfAny([
     ...[...countCauses(compilation)].map((cause) => ({ file: MANIFEST_FILE, cause })),
+    ...compilation.fragile,
     ...unbuiltFaults(compilation),
   ]);
   return compilation.decks;

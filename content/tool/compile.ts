@@ -16,11 +16,15 @@ import { addSenses } from './senses';
 import { type Sheet, textWithIds } from './sheet';
 import { readSources } from './sources';
 import { pairVerbs } from './verbPairs';
+import { type ExplainedExample, explainExamples } from './wordByWord/explain';
 
 /** What the sources amount to. The rest is sound only when there are no faults. */
 export interface Compilation {
   faults: Fault[];
+  /** Cells that build, but would not survive a spreadsheet. */
+  fragile: Fault[];
   decks: DeckFile[];
+  examples: ExplainedExample[];
   manifest: Manifest;
   /** The new text of each file in the content folder that a build has to change, in order. */
   rewrites: Map<string, string>;
@@ -53,21 +57,25 @@ export function compile(contentDir: string): Compilation {
     ...addComparisons(sources.side.compare, find),
     ...pairVerbs(entries, sources.side['verb-pairs']),
   ];
+  const { examples, faults: wordFaults } = explainExamples(entries, sources.side);
   const faults = [
     ...sources.faults,
     ...read.flatMap((entry) => rowCauses(entry).map((cause) => faultAt(entry.row, cause))),
     ...duplicateFaults(entries),
     ...idFaults(read, before),
     // What a side sheet names may be in a sheet or row that could not be read.
-    ...(sources.faults.length ? [] : linkFaults),
+    ...(sources.faults.length ? [] : [...linkFaults, ...wordFaults]),
   ].sort(byPlace);
 
-  const { decks, versions } = toDeckFiles(entries, new Map(), before.decks);
+  const explained = new Map(
+    examples.map(({ example, findings }) => [example, findings.flatMap(({ word }) => word ?? [])]),
+  );
+  const { decks, versions } = toDeckFiles(entries, explained, before.decks);
   const manifest = { ...before, decks: versions, ...recordIds(entries, before) };
   const rewrites = new Map<string, string>();
   // The manifest goes first: if a build stops after it, the next finds the same ids there.
   if (!isDeepStrictEqual(manifest, before)) rewrites.set(MANIFEST_FILE, manifestText(manifest));
   const sheets = sources.sheets.map(({ sheet }) => sheet);
   for (const [file, text] of idRewrites(sheets, entries)) rewrites.set(file, text);
-  return { faults, decks, manifest, rewrites };
+  return { faults, fragile: sources.fragile, decks, examples, manifest, rewrites };
 }

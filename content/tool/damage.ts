@@ -19,3 +19,8 @@ export function damageCause(column: string, cell: string): string | undefined {
 /** Whether a spreadsheet would take this text for something else, and save it changed. */
 export const isFragile = (cell: string): boolean =>
   /^[-+=@']|^(true|false)$|^[\d\s.,:/%$¥()-]+$/i.test(cell);
+
+export const fragileCause = (column: string, cell: string): string | undefined =>
+  column !== 'occurrence' && isFragile(cell)
+    ? `a spreadsheet would change the ${column} "${cell}"; reword it to start with a word`
+    : undefined;

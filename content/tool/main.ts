@@ -5,9 +5,11 @@ import type { DeckFile } from '@/domain/content/decks';
 
 import { buildDecks } from './build';
 import { checkDecks } from './check';
+import { compile } from './compile';
 import { connectEditorApi } from './editorApi';
-import { Refusal } from './faults';
+import { Refusal, refuseIfAny } from './faults';
 import { publishDecks } from './publish';
+import { describeCoverage, describeOpenWords } from './wordByWord/report';
 
 interface Options {
   content: string;
@@ -37,7 +39,11 @@ program
   .command('check')
   .description('name the file, row and cause of each fault')
   .addOption(content)
-  .action((options: Options) => printDecks(checkDecks(options.content)));
+  .action((options: Options) => {
+    const compilation = compile(options.content);
+    printDecks(checkDecks(compilation));
+    console.log(describeCoverage(compilation.examples));
+  });
 
 program
   .command('build')
@@ -45,6 +51,16 @@ program
   .addOption(content)
   .option('--out <dir>', 'folder for the deck files', 'dist/decks')
   .action((options: Options) => printDecks(buildDecks(options.content, options.out)));
+
+program
+  .command('words')
+  .description('list the words of examples that have no gloss, or are spelt unlike their cards')
+  .addOption(content)
+  .action((options: Options) => {
+    const { faults, examples } = compile(options.content);
+    refuseIfAny(faults);
+    console.log([...describeOpenWords(examples), describeCoverage(examples)].join('\n'));
+  });
 
 program
   .command('publish')

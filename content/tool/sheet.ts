@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { CsvError, parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 
-import { damageCause } from './damage';
+import { damageCause, fragileCause } from './damage';
 import { type Fault, faultAt, type Place } from './faults';
 
 export interface Columns {
@@ -22,6 +22,8 @@ export interface Row extends Place {
 export interface Sheet {
   file: string;
   rows: Row[];
+  /** Cells that are sound now, but that a spreadsheet would change. */
+  fragile: Fault[];
   records: string[][];
   headerIndex: number;
   delimiter: string;
@@ -134,7 +136,7 @@ export function readSheet(
   if (faults.length) return { faults };
 
   const ownColumns = [...columns.required, ...columns.optional];
-  const rows: Row[] = [];
+  const [rows, fragile]: [Row[], Fault[]] = [[], []];
   for (const [index, record] of records.entries()) {
     const place = { file, row: index + 1 };
     const cells = record.map(tidy);
@@ -149,11 +151,13 @@ export function readSheet(
       ownColumns.map((column) => damageCause(column, cell(column))).find(Boolean);
     if (cause) faults.push(faultAt(place, cause));
     else rows.push({ ...place, cell });
+    const risk = ownColumns.map((column) => fragileCause(column, cell(column))).find(Boolean);
+    if (risk) fragile.push(faultAt(place, risk));
   }
 
   const newline = NEWLINES.find((candidate) => text.includes(candidate)) ?? '\n';
   const bom = text.startsWith('\ufeff');
-  return { sheet: { file, rows, records, headerIndex, delimiter, newline, bom }, faults };
+  return { sheet: { file, rows, fragile, records, headerIndex, delimiter, newline, bom }, faults };
 }
 
 /** The sheet's text with `ids` filled in by row number, in a new first column if it has none. */

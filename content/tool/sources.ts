@@ -9,6 +9,7 @@ export interface Sources {
   sheets: { deck: DeckIdentity; sheet: Sheet }[];
   side: Record<SideSheet, Row[]>;
   faults: Fault[];
+  fragile: Fault[];
 }
 
 const SHEET = /\.[ct]sv$/i;
@@ -21,7 +22,7 @@ export function readSources(contentDir: string): Sources {
   if (!existsSync(join(contentDir, 'sources'))) {
     throw new Refusal(`There is no sources folder in ${contentDir}.`);
   }
-  const faults: Fault[] = [];
+  const [faults, fragile]: [Fault[], Fault[]] = [[], []];
   const list = (folder: string): string[] =>
     readdirSync(join(contentDir, folder))
       .filter((name) => !LITTER.test(name))
@@ -42,6 +43,7 @@ export function readSources(contentDir: string): Sources {
           ? readSheet(contentDir, file, columns)
           : { faults: [{ file, cause: 'not a .tsv or .csv file; save it as "CSV UTF-8"' }] };
         faults.push(...result.faults);
+        fragile.push(...(result.sheet?.fragile ?? []));
         return result.sheet ?? [];
       });
   }
@@ -56,5 +58,10 @@ export function readSources(contentDir: string): Sources {
     ]),
   ) as Sources['side'];
   const cause = `neither a deck, such as n5-vocab, nor one of ${Object.keys(SIDE_SHEETS).join(', ')}`;
-  return { sheets, side, faults: [...faults, ...[...unread].map((file) => ({ file, cause }))] };
+  return {
+    sheets,
+    side,
+    fragile,
+    faults: [...faults, ...[...unread].map((file) => ({ file, cause }))],
+  };
 }
