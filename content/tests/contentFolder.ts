@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import type { VocabRecord } from '@/domain/content/decks';
+import { itemsOf } from '@/domain/content/readDeck';
 
 import { buildDecks } from '../tool/build';
 import { compile } from '../tool/compile';
@@ -26,6 +27,9 @@ export const OPEN_IT = cells(
 );
 
 export const tsv = (...rows: string[][]) => rows.map((row) => `${row.join('\t')}\n`).join('');
+
+/** Rows whose cells are parted by |. */
+export const sheet = (...rows: string[]) => tsv(...rows.map(cells));
 
 /** `row` with the cells of some columns replaced. */
 export const edited = (row: string[], changes: Record<string, string>) =>
@@ -53,6 +57,7 @@ export function contentFolder(files: Record<string, string | Buffer>) {
     build: () => buildDecks(dir, out),
     words: (): VocabRecord[] =>
       folder.build().flatMap((deck) => (deck.kind === 'vocab' ? deck.items : [])),
+    items: () => folder.build().flatMap(itemsOf),
     /** The text of every source, the manifest and every deck file. */
     snapshot: () =>
       readdirSync(root, { recursive: true, withFileTypes: true })

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import { type Item, type VocabItem, writtenForm } from '@/domain/content/items';
 import { itemsOf } from '@/domain/content/readDeck';
+import { type ExplainedWord, wordByWord } from '@/domain/content/wordByWord';
 import { inflect } from '@/domain/japanese/conjugation';
 import { isInflecting } from '@/domain/japanese/paradigms';
 import { sentenceRomaji, wordRomaji } from '@/domain/japanese/romaji';
@@ -82,6 +83,20 @@ it('can show every example with furigana and in romaji', () => {
         !/[\u3000-\uffff]/.test(sentenceRomaji(ruby)),
     );
   expect(breaking(taught, shows)).toEqual([]);
+});
+
+it('lists the studied word in every example, and only words that stand in the sentence', () => {
+  const lists = ({ id, examples }: (typeof taught)[number]) =>
+    examples.every((example) => {
+      const [words, sentence] = [
+        wordByWord(example),
+        plainSentence(example.ruby).replace(/[、。「」]/g, ''),
+      ];
+      const stands = ({ text }: ExplainedWord) =>
+        text.split('〜').every((part) => sentence.includes(part));
+      return words.some(({ itemId }) => itemId === id) && words.every(stands);
+    });
+  expect(breaking(taught, lists)).toEqual([]);
 });
 
 it('puts no furigana over the kana of any headword', () => {

@@ -88,9 +88,15 @@ export function pieceInPlace(tokens: readonly Token[], at: number, lexicon: Lexi
     all.filter((match) => match.isExact && hasLabel(match, 'helper')),
     (match) => !endsIn(match, 'imperative'),
   );
-  if (helpers.length && isTeForm(before, lexicon)) return pieceOf(token, helpers);
+  const followsTe = helpers.length > 0 && isTeForm(before, lexicon);
+  // やる is as often the main verb: 率先して やる.
+  if (followsTe && helpers[0]?.spelt !== 'やる') return pieceOf(token, helpers);
+  // 〜て は いる, but not 〜て は いけない.
   const mayHelp =
-    /^(は|も|ばかり|さえ)$/.test(before?.text ?? '') && isTeForm(tokens[at - 2], lexicon);
+    followsTe ||
+    (helpers.some(({ forms }) => forms[0] !== 'potential') &&
+      /^(は|も|ばかり|さえ)$/.test(before?.text ?? '') &&
+      isTeForm(tokens[at - 2], lexicon));
 
   const fitsHere = (match: Match): boolean => {
     if (endsIn(match, 'stem')) return !AFTER_NOUN.test(next) || match.forms.includes('sugiru');
@@ -106,16 +112,17 @@ export function pieceInPlace(tokens: readonly Token[], at: number, lexicon: Lexi
 
   matches = pieceOf(token, matches).candidates;
   matches = preferring(matches, (match) => hasLabel(match, 'name') === TITLE.test(next));
-  // 高さ and 休み are the listed nouns, unless the place is one for a verb's stem.
+  // 高さ, 広がる and 休み are the listed words, unless the place is one for a verb's stem.
   const takesStem =
     token.stop.startsWith('、') || (next === 'に' && MOTION.test(tokens[at + 2]?.text ?? ''));
   matches = preferring(
     matches,
-    (match) => !endsIn(match, 'sa') && (takesStem || !endsIn(match, 'stem')),
+    (match) => !/^(sa|garu)$/.test(match.forms[0] ?? '') && (takesStem || !endsIn(match, 'stem')),
   );
   if (next === 'な')
     matches = preferring(matches, (match) => hasLabel(match, 'na-adjective', 'noun'));
-  return pieceOf(token, matches);
+  const piece = pieceOf(token, matches);
+  return mayHelp ? { ...piece, isDoubtful: true } : piece;
 }
 
 /** Of a word's labels, the one that it has in this place. */

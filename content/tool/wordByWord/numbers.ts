@@ -28,15 +28,20 @@ export function valueOfNumeral(numeral: string): number | undefined {
   return total + section + number;
 }
 
-/** A number is glossed by its value, whether or not it has a card. */
-export function numberMatch({ text, reading }: Span): Match | undefined {
+const GROUPED = new Intl.NumberFormat('en');
+
+function meaningOf({ text, reading }: Span): string | undefined {
+  if (/^(何なん|数すう)$/.test(text + reading)) return VAGUE[text];
   const value = SOUNDS.test(reading) ? valueOfNumeral(text) : undefined;
-  const isVague = /^(何なん|数すう)$/.test(text + reading);
+  if (value === undefined || Number.isNaN(value)) return undefined;
   // A year is not written 2,027.
-  const meaning = isVague
-    ? VAGUE[text]
-    : value?.toLocaleString('en', { useGrouping: value >= 1e4 });
-  if (!meaning || Number.isNaN(value)) return undefined;
-  const gloss = { word: text, reading, labels: ['number'] as const, meaning };
-  return { gloss, spelt: text, isExact: true, forms: [] };
+  return value < 1e4 ? String(value) : GROUPED.format(value);
+}
+
+/** A number is glossed by its value, whether or not it has a card. */
+export function numberMatch(span: Span): Match | undefined {
+  const meaning = meaningOf(span);
+  if (!meaning) return undefined;
+  const gloss = { word: span.text, reading: span.reading, labels: ['number'] as const, meaning };
+  return { gloss, spelt: span.text, isExact: true, forms: [] };
 }

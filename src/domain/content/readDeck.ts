@@ -1,4 +1,4 @@
-import { DECK_FORMAT, type DeckFile, type VocabRecord, type WordRecord } from './decks';
+import { DECK_FORMAT, DECK_KINDS, type DeckFile, type VocabRecord, type WordRecord } from './decks';
 import type { Example, Item, Sense } from './items';
 import { deckFileSchema } from './schemas';
 
@@ -49,5 +49,6 @@ export function readDeck(text: string, source: 'downloaded' | 'stored'): ReadDec
     throw new UnknownDeckFormat(`Deck format ${json.format} needs a later version of the app`);
   }
   const file = source === 'downloaded' ? deckFileSchema.parse(json) : (json as DeckFile);
+  if (!DECK_KINDS.includes(file.kind)) throw new Error('The file is not a deck');
   return { id: file.id, version: file.version, items: itemsOf(file) };
 }

@@ -75,4 +75,5 @@ it.each([
   ['ここ *には* 本屋[ほんや] が ない。', "koko niwa hon'ya ga nai."],
   ['三[さん]*円[えん]* です。', "san'en desu."],
   ['*水[みず]* を、 ください。', 'mizu o, kudasai.'],
+  ['十[じゅっ] *キロ* です。', 'jukkiro desu.'],
 ])('spells the sentence %s', (sentence, romaji) => expect(sentenceRomaji(sentence)).toBe(romaji));
