@@ -40,6 +40,7 @@ const features = [
   'items',
   'study',
   'browse',
+  'plan',
   'progress',
   'home',
 ];

@@ -39,7 +39,12 @@ export async function runFit(
 
   await writeAccount(db, userId, now(), async (account) => {
     if (!(await finishJob(account.tx, claim, tests))) return;
-    const tuning = { weights: weights && [...weights], fittedAt: account.now, change };
+    const tuning = {
+      weights: weights && [...weights],
+      fittedAt: account.now,
+      testsFitted: tests,
+      change,
+    };
     await reschedule(account, tuning, { cards, revision });
     await queueIfDue(account);
   });

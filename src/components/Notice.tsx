@@ -27,7 +27,7 @@ export function Notice({ glyph, title, detail, children }: Props) {
         <Copy variant="strong" className="text-center">
           {title}
         </Copy>
-        {detail && (
+        {Boolean(detail) && (
           <Copy variant="secondary" tone="muted" className="text-center">
             {detail}
           </Copy>

@@ -4,6 +4,7 @@ import { MembershipContext } from '@/features/account/hooks/useMembership';
 import { BookmarksContext } from '@/features/bookmarks/hooks/useSetBookmark';
 import { DownloadsContext } from '@/features/decks/hooks/useDownloads';
 import { LibraryContext } from '@/features/decks/hooks/useLibrary';
+import { PlannerContext } from '@/features/plan/hooks/usePlan';
 import { ReminderContext } from '@/features/reminder/hooks/useReminder';
 import { SettingsContext } from '@/features/settings/hooks/useSettings';
 import { RoundsContext } from '@/features/study/hooks/useRound';
@@ -25,7 +26,9 @@ export function AccountServices({ account, children }: { account?: Account; chil
                 <SettingsContext value={account?.settings}>
                   <BookmarksContext value={account?.bookmarks}>
                     <ReminderContext value={account?.reminder}>
-                      <RoundsContext value={account?.rounds}>{children}</RoundsContext>
+                      <RoundsContext value={account?.rounds}>
+                        <PlannerContext value={account?.planner}>{children}</PlannerContext>
+                      </RoundsContext>
                     </ReminderContext>
                   </BookmarksContext>
                 </SettingsContext>

@@ -63,6 +63,7 @@ export function GuardedRoutes({ session }: Pick<App, 'session'>) {
           <Stack.Screen name="round" options={{ gestureEnabled: false, animation: 'fade' }} />
           <Stack.Screen name="item/[id]" />
           <Stack.Screen name="bookmarks" />
+          <Stack.Screen name="plan" />
         </Stack.Protected>
         <Stack.Protected guard={account !== null && !isUnlocked}>
           <Stack.Screen name="paywall" />

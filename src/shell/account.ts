@@ -8,8 +8,10 @@ import { Membership } from '@/features/account/services/membership';
 import { BookmarkEditor } from '@/features/bookmarks/services/bookmarkEditor';
 import { DeckDownloads } from '@/features/decks/services/deckDownloads';
 import { ItemLibrary } from '@/features/decks/services/itemLibrary';
+import { Planner } from '@/features/plan/services/planner';
 import { ReminderKeeper } from '@/features/reminder/services/reminderKeeper';
 import { SettingsEditor } from '@/features/settings/services/settingsEditor';
+import { watchForTuning } from '@/features/settings/services/tuningWatch';
 import { RoundSession } from '@/features/study/services/roundSession';
 import { syncPass } from '@/features/sync/services/syncPass';
 import { SyncRunner } from '@/features/sync/services/syncRunner';
@@ -26,6 +28,7 @@ export class Account implements OpenAccount {
   readonly downloads: DeckDownloads;
   readonly library: ItemLibrary;
   readonly rounds: RoundSession;
+  readonly planner: Planner;
   readonly reminder: ReminderKeeper;
   readonly widgets: WidgetKeeper;
   readonly sync: SyncRunner;
@@ -67,6 +70,7 @@ export class Account implements OpenAccount {
         this.widgets.refreshSoon();
       },
     });
+    this.planner = new Planner(learner, clock);
     this.reminder = new ReminderKeeper(learner, platform.notifier, clock);
     this.widgets = new WidgetKeeper(learner, this.library, {
       widgets: platform.widgets,
@@ -86,6 +90,8 @@ export class Account implements OpenAccount {
     );
     this.subscriptions = [
       platform.onDeviceEvent((event) => this.handle(event)),
+      watchForTuning(learner, requestSync),
+      () => this.planner.stop(),
       learner.store.subscribe(() => {
         this.reminder.refresh();
         this.widgets.refreshSoon();

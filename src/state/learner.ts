@@ -54,6 +54,10 @@ export class Learner {
     return this.withHistory(() => this.archive.historyOf(itemId));
   }
 
+  syncedHistorySample(share: number): Promise<ReviewLog[][]> {
+    return this.withHistory(() => this.archive.historySample(share));
+  }
+
   /** Resolves once nothing more can be written. */
   async close(): Promise<void> {
     await this.changes(() => (this.isClosed = true));

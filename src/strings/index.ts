@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { item, memory } from './en/item';
 import { kana } from './en/kana';
 import { partsOfSpeech } from './en/partsOfSpeech';
+import { catchUp, plan } from './en/plan';
 import { progress } from './en/progress';
 import { settings } from './en/settings';
 import { home, round, summary } from './en/study';
@@ -13,6 +14,7 @@ import { when } from './en/when';
 export const strings = {
   account,
   browse,
+  catchUp,
   check,
   common,
   downloads,
@@ -23,6 +25,7 @@ export const strings = {
   memory,
   partsOfSpeech,
   paywall,
+  plan,
   progress,
   renewal,
   round,

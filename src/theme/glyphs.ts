@@ -14,6 +14,7 @@ export const glyphs = {
   streak: 'activity',
   accuracy: 'target',
   forecast: 'calendar',
+  plan: 'flag',
   known: 'check',
   notYet: 'x',
   flip: 'refresh-cw',

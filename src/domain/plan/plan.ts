@@ -2,13 +2,13 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { MAX_DAILY_NEW } from '@/domain/account/settings';
-import type { Level } from '@/domain/content/levels';
+import { type Level, LEVELS } from '@/domain/content/levels';
 import type { Weights } from '@/domain/scheduling/memoryModel';
 import { dayNumberOfDate } from '@/domain/scheduling/studyDays';
 import { dayNumberAt, utcOffsetAt } from '@/domain/study/progress';
 import type { Schedule } from '@/domain/study/schedule';
 import { type StudyPool, workloadAt } from '@/domain/study/selection';
-import { levelQueue } from '@/domain/study/teachingOrder';
+import { type LevelInQueue, levelQueue } from '@/domain/study/teachingOrder';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { sampleOfCards, sampleOfNewCards } from './cardSample';
@@ -42,11 +42,11 @@ export interface Plan {
   /** When day 0 begins. */
   midnight: number;
   habits: Habits;
+  activeLevels: readonly Level[];
   /** Of the active levels. */
-  total: number;
   unseen: number;
   /** The levels that still have new cards, and the day on which each begins. */
-  levels: { level: Level; firstDay: number | null }[];
+  levels: (LevelInQueue & { firstDay: number | null })[];
   current: Outlook;
   /** Null without a date, or when it has passed. */
   exam: {
@@ -120,12 +120,9 @@ export function* makePlan(input: PlanInput): Work<Plan> {
   return {
     midnight: stretch.midnight,
     habits,
-    total,
+    activeLevels: LEVELS.filter((level) => activeLevels.includes(level)),
     unseen: intake.unseen,
-    levels: queue.map(({ level, ahead }) => ({
-      level,
-      firstDay: dayOfCard(ahead + 1, pace, intake),
-    })),
+    levels: queue.map((one) => ({ ...one, firstDay: dayOfCard(one.ahead + 1, pace, intake) })),
     current,
     exam,
     catchUp: firstClearDay
@@ -140,3 +137,10 @@ export function* makePlan(input: PlanInput): Work<Plan> {
 /** When one of the plan's days begins. */
 export const startOfPlanDay = ({ midnight }: Plan, day: number): number =>
   addDays(midnight, day).getTime();
+
+/** The learner's pace, and the suggested one where it differs. */
+export function outlooksOf({ current, exam }: Plan): Outlook[] {
+  return exam?.suggested && exam.suggested.pace !== current.pace
+    ? [current, exam.suggested]
+    : [current];
+}

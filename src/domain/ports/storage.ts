@@ -9,6 +9,8 @@ export interface LearnerArchive {
   /** Adds logs that the server holds, each once. */
   addHistory(logs: readonly ReviewLog[]): Promise<void>;
   historyOf(itemId: string): Promise<ReviewLog[]>;
+  /** The logs of about this share of the items, a list for each. Every device picks the same. */
+  historySample(share: number): Promise<ReviewLog[][]>;
   wipe(): Promise<void>;
 }
 

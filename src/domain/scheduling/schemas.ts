@@ -51,6 +51,8 @@ export const tuningSchema = z.object({
   /** The learner's own FSRS weights; null while the defaults apply. */
   weights: z.array(z.number()).length(17).nullable(),
   fittedAt: z.int().nullable(),
+  /** How many tests of memory the last fit saw, from which the next follows. */
+  testsFitted: z.int().optional(),
   /** What the last fit did to the cards: how many are mastered, and their median interval. */
   change: z.object({ mastered: beforeAndAfter, intervalDays: beforeAndAfter }).optional(),
   /** When the server gave up on a fit that kept failing. Turning tuning off clears it. */

@@ -79,7 +79,16 @@ export const hasArrived = ({ profile, shelf }: LearnerData): boolean =>
   profile.hasSchedule && shelf.length > 0;
 
 const studyProfile = ({
-  profile: { settings, tuning, hasSchedule, entitlement, clockCheck },
+  profile: {
+    settings,
+    tuning,
+    hasSchedule,
+    entitlement,
+    clockCheck,
+    seenHints,
+    seenFitAt,
+    checkedUpTo,
+  },
 }: LearnerData): string =>
   JSON.stringify([
     settings,
@@ -87,6 +96,9 @@ const studyProfile = ({
     hasSchedule,
     entitlement && { ...entitlement, checkedAt: 0 },
     clockCheck?.offset,
+    seenHints,
+    seenFitAt,
+    checkedUpTo,
   ]);
 
 /** True when only bookkeeping differs, as after a sync that brought nothing new. */

@@ -54,6 +54,8 @@ export function recallRecord(
   return record;
 }
 
+export const allRecallTests = (days: Days): number => recallRecord(days, 0).recallTests;
+
 export interface ForecastDay {
   start: number;
   count: number;

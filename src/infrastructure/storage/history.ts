@@ -11,6 +11,7 @@ type HistoryShard = Map<string, string>;
 
 /** Keeps each write, and so each pause of the screen, short. */
 const SHARDS_PER_WRITE = 16;
+const READS_PER_SAMPLE = 16;
 
 /** Damage drops the whole history, since it can only be fetched again from its start. */
 async function readShards(store: KeyValueStore, shards: number[]): Promise<HistoryShard[]> {
@@ -57,4 +58,14 @@ export async function historiesInShards(
   return (await readShards(store, shards)).flatMap((shard) =>
     [...shard.values()].map((lines) => decodeLogs(lines.split('\n'))),
   );
+}
+
+/** The first shards, in several reads so that decoding never holds the screen for long. */
+export async function sampleOfHistory(store: KeyValueStore, share: number): Promise<ReviewLog[][]> {
+  const shards = shardNumbers(Math.ceil(HISTORY_SHARDS * Math.min(share, 1)));
+  const shardsPerRead = Math.ceil(shards.length / READS_PER_SAMPLE);
+  const histories: ReviewLog[][] = [];
+  while (shards.length)
+    histories.push(...(await historiesInShards(store, shards.splice(0, shardsPerRead))));
+  return histories;
 }

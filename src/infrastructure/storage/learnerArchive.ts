@@ -1,6 +1,6 @@
 import type { LearnerArchive } from '@/domain/ports/storage';
 
-import { addToHistory, historyOfItem } from './history';
+import { addToHistory, historyOfItem, sampleOfHistory } from './history';
 import { type KeyValueStore, scopedStore } from './keyValueStore';
 import { loadLearner } from './loadLearner';
 import { upgradeFormat } from './migrations';
@@ -17,6 +17,7 @@ export function openLearnerArchive(device: KeyValueStore, userId: string): Learn
     save: (before, after) => saveLearner(store, before, after),
     addHistory: (logs) => addToHistory(store, logs),
     historyOf: (itemId) => historyOfItem(store, itemId),
+    historySample: (share) => sampleOfHistory(store, share),
     wipe: async () => store.remove([...(await store.keys())]),
   };
 }

@@ -14,6 +14,7 @@ export const common = {
   less: (what: string): string => `${what}: less`,
   more: (what: string): string => `${what}: more`,
   wholeNumber: (max: number): string => `Enter a whole number from 0 to ${max}.`,
+  dateBetween: (first: string, last: string): string => `Choose a date from ${first} to ${last}.`,
   level: (level: string): string => (level === 'KANA' ? 'Kana' : level),
   ratings: { 1: 'Again', 2: 'Hard', 3: 'Good', 4: 'Easy' },
   number,

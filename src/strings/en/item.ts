@@ -67,6 +67,9 @@ export const item = {
 export const memory = {
   title: 'Your memory',
   unseen: 'You have not studied this yet. It will come up as a new card when its turn arrives.',
+  levelOff: (level: string): string =>
+    `You have not studied this yet. Switch ${level} on for it to come up as a new card.`,
+  noNewCards: 'You have not studied this yet, and new cards are set to 0 a day in Settings.',
   recall: 'Chance of recalling it now',
   nextReview: (date: string): string => `Next review, ${date}`,
   reasons: {

@@ -19,5 +19,10 @@ export const progress = {
   mastery: 'Mastery',
   masteryOf: (level: string): string => `${level} mastery`,
   mastered: (mastered: number, total: number): string => `${number(mastered)} of ${number(total)}`,
+  parts: {
+    mastered: (cards: number): string => `${number(cards)} mastered`,
+    learning: (cards: number): string => `${number(cards)} learning`,
+    unseen: (cards: number): string => `${number(cards)} unseen`,
+  },
   masteryDetail: 'A card is mastered when you are likely to still know it three weeks on.',
 };

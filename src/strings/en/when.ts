@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 const minutesUntil = (time: number, now: number): number => Math.ceil((time - now) / 60_000);
 // Home shows this one, and so starts without loading a locale.
@@ -10,15 +11,26 @@ const date = (time: number): string => format(time, 'd MMM yyyy');
 export const when = {
   clock,
   date,
+  /** Of a date such as 2027-07-04. */
+  isoDate: (text: string): string => date(parseISO(text).getTime()),
   moment: (time: number): string => `${date(time)}, ${clock(time)}`,
   weekday: (time: number): string => format(time, 'EEEE d MMMM'),
   weekdayLetter: (time: number): string => format(time, 'EEEEE'),
   dayOfMonth: (time: number): string => format(time, 'd'),
 
-  /** "in 25 min", "in 9 h" */
+  /** "in 25 min", "in 9 h", "in 6 days" */
   countdown(time: number, now: number): string {
     const minutes = minutesUntil(time, now);
-    return minutes < 60 ? `in ${minutes} min` : `in ${Math.round(minutes / 60)} h`;
+    if (minutes < 60) return `in ${minutes} min`;
+    if (minutes < 48 * 60) return `in ${Math.round(minutes / 60)} h`;
+    return `in ${differenceInCalendarDays(time, now)} days`;
+  },
+
+  /** "today", "tomorrow", "on Thursday", "on 4 Jul 2027" */
+  day(time: number, now: number): string {
+    const days = differenceInCalendarDays(time, now);
+    if (days < 2) return days ? 'tomorrow' : 'today';
+    return `on ${days < 7 ? format(time, 'EEEE') : date(time)}`;
   },
 
   /** "now", "in 10 min", "at 04:00", "tomorrow", "in 6 days" */

@@ -129,8 +129,9 @@ export class FakeAccount {
     for (const logs of groupBy(this.logs.all(), itemIdOf).values()) {
       this.cards.put(replay(logs, weights));
     }
+    const testsFitted = this.days.all().reduce((sum, day) => sum + day.recallTests, 0);
     const change = tuningChange(before, this.cards.all());
-    this.tuning = { weights: weights && [...weights], fittedAt: now, change };
+    this.tuning = { weights: weights && [...weights], fittedAt: now, testsFitted, change };
   }
 
   changesPage(since: string | null, size: number): ChangesPage {

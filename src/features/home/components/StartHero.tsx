@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
@@ -5,8 +7,8 @@ import { Copy } from '@/components/Copy';
 import { Hero } from '@/components/Hero';
 import { Notice } from '@/components/Notice';
 import { isLevelInstalled } from '@/domain/content/shelf';
+import { useStartRound } from '@/features/home/hooks/useStartRound';
 import type { HomeOverview } from '@/features/home/services/homeOverview';
-import { useRounds } from '@/features/study/hooks/useRound';
 import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
@@ -14,8 +16,8 @@ const { home, when } = strings;
 
 /** Starts a round, or says when there will be one. */
 export function StartHero({ overview }: { overview: HomeOverview }) {
-  const rounds = useRounds();
-  const { due, fresh, nextDue, laterToday, neededLevels, now } = overview;
+  const start = useStartRound();
+  const { due, fresh, nextDue, laterToday, freshTomorrow, neededLevels, now } = overview;
   const hasAllLevels = useLearner(({ shelf }) =>
     neededLevels.every((level) => isLevelInstalled(shelf, level)),
   );
@@ -23,16 +25,13 @@ export function StartHero({ overview }: { overview: HomeOverview }) {
     nextDue && laterToday ? home.laterToday(laterToday, when.clock(nextDue)) : undefined;
 
   if (due.length || fresh.length) {
-    const start = async (): Promise<void> => {
-      if (await rounds.start()) router.navigate('/round');
-    };
     return (
       <>
         <Hero
           glyph="study"
           title={home.start}
           detail={home.waiting(due.length, fresh.length)}
-          onPress={start}
+          onPress={() => start()}
         />
         {later && (
           <Copy variant="secondary" tone="muted" className="text-center">
@@ -48,8 +47,15 @@ export function StartHero({ overview }: { overview: HomeOverview }) {
     return (
       <Notice glyph="browse" title={home.nothingScheduled} detail={home.nothingScheduledDetail} />
     );
+  const tomorrow =
+    freshTomorrow &&
+    home.freshTomorrow(freshTomorrow, when.countdown(startOfDay(addDays(now, 1)).getTime(), now));
   return (
-    <Notice glyph="done" title={home.nothingDue(when.countdown(nextDue, now))} detail={later}>
+    <Notice
+      glyph="done"
+      title={home.nothingDue(when.countdown(nextDue, now))}
+      detail={[later, tomorrow].filter(Boolean).join('\n')}
+    >
       <Button look="tinted" label={home.seeForecast} onPress={() => router.navigate('/progress')} />
     </Notice>
   );

@@ -6,9 +6,12 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Level } from '@/domain/content/levels';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
+import { HomeSuggestion } from '@/features/home/components/HomeSuggestion';
 import { LevelsStarted } from '@/features/home/components/LevelsStarted';
+import { NewCardSource } from '@/features/home/components/NewCardSource';
 import { StartHero } from '@/features/home/components/StartHero';
 import { type HomeOverview, homeOverview } from '@/features/home/services/homeOverview';
+import { PlanPanel } from '@/features/plan/components/PlanPanel';
 import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
 import { RoundPrefetch } from '@/features/study/components/RoundPrefetch';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
@@ -30,6 +33,9 @@ function Overview({ overview }: { overview: HomeOverview }) {
       <View className="gap-3">
         <StartHero overview={overview} />
         <MissingLevels levels={neededLevels} reasonFor={reasonFor} />
+        <DrawnLater>
+          <HomeSuggestion />
+        </DrawnLater>
         <Figures
           figures={[
             { glyph: 'due', accent: 'primary', label: home.due, value: common.number(dueCount) },
@@ -39,12 +45,16 @@ function Overview({ overview }: { overview: HomeOverview }) {
           ]}
         />
       </View>
-      <Section title={home.levels}>
-        <DrawnLater>
+      <DrawnLater>
+        <Section title={strings.plan.title}>
+          <PlanPanel />
+        </Section>
+        <Section title={home.levels}>
           <ActiveLevels />
+          <NewCardSource />
           <LevelsStarted />
-        </DrawnLater>
-      </Section>
+        </Section>
+      </DrawnLater>
     </>
   );
 }

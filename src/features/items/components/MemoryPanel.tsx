@@ -17,6 +17,7 @@ import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 import { ForgettingCurve } from './ForgettingCurve';
+import { NotYetStudied } from './NotYetStudied';
 import { RatingPill } from './RatingPill';
 
 const { memory, when } = strings;
@@ -73,7 +74,7 @@ export function MemoryPanel({ itemId }: { itemId: string }) {
   if (card.state === 'new') {
     return (
       <Section title={memory.title}>
-        <Copy tone="muted">{memory.unseen}</Copy>
+        <NotYetStudied itemId={itemId} />
       </Section>
     );
   }

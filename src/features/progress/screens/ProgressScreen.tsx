@@ -11,6 +11,7 @@ import { hasArrived, type LearnerData } from '@/domain/study/learnerData';
 import { forecastAt, recallRecord, streakAt } from '@/domain/study/progress';
 import { scheduleOf } from '@/domain/study/schedule';
 import { poolOf } from '@/domain/study/selection';
+import { ExamOutlook } from '@/features/plan/components/ExamOutlook';
 import { ForecastChart } from '@/features/progress/components/ForecastChart';
 import { Mastery } from '@/features/progress/components/Mastery';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
@@ -69,6 +70,7 @@ function Report({
       </View>
       <DrawnLater>
         <Mastery />
+        <ExamOutlook />
       </DrawnLater>
     </>
   );

@@ -1,15 +1,14 @@
 import { Copy } from '@/components/Copy';
-import { NumberRow } from '@/components/NumberRow';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
 import { SwitchRow } from '@/components/SwitchRow';
-import { MAX_DAILY_NEW } from '@/domain/account/settings';
 import { useSettings } from '@/features/settings/hooks/useSettings';
 import { tuningStatus } from '@/features/settings/services/tuningStatus';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 import { ActiveLevels } from './ActiveLevels';
+import { DailyLimitRow } from './DailyLimitRow';
 
 const text = strings.settings;
 
@@ -20,12 +19,7 @@ export function StudySettings() {
     <Panel>
       <Row label={strings.home.activeLevels} detail={text.levelsDetail} />
       <ActiveLevels />
-      <NumberRow
-        label={text.dailyNew}
-        value={settings.dailyNewLimit}
-        max={MAX_DAILY_NEW}
-        onChange={(dailyNewLimit) => change({ dailyNewLimit })}
-      />
+      <DailyLimitRow />
       <SwitchRow
         label={text.romaji}
         detail={text.romajiDetail}

@@ -1,0 +1,28 @@
+import { testsForNextFit } from '@/domain/scheduling/fitWeights';
+import type { LearnerData } from '@/domain/study/learnerData';
+import { allRecallTests } from '@/domain/study/progress';
+import { retryDelay } from '@/features/sync/services/syncRunner';
+import type { LearnerReader } from '@/state/learner';
+
+/** The server has the switch and enough answers, so it has queued a fit. */
+function isFitOnItsWay({ profile, days }: LearnerData): boolean {
+  const { settings, settingsUnsent, tuning } = profile;
+  if (!settings.tuneToMemory || settingsUnsent) return false;
+  return allRecallTests(days) >= testsForNextFit(tuning.testsFitted ?? 0);
+}
+
+/** A fit ends after the sync that set it off, so this syncs again until the result has come. */
+export function watchForTuning(learner: LearnerReader, requestSync: () => void): () => void {
+  let tries = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = learner.store.subscribe((data, before) => {
+    if (data.profile.lastSyncAt === before.profile.lastSyncAt) return;
+    clearTimeout(timer);
+    tries = isFitOnItsWay(data) ? tries + 1 : 0;
+    if (tries) timer = setTimeout(requestSync, retryDelay(tries));
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
