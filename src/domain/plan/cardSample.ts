@@ -6,7 +6,7 @@ import type { StudyPool } from '@/domain/study/selection';
 import type { Work } from './work';
 
 /** In each group that is sampled. It bounds the time of a plan, however many cards there are. */
-const SAMPLE_SIZE = 250;
+const SAMPLE_SIZE = 200;
 const ITEMS_AT_A_TIME = 1000;
 
 export interface SampledCard {

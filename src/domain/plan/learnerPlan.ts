@@ -12,7 +12,7 @@ import type { Work } from './work';
 const ANSWERS_SAMPLED = 6000;
 
 /** How much of the stored history a plan needs, so that its cost does not grow with the years. */
-export function historyShareOf({ days }: LearnerData): number {
+export function historyShareOf({ days }: Pick<LearnerData, 'days'>): number {
   const answers = [...days.values()].reduce((count, { reviews }) => count + reviews, 0);
   return answers && Math.min(1, ANSWERS_SAMPLED / answers);
 }

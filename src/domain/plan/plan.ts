@@ -53,7 +53,10 @@ export interface Plan {
     day: number;
     /** False when even the highest daily limit leaves too little time to review. */
     isInReach: boolean;
-    /** At the lowest pace that finishes in time, or else the highest. Null with nothing unseen. */
+    /**
+     * At the lowest pace that finishes in time, or else the highest. Null with nothing unseen,
+     * and once only the days for review are left.
+     */
     suggested: Outlook | null;
   } | null;
   /** Null without a backlog. `lastDay` is null when it outlasts the plan. */
@@ -113,8 +116,11 @@ export function* makePlan(input: PlanInput): Work<Plan> {
   let exam: Plan['exam'] = null;
   if (examDay >= 0) {
     const needed = paceToFinishBy(examDay - REVIEW_DAYS, intake);
-    const suggested = intake.unseen ? yield* outlookAt(needed ?? MAX_DAILY_NEW, future) : null;
-    exam = { day: examDay, isInReach: !suggested || needed !== null, suggested };
+    const suggested =
+      intake.unseen && examDay >= REVIEW_DAYS
+        ? yield* outlookAt(needed ?? MAX_DAILY_NEW, future)
+        : null;
+    exam = { day: examDay, isInReach: !intake.unseen || needed !== null, suggested };
   }
   const firstClearDay = known.studyMs.findIndex((_, day) => !known.daysBehind.has(day));
   return {

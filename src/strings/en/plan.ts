@@ -1,9 +1,13 @@
 import { count, number, percent } from './format';
 
 const aDay = (pace: number): string => `${count(pace, 'new card')} a day`;
-/** "5 days", "7 weeks" */
-const span = (days: number): string =>
-  days < 14 ? count(days, 'day') : count(Math.floor(days / 7), 'week');
+/** "5 days", "7 weeks", "9 months", rounded down. */
+function span(days: number): string {
+  if (days < 14) return count(days, 'day');
+  return days < 183
+    ? count(Math.floor(days / 7), 'week')
+    : count(Math.floor(days / 30.44), 'month');
+}
 const minutes = (value: number): string =>
   value < 0.5 ? 'under 1 min' : `${number(Math.round(value))} min`;
 
@@ -30,9 +34,12 @@ export const plan = {
     `That leaves ${days ? `only ${span(days)}` : 'no time'} to review before your exam on ${date}.`,
   late: (days: number, date: string): string => `That is ${span(days)} after your exam on ${date}.`,
   examOn: (date: string): string => `Your exam is on ${date}.`,
-  needs: (pace: number): string => `${pace} a day leaves three weeks to review.`,
+  needs: (pace: number): string => `To leave three weeks for review, learn ${pace} a day.`,
   outOfReach: (pace: number): string =>
-    `Even ${pace} a day is not enough to leave three weeks to review. Check the words that you already know, or switch off a level.`,
+    `Even ${pace} a day is not enough to leave three weeks for review.`,
+  lastWeeks: 'With under three weeks to go, reviews matter more than new cards.',
+  shortcuts: (hasSeveralLevels: boolean): string =>
+    `It may help to check what you know${hasSeveralLevels ? ', or to switch off a level' : ''}.`,
   adopt: (pace: number): string => `Learn ${pace} a day`,
 
   exam: 'Exam date',
@@ -46,10 +53,10 @@ export const plan = {
   suggested: 'Suggested',
   highest: 'The most',
   lastCard: 'Last new card',
-  minutesNow: 'A day, this week',
-  minutesAtPeak: 'A day, at the peak',
+  minutesNow: 'Daily time now',
+  minutesAtPeak: 'At its peak',
   recall: 'Recall on exam day',
-  newADay: 'New cards a day',
+  aDay: (pace: number): string => `${pace} a day`,
   none: '–',
   minutes,
 
@@ -66,7 +73,7 @@ export const plan = {
   method:
     'Your cards are run forward through the schedule, with every day’s reviews done. A missed day moves the plan.',
   habits: (firstKnown: number, knownSeconds: number, missedSeconds: number): string =>
-    `you know ${percent(firstKnown)} of new cards on sight, and spend ${Math.round(knownSeconds)} s on a card that you know and ${Math.round(missedSeconds)} s on a miss.`,
+    `you know ${percent(firstKnown)} of new cards already, and spend ${Math.round(knownSeconds)} s on a card that you know and ${Math.round(missedSeconds)} s on a miss.`,
   ownHabits: (habits: string): string =>
     `It goes by your latest answers and how often you forget: ${habits}`,
   assumedHabits: (answers: number, habits: string): string =>

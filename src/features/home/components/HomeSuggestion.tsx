@@ -58,7 +58,12 @@ export function HomeSuggestion() {
             compact
             look="tinted"
             label={strings.settings.tune}
-            onPress={() => settings.change(() => ({ tuneToMemory: true })).catch(reportFailure)}
+            onPress={() =>
+              settings
+                .change(() => ({ tuneToMemory: true }))
+                .then(() => settings.markSeen('tuning'))
+                .catch(reportFailure)
+            }
           />
         </SuggestionPanel>
       );

@@ -56,7 +56,12 @@ export function StartHero({ overview }: { overview: HomeOverview }) {
       title={home.nothingDue(when.countdown(nextDue, now))}
       detail={[later, tomorrow].filter(Boolean).join('\n')}
     >
-      <Button look="tinted" label={home.seeForecast} onPress={() => router.navigate('/progress')} />
+      <Button
+        compact
+        look="tinted"
+        label={home.seeForecast}
+        onPress={() => router.navigate('/progress')}
+      />
     </Notice>
   );
 }

@@ -12,7 +12,6 @@ function linesOf(plan: Plan): Line[] {
   const lastCard = ({ finishDay }: Outlook): string =>
     finishDay === null ? text.none : when.date(startOfPlanDay(plan, finishDay));
   const lines: Line[] = [
-    [text.newADay, ({ pace }) => String(pace)],
     [text.lastCard, lastCard],
     [text.minutesNow, ({ minutes }) => text.minutes(minutes.now)],
     [text.minutesAtPeak, ({ minutes }) => text.minutes(minutes.peak)],
@@ -27,17 +26,17 @@ export function PaceTable({ plan }: { plan: Plan }) {
   const heads = [text.yours, plan.exam?.isInReach ? text.suggested : text.highest];
   return (
     <View>
-      <View aria-hidden className="flex-row gap-2 pb-2">
+      <View className="flex-row gap-2 pb-2">
         <View className="flex-1" />
         {outlooks.map(({ pace }, column) => (
-          <Copy
-            key={pace}
-            variant="label"
-            tone={column ? 'teal' : 'primary'}
-            className="flex-1 text-right"
-          >
-            {heads[column]}
-          </Copy>
+          <View key={pace} className="flex-1 items-end">
+            <Copy variant="caption" tone="muted">
+              {heads[column]}
+            </Copy>
+            <Copy variant="label" tone={column ? 'teal' : 'primary'} className="text-right">
+              {text.aDay(pace)}
+            </Copy>
+          </View>
         ))}
       </View>
       {linesOf(plan).map(([label, valueOf]) => (
@@ -45,7 +44,7 @@ export function PaceTable({ plan }: { plan: Plan }) {
           key={label}
           accessible
           role="group"
-          aria-label={`${label}. ${outlooks.map((one, column) => `${heads[column]}: ${valueOf(one)}`).join('. ')}`}
+          aria-label={`${label}. ${outlooks.map((one) => `${text.aDay(one.pace)}: ${valueOf(one)}`).join('. ')}`}
           className="flex-row items-center gap-2 border-t border-border py-2"
         >
           <Copy variant="secondary" tone="muted" className="flex-1">

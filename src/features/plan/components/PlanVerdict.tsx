@@ -1,16 +1,23 @@
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { View } from '@/components/primitives';
-import type { Plan } from '@/domain/plan/plan';
-import { finishWordsOf, neededPaceOf, verdictOf } from '@/features/plan/services/planWords';
+import { outlooksOf, type Plan } from '@/domain/plan/plan';
+import { finishWordsOf, verdictOf } from '@/features/plan/services/planWords';
 import { useSettings } from '@/features/settings/hooks/useSettings';
 import { strings } from '@/strings';
 
-/** The plan in a sentence or two, with the pace to take up if the learner's own is too slow. */
-export function PlanVerdict({ plan }: { plan: Plan }) {
+interface Props {
+  plan: Plan;
+  /** Offers the suggested pace also when it is below the learner's own. */
+  offersSlower?: boolean;
+}
+
+/** The plan in a sentence or two, and the pace to take up. */
+export function PlanVerdict({ plan, offersSlower }: Props) {
   const [, change] = useSettings();
   const verdict = verdictOf(plan);
-  const dailyNewLimit = neededPaceOf(plan);
+  const pace = plan.exam?.isInReach ? outlooksOf(plan)[1]?.pace : undefined;
+  const dailyNewLimit = pace && (offersSlower || pace > plan.current.pace) ? pace : undefined;
   return (
     <>
       <View aria-live="polite" className="gap-1">

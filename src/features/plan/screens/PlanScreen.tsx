@@ -19,8 +19,8 @@ import { strings } from '@/strings';
 const text = strings.plan;
 
 function habitWordsOf({ areOwn, firstRatings, knownMs, missedMs }: Habits): string {
-  const [, , good = 0, easy = 0] = firstRatings;
-  const habits = text.habits(good + easy, knownMs / SECOND, missedMs / SECOND);
+  const [missed = 0] = firstRatings;
+  const habits = text.habits(1 - missed, knownMs / SECOND, missedMs / SECOND);
   return areOwn ? text.ownHabits(habits) : text.assumedHabits(ANSWERS_FOR_HABITS, habits);
 }
 
@@ -28,7 +28,7 @@ function Details({ plan }: { plan: Plan }) {
   return (
     <>
       <Panel>
-        <PlanVerdict plan={plan} />
+        <PlanVerdict plan={plan} offersSlower />
         <PaceTable plan={plan} />
         <DailyLimitRow />
       </Panel>

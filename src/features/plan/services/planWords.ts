@@ -19,25 +19,21 @@ export function finishWordsOf(plan: Plan): string {
   return text.finish(pace, levelNamesOf(plan), dayWordsOf(plan, finishDay));
 }
 
-/** The pace to take up, when the learner's own is too slow and a faster one would do. */
-export function neededPaceOf({ exam, current }: Plan): number | undefined {
-  const pace = exam?.isInReach ? exam.suggested?.pace : undefined;
-  return pace && pace > current.pace ? pace : undefined;
-}
-
 /** How the finish stands to the exam, and what to do about it. Null without one. */
 export function verdictOf(plan: Plan): string | null {
   const { exam, current } = plan;
   if (!exam) return null;
   if (!exam.day) return text.examToday;
   const date = when.date(startOfPlanDay(plan, exam.day));
-  if (!exam.suggested) return text.onlyReviews(date);
+  if (!plan.unseen) return text.onlyReviews(date);
 
   const spare = exam.day - (current.finishDay ?? Infinity);
   if (spare >= REVIEW_DAYS) return text.inTime(spare, date);
   let standing = text.examOn(date);
   if (current.finishDay !== null)
     standing = spare < 0 ? text.late(-spare, date) : text.tight(spare, date);
-  if (exam.day < REVIEW_DAYS) return standing;
-  return `${standing} ${(exam.isInReach ? text.needs : text.outOfReach)(exam.suggested.pace)}`;
+  if (!exam.suggested) return `${standing} ${text.lastWeeks}`;
+  const { pace } = exam.suggested;
+  if (exam.isInReach) return `${standing} ${text.needs(pace)}`;
+  return `${standing} ${text.outOfReach(pace)} ${text.shortcuts(plan.levels.length > 1)}`;
 }
