@@ -25,19 +25,29 @@ test('a learner starts at N3, sets the exam date and takes up its pace, on two d
   await expect(app.text(/^Until it has 200 answers to go by, it assumes/)).toBeVisible();
   await app.button('Learn 22 a day').click();
   await expect(app.text(/^That leaves 3 weeks to review/)).toBeVisible();
-  await expect.poll(async () => (await learner.api.getChanges(null)).settings.dailyNewLimit).toBe(22);
+  await expect
+    .poll(async () => (await learner.api.getChanges(null)).settings.dailyNewLimit)
+    .toBe(22);
 
   const other = await openDevice({ as: learner });
   await expect(other.text(/^That leaves 3 weeks to review/)).toBeVisible();
   await other.openTab('Progress');
-  await expect(other.page.getByRole('img', { name: /^Recall of N3 on exam day: 9\d% at 22 a day$/ })).toBeVisible();
+  await expect(
+    other.page.getByRole('img', { name: /^Recall of N3 on exam day: 9\d% at 22 a day$/ }),
+  ).toBeVisible();
 });
 
-test('known words lead to a check, which leaves the daily limit alone', async ({ app, learner }) => {
+test('known words lead to a check, which leaves the daily limit alone', async ({
+  app,
+  learner,
+}) => {
   await app.startRound();
   await app.answerByKey('ArrowRight', 6);
   await app.button('End round').click();
-  await app.group('Know more of N5 already?').getByRole('button', { name: 'Check what you know' }).click();
+  await app
+    .group('Know more of N5 already?')
+    .getByRole('button', { name: 'Check what you know' })
+    .click();
 
   await app.expectPosition(1, 20);
   await app.answerByKey('ArrowLeft');
@@ -46,7 +56,9 @@ test('known words lead to a check, which leaves the daily limit alone', async ({
   await expect(app.text('19 of 20 known')).toBeVisible();
   await app.button('Done').click();
   await app.expectFigures({ 'New available': 4, 'Done today': 25 });
-  await expect.poll(async () => (await allLogs(learner.api)).filter(({ checked }) => checked).length).toBe(19);
+  await expect
+    .poll(async () => (await allLogs(learner.api)).filter(({ checked }) => checked).length)
+    .toBe(19);
   await app.openTab('Progress');
   await expect(app.text('25 learning')).toBeVisible();
 });
@@ -65,18 +77,29 @@ test('coming back brings a target, and a date that has passed asks for the next'
   openDevice,
 }) => {
   const words = N5_WORDS.slice(0, 130);
-  await upload(learner, manyLogs(words.length, (index) => ({ itemId: words[index]!.id, reviewedAt: NOON - 14 * DAY })));
+  await upload(
+    learner,
+    manyLogs(words.length, (index) => ({ itemId: words[index]!.id, reviewedAt: NOON - 14 * DAY })),
+  );
   await learner.api.putSettings({ examDate: '2026-12-06', updatedAt: 1 });
   const app = await openDevice({ as: learner });
-  await expect(app.group('Catch up with 100 today')).toContainText(/About \d+ min to go.*caught up tomorrow/);
+  await expect(app.group('Catch up with 100 today')).toContainText(
+    /About \d+ min to go.*caught up tomorrow/,
+  );
 
   await learner.api.putSettings({ dailyNewLimit: 20, updatedAt: 2 });
   await app.page.reload();
-  await app.group('Your exam date, 6 Dec 2026, has passed').getByRole('radio', { name: '5 Dec 2027' }).click();
+  await app
+    .group('Your exam date, 6 Dec 2026, has passed')
+    .getByRole('radio', { name: '5 Dec 2027' })
+    .click();
   await expect(app.text(/before your exam on 5 Dec 2027/)).toBeVisible();
 });
 
-test('tuning is offered on Home, and its result arrives by itself', async ({ learner, openDevice }) => {
+test('tuning is offered on Home, and its result arrives by itself', async ({
+  learner,
+  openDevice,
+}) => {
   await upload(
     learner,
     manyLogs(1100, (index) => ({
@@ -88,7 +111,9 @@ test('tuning is offered on Home, and its result arrives by itself', async ({ lea
   );
   const app = await openDevice({ as: learner });
   await app.button('Tune to my memory').click();
-  await expect(app.group('Your schedule is tuned')).toContainText('100 cards mastered, up from 0', { timeout: 60_000 });
+  await expect(app.group('Your schedule is tuned')).toContainText('100 cards mastered, up from 0', {
+    timeout: 60_000,
+  });
   await app.button('Dismiss').click();
   await expect(app.group('Your schedule is tuned')).toHaveCount(0);
 });

@@ -90,7 +90,7 @@ export class Account implements OpenAccount {
     );
     this.subscriptions = [
       platform.onDeviceEvent((event) => this.handle(event)),
-      watchForTuning(learner, requestSync),
+      watchForTuning(learner, this.sync),
       () => this.planner.stop(),
       learner.store.subscribe(() => {
         this.reminder.refresh();

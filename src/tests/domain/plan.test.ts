@@ -20,7 +20,10 @@ import { aLog, manyLogs } from '../../../server/tests/support/fixtures';
 
 const SEEDED = { seed: 2027, numRuns: 200 };
 
-function lived(days: number, { learner = LEARNERS.slow, wordCount = 700, dailyNewLimit = 10 } = {}) {
+function lived(
+  days: number,
+  { learner = LEARNERS.slow, wordCount = 700, dailyNewLimit = 10 } = {},
+) {
   const life = new Life(learner, { seed: 5, days: 120, wordCount, dailyNewLimit });
   for (let day = 0; day < days; day++) life.sit(day);
   return life;
@@ -57,7 +60,8 @@ describe('the pace of new cards', () => {
   it('is the lowest that is in time, or none', () => {
     fc.assert(
       fc.property(anyIntake, fc.integer({ min: -5, max: 60 }), (intake, day) => {
-        const isInTime = (pace: number) => (dayOfCard(intake.unseen, pace, intake) ?? Infinity) <= day;
+        const isInTime = (pace: number) =>
+          (dayOfCard(intake.unseen, pace, intake) ?? Infinity) <= day;
         const pace = paceToFinishBy(day, intake);
         if (pace) expect([isInTime(pace - 1), isInTime(pace)]).toEqual([false, true]);
         else expect(isInTime(MAX_DAILY_NEW)).toBe(false);
@@ -75,7 +79,10 @@ describe('habits', () => {
   it('are assumed until there are enough answers, of which a check gives none', () => {
     const checked = firstAnswers(500, { checked: true }).map((log) => ({ ...log, itemId: log.id }));
     expect(habitsFrom([...firstAnswers(ANSWERS_FOR_HABITS - 1), ...checked])).toBe(ASSUMED_HABITS);
-    expect(habitsFrom(firstAnswers(ANSWERS_FOR_HABITS))).toMatchObject({ areOwn: true, knownMs: 5000 });
+    expect(habitsFrom(firstAnswers(ANSWERS_FOR_HABITS))).toMatchObject({
+      areOwn: true,
+      knownMs: 5000,
+    });
   });
 
   it('tell a forgetful learner from one who flips what they know', () => {
@@ -123,7 +130,14 @@ describe('a plan', () => {
 
   it('is the same whatever order the cards are held in, and at any hour of the day', () => {
     const { pool, account, evenings } = lived(45);
-    const input = { pool, days: account.days, weights: null, habits: ASSUMED_HABITS, examDate: '2025-07-06', now: evenings[45]! };
+    const input = {
+      pool,
+      days: account.days,
+      weights: null,
+      habits: ASSUMED_HABITS,
+      examDate: '2025-07-06',
+      now: evenings[45]!,
+    };
     const reversed = { ...pool, cards: new Map([...pool.cards].reverse()) };
     expect(finish(makePlan({ ...input, pool: reversed, now: input.now - 9 * HOUR }))).toEqual(
       finish(makePlan(input)),
@@ -133,14 +147,20 @@ describe('a plan', () => {
   it('has finite figures for any exam date, pace and level, and finishes later after missed days', () => {
     const life = lived(10, { wordCount: 150 });
     fc.assert(
-      fc.property(fc.nat(MAX_DAILY_NEW), fc.boolean(), fc.oneof(fc.nat(25), fc.nat(5000)), (pace, isOn, days) => {
-        life.pool.settings = { dailyNewLimit: pace, activeLevels: isOn ? ['N5'] : [] };
-        const { minutes, recall, finishDay } = planOn(life, 10, 10 + days).current;
-        expect(minutes.peak).toBeGreaterThanOrEqual(minutes.now);
-        expect(recall.filter(({ share }) => !(share >= 0 && share <= 1))).toEqual([]);
-        if (isOn && pace) expect(planOn(life, 13, 13).current.finishDay).toBeGreaterThanOrEqual(finishDay!);
-        else expect(finishDay).toBeNull();
-      }),
+      fc.property(
+        fc.nat(MAX_DAILY_NEW),
+        fc.boolean(),
+        fc.oneof(fc.nat(25), fc.nat(5000)),
+        (pace, isOn, days) => {
+          life.pool.settings = { dailyNewLimit: pace, activeLevels: isOn ? ['N5'] : [] };
+          const { minutes, recall, finishDay } = planOn(life, 10, 10 + days).current;
+          expect(minutes.peak).toBeGreaterThanOrEqual(minutes.now);
+          expect(recall.filter(({ share }) => !(share >= 0 && share <= 1))).toEqual([]);
+          if (isOn && pace)
+            expect(planOn(life, 13, 13).current.finishDay).toBeGreaterThanOrEqual(finishDay!);
+          else expect(finishDay).toBeNull();
+        },
+      ),
       { ...SEEDED, numRuns: 12 },
     );
   });

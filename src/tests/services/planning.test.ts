@@ -49,13 +49,25 @@ async function haveAnswered(words: number, days: number, daysAgo: number, rating
 describe('the plan', () => {
   it.each([
     [{}, 'At 10 new cards a day, you meet the last card of N5 on 28 Jun 2027.', null],
-    [{ examDate: '2027-12-05' }, /28 Jun/, /^That leaves 22 weeks to review before your exam on 5 Dec 2027\.$/],
+    [
+      { examDate: '2027-12-05' },
+      /28 Jun/,
+      /^That leaves 22 weeks to review before your exam on 5 Dec 2027\.$/,
+    ],
     [{ examDate: '2027-07-04' }, /28 Jun/, /^That leaves only 6 days .* learn 12 a day\.$/],
-    [{ examDate: '2027-04-04' }, /28 Jun/, /^That is 12 weeks after .* Even 50 a day is not enough/],
+    [
+      { examDate: '2027-04-04' },
+      /28 Jun/,
+      /^That is 12 weeks after .* Even 50 a day is not enough/,
+    ],
     [{ examDate: '2027-03-10' }, /28 Jun/, /reviews matter more than new cards\.$/],
     [{ examDate: '2027-03-01' }, /28 Jun/, /^Your exam is today/],
     [{ examDate: '2027-02-28' }, /28 Jun/, null],
-    [{ examDate: '2027-07-04', dailyNewLimit: 0 }, /0 a day, with 1,200 still/, /learn 12 a day\.$/],
+    [
+      { examDate: '2027-07-04', dailyNewLimit: 0 },
+      /0 a day, with 1,200 still/,
+      /learn 12 a day\.$/,
+    ],
     [{ activeLevels: ['N4'] }, /last card of N4 today/, null],
     [{ activeLevels: [] }, /^No level is on/, null],
   ])('puts %j into words', async (settings, finish, verdict) => {
@@ -67,7 +79,7 @@ describe('the plan', () => {
 
   it("goes by the learner's answers, offline too, and is the same on a second device", async () => {
     await change({ examDate: '2027-07-04' });
-    await haveAnswered(60, 3, 1, 2);
+    await haveAnswered(65, 3, 1, 2);
     expect((await planOf()).habits.areOwn).toBe(false);
 
     phone.backend.offline = true;
@@ -132,10 +144,16 @@ describe("Home's suggestion", () => {
     await wait(2 * SECOND);
     expect(suggested()).toEqual({ kind: 'tuning' });
 
-    await phone.backend.setWeights(TEST_EMAIL, DEFAULT_WEIGHTS.map((weight, index) => (index === 8 ? 0 : weight)));
+    await phone.backend.setWeights(
+      TEST_EMAIL,
+      DEFAULT_WEIGHTS.map((weight, index) => (index === 8 ? 0 : weight)),
+    );
     const fittedAt = phone.clock.now();
     await wait(4 * SECOND);
-    expect(suggested()).toMatchObject({ kind: 'tuned', change: { mastered: { before: 100, after: 0 } } });
+    expect(suggested()).toMatchObject({
+      kind: 'tuned',
+      change: { mastered: { before: 100, after: 0 } },
+    });
     await phone.account.settings.remember({ seenFitAt: fittedAt });
     expect(suggested()).toBeUndefined();
 

@@ -18,12 +18,12 @@ export function SuggestionPanel({ title, detail, onDismiss, children }: Props) {
   return (
     <Panel role="group" aria-label={title}>
       <View className="gap-1">
-        <View className="flex-row items-start">
+        <View className="flex-row items-center">
           <Copy variant="strong" className="flex-1">
             {title}
           </Copy>
           {onDismiss && (
-            <View className="-my-2.5 -mr-3">
+            <View className="-my-3 -mr-3">
               <GlyphButton
                 glyph="close"
                 label={strings.home.dismiss}

@@ -1,7 +1,7 @@
 import { testsForNextFit } from '@/domain/scheduling/fitWeights';
 import type { LearnerData } from '@/domain/study/learnerData';
 import { allRecallTests } from '@/domain/study/progress';
-import { retryDelay } from '@/features/sync/services/syncRunner';
+import { retryDelay, type SyncRunner } from '@/features/sync/services/syncRunner';
 import type { LearnerReader } from '@/state/learner';
 
 /** The server has the switch and enough answers, so it has queued a fit. */
@@ -12,14 +12,15 @@ function isFitOnItsWay({ profile, days }: LearnerData): boolean {
 }
 
 /** A fit ends after the sync that set it off, so this syncs again until the result has come. */
-export function watchForTuning(learner: LearnerReader, requestSync: () => void): () => void {
+export function watchForTuning(learner: LearnerReader, sync: SyncRunner): () => void {
   let tries = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = learner.store.subscribe((data, before) => {
-    if (data.profile.lastSyncAt === before.profile.lastSyncAt) return;
+  const unsubscribe = sync.status.subscribe(({ isRunning, failures }) => {
     clearTimeout(timer);
-    tries = isFitOnItsWay(data) ? tries + 1 : 0;
-    if (tries) timer = setTimeout(requestSync, retryDelay(tries));
+    // After a failure the sync tries again by itself.
+    if (isRunning || failures) return;
+    tries = isFitOnItsWay(learner.data) ? tries + 1 : 0;
+    if (tries) timer = setTimeout(() => sync.request(), retryDelay(tries));
   });
   return () => {
     unsubscribe();
