@@ -146,7 +146,7 @@ describe("Home's suggestion", () => {
 
     await phone.backend.setWeights(
       TEST_EMAIL,
-      DEFAULT_WEIGHTS.map((weight, index) => (index === 8 ? 0 : weight)),
+      DEFAULT_WEIGHTS.map((weight, index) => ([3, 8].includes(index) ? 0.1 : weight)),
     );
     const fittedAt = phone.clock.now();
     await wait(4 * SECOND);

@@ -5,6 +5,11 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { SECOND } from '@/domain/time';
 import { TEST_EMAIL } from '@/tests/support/testPlatform';
 
+// The calendar is a native view, which the presets do not have.
+jest.mock('@expo/ui/community/datetime-picker', () => ({
+  DateTimePicker: require('react-native').View,
+}));
+
 it('plans for a date picked in the calendar, and checks a level from Home', async () => {
   const backend = await openAsSubscriber();
   await wait(SECOND);
