@@ -45,6 +45,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await visit(app, '/browse', FIRST_WORD.meaning);
     await visit(app, `/item/${FIRST_WORD.id}`, 'Past answers');
     await visit(app, '/bookmarks', 'No bookmarks yet');
+    await visit(app, '/plan', 'Your pace');
+    await app.page.getByRole('radio', { name: '4 Jul 2027' }).click();
+    await expect(app.text('Recall on exam day')).toBeVisible();
+    await audit(app, 'The plan, with a date');
     await visit(app, '/progress', 'Mastery');
     await visit(app, '/settings', 'Downloads');
   });

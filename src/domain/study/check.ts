@@ -6,6 +6,8 @@ import { memoryModel } from '@/domain/scheduling/memoryModel';
 import { EASY, GOOD, type ReviewLog } from '@/domain/scheduling/records';
 
 import type { LearnerData } from './learnerData';
+import { reviewsToday } from './progress';
+import { scheduleOf } from './schedule';
 import { poolOf, ROUND_SIZE } from './selection';
 import { placeInLevel, unseenIn } from './teachingOrder';
 
@@ -41,6 +43,7 @@ export interface KnownAtOnce {
 
 /** An active level of which most of today's new cards were known without flipping. */
 export function levelWorthChecking(data: LearnerData, now: number): KnownAtOnce | undefined {
+  if (!reviewsToday(scheduleOf(data).days, now)) return undefined;
   const { cards, shelf, settings } = poolOf(data);
   const midnight = startOfDay(now).getTime();
   const model = memoryModel(data.profile.tuning.weights);
