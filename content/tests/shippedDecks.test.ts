@@ -14,7 +14,7 @@ import {
   plainSentence,
   textOf,
 } from '@/domain/japanese/ruby';
-import { spokenWord } from '@/domain/japanese/speech';
+import { spokenReading, spokenWord } from '@/domain/japanese/speech';
 
 import { checkDecks } from '../tool/check';
 import { compile } from '../tool/compile';
@@ -105,8 +105,22 @@ it('puts no furigana over the kana of any headword', () => {
   expect(breaking(items, readsKanjiOnly)).toEqual([]);
 });
 
-it('speaks every item from kana', () => {
-  expect(breaking(items, (item) => /^[ぁ-ヿ、]+$/.test(spokenWord(item)))).toEqual([]);
+it('gives a voice no spelling that two cards read differently', () => {
+  const words = items.filter((item) => item.kind === 'vocab');
+  const cards = new Map<string, Set<string>>();
+  for (const word of words) {
+    cards.set(
+      writtenForm(word),
+      (cards.get(writtenForm(word)) ?? new Set<string>()).add(word.kana),
+    );
+  }
+  const asWritten = words.filter((word) => spokenWord(word) === word.kanji);
+  expect(asWritten.map(writtenForm)).toEqual(expect.arrayContaining(['箸', '橋', '雨']));
+  expect(breaking(asWritten, (word) => cards.get(writtenForm(word))?.size === 1)).toEqual([]);
+});
+
+it('can speak every item from kana', () => {
+  expect(breaking(items, (item) => /^[ぁ-ヿ、]+$/.test(spokenReading(item)))).toEqual([]);
 });
 
 it('shows a word for every kana but four rare ones, and lookalikes with a tip', () => {

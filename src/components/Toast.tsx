@@ -8,6 +8,8 @@ import { Copy } from './Copy';
 import { View } from './primitives';
 
 const SHOWN_MS = 5000;
+/** Low, since the word is at the top of a screen, but clear of the tab bar and a round's buttons. */
+const ABOVE_BUTTONS = 80;
 
 const useMessage = create<string | null>(() => null);
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -21,10 +23,13 @@ export function showToast(message: string): void {
 
 export function ToastOutlet() {
   const message = useMessage();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   if (!message) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 60 }}>
+    <View
+      className="pointer-events-none absolute inset-x-4 bottom-0 items-center"
+      style={{ paddingBottom: bottom + ABOVE_BUTTONS }}
+    >
       <View
         role="alert"
         className="rounded-xl border border-amber bg-amber-tint px-4 py-3"

@@ -13,6 +13,8 @@ export interface Example {
   /** The annotated sentence. */
   ruby: string;
   translation: string;
+  /** The word that it teaches, if not a pattern. */
+  word?: Pick<VocabRecord, 'level' | 'kanji'>;
   /** The sense that it shows, of a word that has several. */
   sense?: Sense;
   /** Its words, as places in its deck's table, which `wordByWord` looks up. */

@@ -13,9 +13,15 @@ export interface ReadDeck {
 
 type StoredExample = Pick<VocabRecord, 'exampleRuby' | 'exampleEn' | 'exampleWords'>;
 
-const toExample = (stored: StoredExample, wordTable?: WordRecord[], sense?: Sense): Example => ({
+const toExample = (
+  stored: StoredExample,
+  wordTable?: WordRecord[],
+  sense?: Sense,
+  word?: VocabRecord,
+): Example => ({
   ruby: stored.exampleRuby,
   translation: stored.exampleEn,
+  word,
   sense,
   wordIndexes: stored.exampleWords,
   wordTable,
@@ -33,8 +39,12 @@ export function itemsOf(file: DeckFile): Item[] {
     case 'vocab':
       return file.items.map((word) => {
         const [first, ...others] = word.senses ?? [];
-        const more = others.map((sense) => toExample(sense, file.words, sense));
-        return { ...word, kind: 'vocab', examples: [toExample(word, file.words, first), ...more] };
+        const more = others.map((sense) => toExample(sense, file.words, sense, word));
+        return {
+          ...word,
+          kind: 'vocab',
+          examples: [toExample(word, file.words, first, word), ...more],
+        };
       });
   }
 }

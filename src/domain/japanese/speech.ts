@@ -1,14 +1,25 @@
-import type { Example, Item } from '@/domain/content/items';
+import { type Example, type Item, type VocabItem, writtenForm } from '@/domain/content/items';
+import type { Level } from '@/domain/content/levels';
 
+import { HOMOGRAPHS, WORDS_READ_TWO_WAYS } from './homographs';
 import { soundOut } from './particles';
 import { itemRuby, kanaOf, parseWords, type RubySegment, textOf } from './ruby';
 import { GAP, inKatakana } from './script';
 
-/** Spellings with several everyday readings, between which a voice can only guess. */
-const HOMOGRAPHS = new Set(
-  `方 何 後 中 間 角 風 空 表 金 実 生 家 他 上 下 辛 開 止 入 描 通 弾 臭 注 汚 一日 十分 上手 下手
-  人気 市場 大分 一行 最中 色紙 工夫 生物 寒気 目下 一目 見物 何人 一時`.split(/\s+/),
-);
+/** A voice's own dictionary can be trusted to hold these levels' words. */
+const COMMON_LEVELS: readonly Level[] = ['N5', 'N4', 'N3'];
+
+const isHomograph = ({ text, reading }: RubySegment): boolean =>
+  reading !== undefined && HOMOGRAPHS.has(text);
+
+/** Kanji give a voice the pitch that tells 箸 from 橋, but a right reading matters more. */
+function isSafeAsWritten({ level, kanji = '' }: Pick<VocabItem, 'level' | 'kanji'>): boolean {
+  return (
+    COMMON_LEVELS.includes(level) &&
+    /^[ぁ-ヿ一-鿿々]+$/.test(kanji) &&
+    !WORDS_READ_TWO_WAYS.has(kanji)
+  );
+}
 
 /** A voice may take any hiragana は or へ for the particle, but never a katakana one. */
 function unambiguousKana(word: readonly RubySegment[]): string {
@@ -17,7 +28,7 @@ function unambiguousKana(word: readonly RubySegment[]): string {
 }
 
 /** The text that makes a Japanese voice say the item by its stored reading. */
-export function spokenWord(item: Item): string {
+export function spokenReading(item: Item): string {
   if (item.kind === 'kana') return inKatakana(item.char);
   const words =
     item.kind === 'vocab'
@@ -27,13 +38,21 @@ export function spokenWord(item: Item): string {
   return words.map(unambiguousKana).join('').split(GAP).filter(Boolean).join('、');
 }
 
+/** The item as a voice should get it: a common word as written, and all else by its reading. */
+export function spokenWord(item: Item): string {
+  const keepsKanji =
+    item.kind === 'vocab' && isSafeAsWritten(item) && !itemRuby(item).some(isHomograph);
+  return keepsKanji ? writtenForm(item) : spokenReading(item);
+}
+
 /**
- * The example with the studied word and any homograph in kana. Other words keep their kanji, from
- * which a voice gets word breaks and pitch.
+ * The example with any homograph in kana, and the studied word too unless it is common. Other words
+ * keep their kanji, from which a voice gets word breaks and pitch.
  */
-export function spokenSentence({ ruby }: Example): string {
-  const mustSpellOut = ({ text, reading, marked }: RubySegment): boolean =>
-    reading !== undefined && (marked || HOMOGRAPHS.has(text));
+export function spokenSentence({ ruby, word: studied }: Example): string {
+  const keepsKanji = studied !== undefined && isSafeAsWritten(studied);
+  const mustSpellOut = (segment: RubySegment): boolean =>
+    isHomograph(segment) || (segment.marked && segment.reading !== undefined && !keepsKanji);
   return parseWords(ruby)
     .map((word) => (word.some(mustSpellOut) ? unambiguousKana(word) : textOf(word)))
     .join('');

@@ -6,7 +6,7 @@ import { Section } from '@/components/Section';
 import type { VocabItem } from '@/domain/content/items';
 import { inflect } from '@/domain/japanese/conjugation';
 import { alignReading } from '@/domain/japanese/ruby';
-import { spokenWord } from '@/domain/japanese/speech';
+import { spokenReading } from '@/domain/japanese/speech';
 import { useSpeak } from '@/features/items/hooks/useSpeech';
 import { strings } from '@/strings';
 
@@ -22,7 +22,7 @@ export function Forms({ item }: { item: VocabItem }) {
             key={form + written}
             role="button"
             aria-label={`${strings.item.formNames[form]}: ${written}`}
-            onPress={() => speak(spokenWord({ ...item, kanji: written, kana: reading }))}
+            onPress={() => speak(spokenReading({ ...item, kanji: written, kana: reading }))}
             className="min-h-11 flex-row flex-wrap items-end justify-between gap-x-3 active:opacity-60"
           >
             <Copy tone="muted">{strings.item.formNames[form]}</Copy>

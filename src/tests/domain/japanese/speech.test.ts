@@ -1,4 +1,4 @@
-import { spokenSentence, spokenWord } from '@/domain/japanese/speech';
+import { spokenReading, spokenSentence, spokenWord } from '@/domain/japanese/speech';
 
 import { kana, pattern, word } from './fixtures';
 
@@ -11,7 +11,24 @@ it.each([
   ['部屋 へや', 'ヘヤ'],
   ['実は じつは', 'ジツワ'],
   ['こんにちは', 'コンニチワ'],
-])('speaks %s as %s', (spelling, spoken) => expect(spokenWord(word(spelling))).toBe(spoken));
+])('spells out %s as %s', (spelling, spoken) => expect(spokenReading(word(spelling))).toBe(spoken));
+
+it.each([
+  ['箸 はし', '*箸[はし]*', 'N5', '箸'],
+  ['橋 はし', '*橋[はし]*', 'N5', '橋'],
+  ['端 はし', '*端[はし]*', 'N3', 'ハシ'],
+  ['辛い つらい', '*辛[つら]い*', 'N3', 'つらい'],
+  ['〜枚 〜まい', '*枚[まい]*', 'N5', 'まい'],
+  ['初夏 しょか', '*初夏[しょか]*', 'N1', 'しょか'],
+] as const)(
+  'speaks %s (%s, %s) as %s, alone and in its example',
+  (spelling, marked, level, spoken) => {
+    const item = word(spelling, { level });
+    const ruby = `${marked} です。`;
+    expect(spokenWord(item)).toBe(spoken);
+    expect(spokenSentence({ ruby, translation: '', word: item })).toBe(`${spoken}です。`);
+  },
+);
 
 it('speaks a kana by its own sound', () => expect(spokenWord(kana('は', 'ha'))).toBe('ハ'));
 
