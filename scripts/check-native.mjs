@@ -6,9 +6,12 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
-import { fileURLToPath } from 'node:url';
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
+import configPlugins from 'expo/config-plugins.js';
+
+import { prebuild } from './lib/prebuild.mjs';
+import { EXPO_ENV, ROOT } from './lib/run.mjs';
+
 const APP_GROUP = /<string>group\.app\.jlptflashcard<\/string>/;
 const IOS_APP = 'ios/JLPTFlashcard';
 const IOS_WIDGET = 'ios/ExpoWidgetsTarget';
@@ -16,24 +19,13 @@ const ANDROID_MAIN = 'android/app/src/main';
 const ANDROID_CODE = `${ANDROID_MAIN}/java/app/jlptflashcard`;
 const { version, devDependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 
-function run(cwd, [tool, ...args], serverUrl = '') {
-  const env = {
-    ...process.env,
-    CI: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_PUBLIC_SERVER_URL: serverUrl,
-  };
+function askExpo([tool, ...args]) {
   const script = join(ROOT, 'node_modules/expo/bin', tool);
-  return execFileSync(process.execPath, [script, ...args], {
-    cwd,
-    env,
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
+  const options = { cwd: ROOT, env: { ...process.env, ...EXPO_ENV }, encoding: 'utf8' };
+  return JSON.parse(execFileSync(process.execPath, [script, ...args, '--json'], options));
 }
 
-/** Prebuilds before the enclosing suite, and returns a reader of the generated files. */
+/** Prebuilds before the enclosing suite, and returns the folder and a reader of its files. */
 function prebuildFor(serverUrl) {
   const folder = mkdtempSync(join(tmpdir(), 'jlpt-native-'));
   before(() => {
@@ -41,15 +33,56 @@ function prebuildFor(serverUrl) {
       cpSync(join(ROOT, name), join(folder, name), { recursive: true });
     }
     symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
-    const template = join(ROOT, 'node_modules/expo/template.tgz');
-    run(folder, ['cli', 'prebuild', '--no-install', '--template', template], serverUrl);
+    prebuild(folder, [], { CI: '1', EXPO_PUBLIC_SERVER_URL: serverUrl });
   });
   after(() => rmSync(folder, { recursive: true, force: true }));
-  return (path) => readFileSync(join(folder, path), 'utf8');
+  return { folder, read: (path) => readFileSync(join(folder, path), 'utf8') };
 }
 
 describe('a build for an https server', () => {
-  const read = prebuildFor('https://study.example');
+  const { folder, read } = prebuildFor('https://study.example');
+
+  it('leaves package.json as it was', () => {
+    assert.equal(read('package.json'), readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  });
+
+  it('starts in a scene, without which a build from Xcode 27 crashes at launch', () => {
+    assert.match(
+      read(`${IOS_APP}/Info.plist`),
+      /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/,
+    );
+    const delegate = read(`${IOS_APP}/AppDelegate.swift`);
+    assert.match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(delegate, /startReactNative/);
+  });
+
+  it("gives the app and its widget a reason for reading the app group's defaults", () => {
+    const { objects } = configPlugins.IOSConfig.XcodeUtils.getPbxproj(folder).hash.project;
+    const targets = Object.values(objects.PBXNativeTarget).filter(({ name }) => name);
+    assert.equal(targets.length, 2);
+    for (const { name, buildPhases } of targets) {
+      const resources = buildPhases.flatMap(
+        ({ value }) => objects.PBXResourcesBuildPhase[value]?.files ?? [],
+      );
+      assert.equal(resources.filter(({ comment }) => comment.startsWith('PrivacyInfo')).length, 1);
+      assert.match(read(`ios/${name}/PrivacyInfo.xcprivacy`), /CategoryUserDefaults[^]*1C8F\.1/);
+    }
+  });
+
+  it('declares that it uses only exempt encryption', () => {
+    assert.match(read(`${IOS_APP}/Info.plist`), /ITSAppUsesNonExemptEncryption<\/key>\s*<false/);
+  });
+
+  it('keeps decks out of backups', () => {
+    assert.match(
+      read(`${IOS_APP}/AppDelegate.swift`),
+      /^ +keepDocumentsOutOfBackups\(\)$[^]*isExcludedFromBackup = true/m,
+    );
+    // These rules include shared preferences alone.
+    const manifest = read(`${ANDROID_MAIN}/AndroidManifest.xml`);
+    assert.match(manifest, /fullBackupContent="@xml\/secure_store_backup_rules"/);
+    assert.match(manifest, /dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
+  });
 
   it('has an iOS widget target for the Home and Lock Screens', () => {
     const project = read(`${IOS_APP}.xcodeproj/project.pbxproj`);
@@ -119,7 +152,7 @@ describe('a build for an https server', () => {
     assert.ok(read(`${IOS_APP}/Info.plist`).includes(`<string>${version}</string>`));
     assert.ok(read(`${IOS_WIDGET}/Info.plist`).includes(`<string>${version}</string>`));
     assert.ok(read('android/app/build.gradle').includes(`versionName "${version}"`));
-    const reported = JSON.parse(run(ROOT, ['cli', 'config', '--type', 'public', '--json']));
+    const reported = askExpo(['cli', 'config', '--type', 'public']);
     assert.equal(reported.version, version);
   });
 
@@ -130,7 +163,7 @@ describe('a build for an https server', () => {
 });
 
 describe('a build for an http server', () => {
-  const read = prebuildFor('http://laptop.example:4280');
+  const { read } = prebuildFor('http://laptop.example:4280');
 
   it('is let through on both platforms', () => {
     assert.match(read(`${ANDROID_MAIN}/AndroidManifest.xml`), /usesCleartextTraffic="true"/);
@@ -140,8 +173,7 @@ describe('a build for an http server', () => {
 });
 
 describe('autolinking, with the libraries in devDependencies', () => {
-  const autolink = (command, platform) =>
-    JSON.parse(run(ROOT, ['autolinking', command, '--platform', platform, '--json']));
+  const autolink = (command, platform) => askExpo(['autolinking', command, '--platform', platform]);
   const linkedOn = (platform) => [
     ...autolink('resolve', platform === 'ios' ? 'apple' : platform).modules.map(
       ({ packageName }) => packageName,

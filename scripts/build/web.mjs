@@ -7,9 +7,8 @@ import { generateSW } from 'workbox-build';
 
 import { filesAt } from '../lib/files.mjs';
 import { expoExport, Failure } from '../lib/run.mjs';
+import { SERVER_PATHS } from '../lib/serverPaths.mjs';
 
-/** The API and the server's own pages, which must never be answered with the app. */
-const SERVER_PATHS = /^\/(api|auth|billing)([/?]|$)/;
 const HASHED_PATHS = /^(_expo\/static|assets)\//;
 const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ttf|ico)$/;
 const ENCODERS = { br: promisify(brotliCompress), gz: promisify(gzip) };

@@ -26,9 +26,9 @@ export async function stage(title, work) {
   console.log(`✓ Done in ${((performance.now() - started) / 1000).toFixed(1)} s`);
 }
 
-function runNode(name, args, env) {
+function runNode(name, args, env, cwd = ROOT) {
   const { status, signal, error } = spawnSync(process.execPath, args, {
-    cwd: ROOT,
+    cwd,
     env: { ...process.env, ...env },
     stdio: 'inherit',
   });
@@ -49,9 +49,10 @@ export const npmRun = (script, args = [], env) =>
 export const playwright = (args, env) =>
   runNode('Playwright', [join(ROOT, 'node_modules/@playwright/test/cli.js'), ...args], env);
 
-export const expoExport = (args) =>
-  runNode('expo export', [join(ROOT, 'node_modules/expo/bin/cli'), 'export', ...args], {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    NODE_ENV: 'production',
-  });
+export const EXPO_CLI = join(ROOT, 'node_modules/expo/bin/cli');
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export const expo = (args, env, cwd) =>
+  runNode(`expo ${args[0]}`, [EXPO_CLI, ...args], { ...EXPO_ENV, ...env }, cwd);
+
+export const expoExport = (args) => expo(['export', ...args], { NODE_ENV: 'production' });
