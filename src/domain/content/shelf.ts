@@ -1,6 +1,6 @@
 import { memoize } from '@/domain/memoize';
 
-import type { Deck } from './decks';
+import { type Deck, DECK_FORMAT } from './decks';
 import type { Level } from './levels';
 
 /** What the device knows of one deck. */
@@ -14,6 +14,8 @@ export interface ShelfEntry {
   installed: { version: number; localPath: string } | null;
   /** The learner removed this download, so it does not come back by itself. */
   removed: boolean;
+  /** The deck format that the app read when it found the latest version to be in a later one. */
+  beyondFormat?: number;
 }
 export type Shelf = readonly ShelfEntry[];
 
@@ -27,10 +29,17 @@ export interface LevelDownload {
   sizeBytes: number;
   /** Some version of every deck is on the device, so the level can be studied. */
   isInstalled: boolean;
+  /** Some deck is on the device, if not all. */
+  hasFiles: boolean;
+  needsNewerApp: boolean;
 }
 
 export const isCurrent = ({ latest, installed }: ShelfEntry): boolean =>
   installed?.version === latest.version;
+const needsNewerApp = ({ beyondFormat }: ShelfEntry): boolean => beyondFormat === DECK_FORMAT;
+/** The latest version is not on the device, and fetching it could help. */
+export const isWorthFetching = (entry: ShelfEntry): boolean =>
+  !isCurrent(entry) && !needsNewerApp(entry);
 export const decksOfLevel = (shelf: Shelf, level: Level): Shelf =>
   shelf.filter(({ latest }) => latest.level === level);
 
@@ -71,5 +80,12 @@ export function levelDownload(
   if (running.some((transfer) => typeof transfer === 'number')) state = 'downloading';
   else if (running.includes('failed')) state = 'failed';
   else if (isInstalled) state = decks.every(isCurrent) ? 'ready' : 'stale';
-  return { state, progress: sizeBytes && arrived / sizeBytes, sizeBytes, isInstalled };
+  return {
+    state,
+    progress: sizeBytes && arrived / sizeBytes,
+    sizeBytes,
+    isInstalled,
+    hasFiles: decks.some(({ installed }) => installed),
+    needsNewerApp: decks.some(needsNewerApp),
+  };
 }

@@ -26,8 +26,10 @@ import {
 } from '@/domain/sync/api';
 import { SECOND } from '@/domain/time';
 
+import { downloadText } from './downloadText';
+
 const CALL_TIMEOUT = 15 * SECOND;
-/** For deck files, uploads and pages of records, which a weak signal takes a while to carry. */
+/** For uploads and pages of records, which a weak signal takes a while to carry. */
 const TRANSFER_TIMEOUT = 120 * SECOND;
 
 interface Client {
@@ -104,14 +106,11 @@ function accountApi(http: Client): AccountApi {
       return (await ask(http, deckItemIdsReplySchema, request)).itemIds;
     },
     async getDeckFile({ id, version, sizeBytes }, onProgress) {
-      let finished = false;
-      const text = await send(http, {
-        url: `/decks/${id}/file`,
-        params: { version },
-        timeout: TRANSFER_TIMEOUT,
-        // The reply's own length is of the compressed file. Axios may report after the end.
-        onDownloadProgress: ({ loaded }) => finished || onProgress(Math.min(loaded / sizeBytes, 1)),
-      }).finally(() => (finished = true));
+      const text = await downloadText(
+        (settings) => send(http, { url: `/decks/${id}/file`, params: { version }, ...settings }),
+        // The reply's own length is of the compressed file.
+        (bytes) => onProgress(Math.min(bytes / sizeBytes, 1)),
+      );
       onProgress(1);
       return text;
     },

@@ -182,6 +182,21 @@ describe('downloads', () => {
     expect(await phone.start()).toHaveLength(10);
   });
 
+  it('fetch a deck in a later format once, and again when a readable version is out', async () => {
+    const fetches = jest.spyOn(phone.account.api, 'getDeckFile');
+    phone.backend.publish({ ...wordDeck('N5', 2, 2), format: 99 } as never);
+    await phone.sync();
+    await phone.sync();
+    expect(fetches).toHaveBeenCalledTimes(1);
+    await phone.restart();
+    expect(download('N5')).toMatchObject({ state: 'stale', needsNewerApp: true });
+    expect(await phone.start()).toHaveLength(10);
+
+    phone.backend.publish(wordDeck('N5', 2, 3));
+    await phone.sync();
+    expect(download('N5')).toMatchObject({ state: 'ready', needsNewerApp: false });
+  });
+
   it('go stale, update, keep the card states and hide removed items', async () => {
     await phone.study(3);
     phone.backend.publish(wordDeck('N5', 2, 2));

@@ -6,7 +6,7 @@ import { Meter } from '@/components/Meter';
 import { View } from '@/components/primitives';
 import { Row } from '@/components/Row';
 import type { Level } from '@/domain/content/levels';
-import { levelDownload } from '@/domain/content/shelf';
+import { type LevelDownload, levelDownload } from '@/domain/content/shelf';
 import { useDownloads } from '@/features/decks/hooks/useDownloads';
 import { reportFailure } from '@/hooks/reportFailure';
 import { useLearner } from '@/hooks/useLearner';
@@ -19,6 +19,13 @@ const ACTIONS: Partial<Record<string, string>> = {
   failed: strings.common.retry,
 };
 
+function describe({ state, isInstalled, needsNewerApp }: LevelDownload, reason: string): string {
+  if (state === 'failed' && isInstalled) return text.updateFailed;
+  if (state === 'stale' && needsNewerApp) return text.updateAppForVersion;
+  if (state === 'none') return needsNewerApp ? text.updateApp : reason;
+  return text.states[state];
+}
+
 interface Props {
   level: Level;
   /** Said in place of the usual prompt, while the level is not on the device. */
@@ -29,19 +36,16 @@ interface Props {
 export function LevelDownloadRow({ level, reason = text.prompt, removable }: Props) {
   const downloads = useDownloads();
   const shelf = useLearner((data) => data.shelf);
-  const { state, progress, sizeBytes, isInstalled } = levelDownload(
-    shelf,
-    useStore(downloads.transfers),
-    level,
-  );
+  const download = levelDownload(shelf, useStore(downloads.transfers), level);
+  const { state, progress, sizeBytes, hasFiles, needsNewerApp } = download;
   const name = strings.common.level(level);
-  const action = ACTIONS[state];
+  const action = needsNewerApp && state !== 'failed' ? undefined : ACTIONS[state];
 
   return (
     <View role="group" aria-label={text.progress(name)} className="gap-2">
       <Row
         label={sizeBytes ? `${name} · ${text.size(sizeBytes)}` : name}
-        detail={state === 'none' ? reason : text.states[state]}
+        detail={describe(download, reason)}
       >
         {action && sizeBytes > 0 && (
           <Button
@@ -53,7 +57,7 @@ export function LevelDownloadRow({ level, reason = text.prompt, removable }: Pro
             onPress={() => downloads.downloadLevel(level)}
           />
         )}
-        {removable && isInstalled && state !== 'downloading' && (
+        {removable && hasFiles && state !== 'downloading' && (
           <GlyphButton
             glyph="remove"
             label={text.remove(name)}

@@ -2,13 +2,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { unlockedUntil } from '@/domain/account/entitlement';
-import type { Deck } from '@/domain/content/decks';
+import { type Deck, DECK_FORMAT } from '@/domain/content/decks';
 import type { Level } from '@/domain/content/levels';
-import { readDeck } from '@/domain/content/readDeck';
+import { readDeck, UnknownDeckFormat } from '@/domain/content/readDeck';
 import {
   deckByItem,
   decksOfLevel,
-  isCurrent,
+  isWorthFetching,
   type ShelfEntry,
   type Transfer,
 } from '@/domain/content/shelf';
@@ -44,6 +44,7 @@ export class DeckDownloads {
         entries.set(latest.id, {
           ...entry,
           latest,
+          beyondFormat: undefined,
           itemIds: entry.installed ? entry.itemIds : (itemIds[index] ?? []),
         });
       });
@@ -54,7 +55,7 @@ export class DeckDownloads {
   /** Updates stale decks, and fetches the active levels and those that hold the learner's cards. */
   async downloadWanted(): Promise<void> {
     const { shelf, cards, profile } = this.learner.data;
-    const missing = shelf.filter((entry) => !isCurrent(entry) && !entry.removed);
+    const missing = shelf.filter((entry) => isWorthFetching(entry) && !entry.removed);
     if (!missing.length || unlockedUntil(profile.entitlement) <= this.services.clock.now()) return;
     const levels = new Set<Level | undefined>(profile.settings.activeLevels);
     const decks = deckByItem(shelf);
@@ -64,9 +65,7 @@ export class DeckDownloads {
   }
 
   async downloadLevel(level: Level): Promise<void> {
-    const missing = decksOfLevel(this.learner.data.shelf, level).filter(
-      (entry) => !isCurrent(entry),
-    );
+    const missing = decksOfLevel(this.learner.data.shelf, level).filter(isWorthFetching);
     await Promise.all(missing.map(({ latest }) => this.download(latest)));
   }
 
@@ -103,10 +102,21 @@ export class DeckDownloads {
         removed: false,
       });
       report();
-    } catch {
-      report('failed');
+    } catch (error) {
+      if (error instanceof UnknownDeckFormat) await this.awaitNewerApp(deck);
+      // Before Retry is offered, so that the next file is not the one removed.
       await this.removeFile(localPath);
+      report(error instanceof UnknownDeckFormat ? undefined : 'failed');
     }
+  }
+
+  /** If this cannot be stored, the file is only fetched once more. */
+  private awaitNewerApp({ id, version }: Deck): Promise<void> {
+    const mark = (entry: ShelfEntry): ShelfEntry =>
+      entry.latest.id === id && entry.latest.version === version
+        ? { ...entry, beyondFormat: DECK_FORMAT }
+        : entry;
+    return this.learner.update(({ shelf }) => ({ shelf: shelf.map(mark) })).catch(() => undefined);
   }
 
   private async replaceFile(deckId: string, change: Partial<ShelfEntry>): Promise<void> {
