@@ -1,10 +1,11 @@
 import '../../global.css';
 
 import { devicePlatform } from '@/infrastructure/devicePlatform';
+import { useFreshRuntime } from '@/infrastructure/runtime/useFreshRuntime';
 import { AppShell } from '@/shell/AppShell';
 
 export { CrashNotice as ErrorBoundary } from '@/shell/CrashNotice';
 
 export default function RootLayout() {
-  return <AppShell platform={devicePlatform} />;
+  return useFreshRuntime() ? <AppShell platform={devicePlatform} /> : null;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_CLASS } from '@/theme/classes';
@@ -19,6 +19,8 @@ interface Props {
   children: ReactNode;
 }
 
+const FILL = { flex: 1 };
+
 export function Screen({ header, footer, inTabs, fixed, dense, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -26,20 +28,27 @@ export function Screen({ header, footer, inTabs, fixed, dense, children }: Props
       className="flex-1 overflow-hidden bg-background"
       style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom }}
     >
-      {header && <View className={`${COLUMN_CLASS} gap-3 px-4 pt-2`}>{header}</View>}
-      {fixed ? (
-        <View className={`${COLUMN_CLASS} flex-1`}>{children}</View>
-      ) : (
-        <ScrollView
-          tabIndex={0}
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName={`${COLUMN_CLASS} grow px-4 ${dense ? 'gap-3 py-2' : 'gap-6 py-4'}`}
-        >
-          {children}
-        </ScrollView>
-      )}
-      {footer && <View className={`${COLUMN_CLASS} gap-2 px-4 pb-3 pt-2`}>{footer}</View>}
+      <KeyboardAvoidingView
+        behavior="padding"
+        // On iOS the ScrollView makes room by itself. Android, edge to edge, resizes nothing.
+        enabled={Platform.OS === 'android' || Boolean(fixed)}
+        style={FILL}
+      >
+        {header && <View className={`${COLUMN_CLASS} gap-3 px-4 pt-2`}>{header}</View>}
+        {fixed ? (
+          <View className={`${COLUMN_CLASS} flex-1`}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName={`${COLUMN_CLASS} grow px-4 ${dense ? 'gap-3 py-2' : 'gap-6 py-4'}`}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View className={`${COLUMN_CLASS} gap-2 px-4 pb-3 pt-2`}>{footer}</View>}
+      </KeyboardAvoidingView>
     </View>
   );
 }

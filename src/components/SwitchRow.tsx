@@ -22,7 +22,8 @@ export function SwitchRow({ label, detail, value, onChange }: Props) {
     <Row label={label} detail={detail}>
       <View className="min-h-11 justify-center">
         <Switch
-          aria-label={label}
+          // On phones, Switch ignores aria-label.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           hitSlop={10}

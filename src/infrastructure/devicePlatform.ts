@@ -9,6 +9,7 @@ import { createHttpBackend } from './http/httpBackend';
 import { onDeviceEvent } from './network/deviceEvents';
 import { serverOrigin } from './network/serverOrigin';
 import { deviceNotifier } from './notifications/deviceNotifier';
+import { deviceTime } from './runtime/deviceTime';
 import { deviceSpeaker } from './speech/deviceSpeaker';
 import { claimStorage } from './storage/claimStorage';
 import { deckFiles } from './storage/deckFiles';
@@ -37,7 +38,7 @@ export const devicePlatform: AppPlatform = {
   notifier: deviceNotifier,
   widgets: deviceWidgets,
   speaker: deviceSpeaker,
-  clock: { now: () => Date.now(), monotonic: () => performance.now() },
+  clock: { now: deviceTime, monotonic: () => performance.now() },
   newId: randomUUID,
   deviceId,
   onDeviceEvent,

@@ -1,6 +1,7 @@
 import {
   cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
+  dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
   type NotificationTriggerInput,
   SchedulableTriggerInputTypes,
@@ -10,6 +11,7 @@ import { Platform } from 'react-native';
 
 import type { Notifier } from '@/domain/ports/notifier';
 import { serialQueue } from '@/domain/serialQueue';
+import { deviceTime } from '@/infrastructure/runtime/deviceTime';
 import { deviceStore } from '@/infrastructure/storage/deviceStore';
 import { reminder } from '@/strings/en/reminder';
 
@@ -48,12 +50,13 @@ function triggerAt(time: Date): NotificationTriggerInput {
   };
 }
 
-/** Returns today's id if that reminder has already fired, and keeps it on record. */
+/** Also clears the tray. Returns today's id if that reminder has already fired, and keeps it on record. */
 async function cancelPending(): Promise<string[]> {
-  const today = reminderId(Date.now());
+  const today = reminderId(deviceTime());
   const hasFired = (await readHandedOver()).includes(today) && !(await isPending(today));
   const fired = hasFired ? [today] : [];
   await cancelAllScheduledNotificationsAsync();
+  await dismissAllNotificationsAsync();
   await writeHandedOver(fired);
   return fired;
 }
@@ -62,7 +65,9 @@ async function cancelPending(): Promise<string[]> {
 async function schedule(hour: number): Promise<void> {
   await createReminderChannel();
   const fired = await cancelPending();
-  const times = reminderTimes(hour, Date.now()).filter((time) => !fired.includes(reminderId(time)));
+  const times = reminderTimes(hour, deviceTime()).filter(
+    (time) => !fired.includes(reminderId(time)),
+  );
   const scheduled = await Promise.all(
     times.map((time) =>
       scheduleNotificationAsync({
@@ -76,7 +81,8 @@ async function schedule(hour: number): Promise<void> {
 }
 
 async function cancelToday(): Promise<void> {
-  const today = reminderId(Date.now());
+  await dismissAllNotificationsAsync();
+  const today = reminderId(deviceTime());
   if (!(await isPending(today))) return;
   await cancelScheduledNotificationAsync(today);
   await writeHandedOver((await readHandedOver()).filter((id) => id !== today));

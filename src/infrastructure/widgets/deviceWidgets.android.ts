@@ -6,6 +6,7 @@ import {
 } from 'react-native-android-widget';
 
 import type { WidgetBoard, WidgetSnapshot } from '@/domain/ports/widgets';
+import { deviceTime } from '@/infrastructure/runtime/deviceTime';
 import { deviceStore } from '@/infrastructure/storage/deviceStore';
 import { palettes } from '@/theme/palettes';
 
@@ -18,7 +19,7 @@ const SNAPSHOT_KEY = 'widgetSnapshot';
 const SHORTEST_INTERVAL_MIN = 30;
 
 function draw(snapshot: WidgetSnapshot | null, size: WidgetInfo): WidgetRepresentation {
-  const face = faceAt(snapshot, Date.now(), SHORTEST_INTERVAL_MIN);
+  const face = faceAt(snapshot, deviceTime(), SHORTEST_INTERVAL_MIN);
   return {
     light: AndroidWordWidget({ face, size, palette: palettes.light }),
     dark: AndroidWordWidget({ face, size, palette: palettes.dark }),

@@ -1,6 +1,7 @@
 import { createWidget } from 'expo-widgets';
 
 import type { WidgetBoard } from '@/domain/ports/widgets';
+import { deviceTime } from '@/infrastructure/runtime/deviceTime';
 
 import { iosTimeline } from './iosTimeline';
 import { IosWordWidget } from './IosWordWidget';
@@ -11,5 +12,5 @@ const widget = createWidget(WIDGET_NAME, IosWordWidget);
 
 /** The iOS version. Android and the web have files of their own. */
 export const deviceWidgets: WidgetBoard = {
-  publish: async (snapshot) => widget.updateTimeline(iosTimeline(snapshot, Date.now())),
+  publish: async (snapshot) => widget.updateTimeline(iosTimeline(snapshot, deviceTime())),
 };

@@ -34,6 +34,8 @@ const untouchedPhone = () => ({
   channels: new Map<string, { name: string; importance: number }>(),
   pending: [] as Request[],
   delivered: [] as number[],
+  /** How many of those have been taken out of the tray. */
+  dismissed: 0,
 });
 
 /** The phone's notification centre. It runs on `Date.now()`. */
@@ -48,6 +50,10 @@ export const notificationCenter = {
     return [...delivered, ...pending.map(fireTime)]
       .sort((a, b) => a - b)
       .map((time) => new Date(time));
+  },
+  inTray(): number {
+    settle();
+    return notificationCenter.delivered.length - notificationCenter.dismissed;
   },
   /** The hours at which they fire on the local date of `day`. */
   hoursOn(day: Date | number): number[] {
@@ -84,6 +90,11 @@ const scheduler = {
   },
 };
 
+const presenter = {
+  dismissAllNotificationsAsync: async () =>
+    void (notificationCenter.dismissed += notificationCenter.inTray()),
+};
+
 const permissions = {
   async getPermissionsAsync() {
     const { permission } = notificationCenter;
@@ -109,6 +120,7 @@ const channels = {
 
 const nativeModule = (module: object) => () => ({ __esModule: true, default: module });
 jest.doMock('expo-notifications/build/NotificationScheduler', nativeModule(scheduler));
+jest.doMock('expo-notifications/build/NotificationPresenterModule', nativeModule(presenter));
 jest.doMock('expo-notifications/build/NotificationPermissionsModule', nativeModule(permissions));
 jest.doMock('expo-notifications/build/NotificationChannelManager', nativeModule(channels));
 jest.doMock('expo-notifications/build/NotificationChannelGroupManager', nativeModule({}));

@@ -8,3 +8,5 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// Each test opens the app afresh, which Android's version would take for a recreated Activity.
+jest.mock('@/infrastructure/runtime/useFreshRuntime', () => ({ useFreshRuntime: () => true }));

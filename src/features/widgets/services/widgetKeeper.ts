@@ -1,6 +1,6 @@
 import type { AppPlatform } from '@/domain/ports/platform';
 import { serialQueue } from '@/domain/serialQueue';
-import { dayNumberAt } from '@/domain/study/progress';
+import { dayNumberAt, utcOffsetAt } from '@/domain/study/progress';
 import { SECOND } from '@/domain/time';
 import type { ItemLibrary } from '@/features/decks/services/itemLibrary';
 import type { Learner } from '@/state/learner';
@@ -38,8 +38,8 @@ export class WidgetKeeper {
       const snapshot = this.isStopped
         ? null
         : await widgetSnapshot(this.learner.data, this.library, clock.now());
-      // iOS's timeline lasts only days, so the same words are published again each day.
-      const text = JSON.stringify([snapshot, dayNumberAt(clock.now())]);
+      // iOS's timeline lasts only days and is in local hours, so each day and zone needs its own.
+      const text = JSON.stringify([snapshot, dayNumberAt(clock.now()), utcOffsetAt(clock.now())]);
       if (text !== this.published) await widgets.publish(snapshot);
       this.published = text;
     }).catch(() => undefined);

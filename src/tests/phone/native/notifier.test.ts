@@ -35,6 +35,18 @@ beforeEach(async () => {
   startApp();
 });
 
+it.each([
+  ['a review', () => notifier.cancelToday()],
+  ['sign-out', () => notifier.cancelAll()],
+  ['opening the app on a new day', () => notifier.schedule(19)],
+])('takes delivered reminders out of the tray at %s', async (_, event) => {
+  await notifier.schedule(19);
+  setClock('03-03T20:00');
+  expect(notificationCenter.inTray()).toBe(3);
+  await event();
+  expect(notificationCenter.inTray()).toBe(0);
+});
+
 describe('scheduling', () => {
   it('reminds once a day for two months with the app closed, within the cap of iOS', async () => {
     await notifier.schedule(19);
