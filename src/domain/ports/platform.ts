@@ -14,6 +14,7 @@ export interface Clock {
 }
 
 export interface SessionVault {
+  /** Rejects when there may be a session that cannot be read just now. */
   read(): Promise<SessionReply | null>;
   write(session: SessionReply | null): Promise<void>;
   /** Tokens that were signed out of while the server could not be told. */
@@ -24,7 +25,7 @@ export interface SessionVault {
 export interface SignInPage {
   /** Shows the hosted page. Resolves with the return link's code, or null if it was closed. */
   open(): Promise<string | null>;
-  /** The PKCE verifier of the last `open`, which outlives the app being closed meanwhile. */
+  /** The PKCE verifier of every `open` since it was last taken. It outlives the app being closed. */
   takeVerifier(): Promise<string | null>;
   /** True in the web build's pop-up, which hands its code to the window that opened it. */
   handOverToOpener(): boolean;

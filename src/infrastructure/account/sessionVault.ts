@@ -5,16 +5,16 @@ import { readSecret, writeSecret } from './secrets';
 
 /** Checks what opening an account needs, without the schema, which start-up does not load. */
 function parseSession(text: string | null): SessionReply | null {
-  const session = JSON.parse(text ?? 'null') as Partial<SessionReply> | null;
-  return session?.token && session.user?.id ? { token: session.token, user: session.user } : null;
+  try {
+    const session = JSON.parse(text ?? 'null') as Partial<SessionReply> | null;
+    return session?.token && session.user?.id ? { token: session.token, user: session.user } : null;
+  } catch {
+    return null;
+  }
 }
 
 export const sessionVault: SessionVault = {
-  read: () =>
-    readSecret('session')
-      .then(parseSession)
-      // Unreadable, as after a restore to another phone: the learner signs in again.
-      .catch(() => null),
+  read: async () => parseSession(await readSecret('session')),
   write: (session) => writeSecret('session', session && JSON.stringify(session)),
   readUnrevoked: async () => (await readSecret('unrevoked'))?.split(' ') ?? [],
   writeUnrevoked: (tokens) => writeSecret('unrevoked', tokens.join(' ') || null),

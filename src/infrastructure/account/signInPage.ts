@@ -17,7 +17,8 @@ async function challengeFor(verifier: string): Promise<string> {
 export function hostedSignInPage(origin: string): SignInPage {
   return {
     async open() {
-      const verifier = randomUUID() + randomUUID();
+      // On Android the page outlives a return by the app's icon, and a second try brings it back.
+      const verifier = (await readSecret('verifier')) ?? randomUUID() + randomUUID();
       await writeSecret('verifier', verifier);
       const returnTo = createURL(SIGN_IN_RETURN_PATH);
       const query = new URLSearchParams({ challenge: await challengeFor(verifier), returnTo });

@@ -34,8 +34,25 @@ function RenewalCheck() {
   );
 }
 
+/** A reinstall on iOS keeps the session and nothing else, so a new device asks before it offers. */
+function PaywallOnceChecked() {
+  const isNewDevice = useLearner(({ profile }) => !profile.lastSyncAt);
+  const check = useQuery({
+    ...useMembership().entitlementQuery,
+    enabled: isNewDevice,
+    refetchOnMount: false,
+    retryOnMount: false,
+  });
+  if (!isNewDevice || check.isFetched) return <PaywallScreen />;
+  return (
+    <Screen>
+      <Waiting label={renewal.checking} />
+    </Screen>
+  );
+}
+
 /** A subscriber who has been away past the offline grace is not asked to subscribe again. */
 export function LockedScreen() {
   const isExpected = useLearner(({ profile }) => isRenewalExpected(profile.entitlement));
-  return isExpected ? <RenewalCheck /> : <PaywallScreen />;
+  return isExpected ? <RenewalCheck /> : <PaywallOnceChecked />;
 }

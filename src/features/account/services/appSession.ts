@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { User } from '@/domain/account/user';
 import type { AccountApi } from '@/domain/ports/backend';
-import type { AppPlatform } from '@/domain/ports/platform';
+import type { AppPlatform, DeviceEvent } from '@/domain/ports/platform';
 import { NewerFormatError } from '@/domain/ports/storage';
 import { serialQueue } from '@/domain/serialQueue';
 import type { SessionReply } from '@/domain/sync/api';
@@ -48,20 +48,8 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
 
   /** Opens from local data alone. The network waits for `wake`. */
   resume(): Promise<void> {
-    this.stopListening ??= this.platform.onDeviceEvent(
-      (event) => event === 'reconnected' && this.settleFormerAccounts(),
-    );
-    return this.inTurn(async () => {
-      try {
-        const session = await this.platform.vault.read();
-        if (session) return this.show({ phase: 'signedIn', account: await this.open(session) });
-        this.show({ phase: 'signedOut' });
-        // A widget has nothing to draw until the app has published once.
-        await this.platform.widgets?.publish(null).catch(() => undefined);
-      } catch (error) {
-        this.show({ phase: 'unreadable', isNewerFormat: error instanceof NewerFormatError });
-      }
-    });
+    this.stopListening ??= this.platform.onDeviceEvent((event) => this.handle(event));
+    return this.inTurn(() => this.openStored());
   }
 
   /** For when the first screen has been drawn. */
@@ -138,6 +126,27 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
   private get account(): Account | null {
     const state = this.store.getState();
     return state.phase === 'signedIn' ? state.account : null;
+  }
+
+  private async handle(event: DeviceEvent): Promise<void> {
+    if (event === 'reconnected') await this.settleFormerAccounts();
+    if (event !== 'foreground') return;
+    // iOS may start the app while the phone, and so its keychain, is locked.
+    await this.inTurn(async () => {
+      if (this.store.getState().phase === 'unreadable') await this.openStored();
+    });
+  }
+
+  private async openStored(): Promise<void> {
+    try {
+      const session = await this.platform.vault.read();
+      if (session) return this.show({ phase: 'signedIn', account: await this.open(session) });
+      this.show({ phase: 'signedOut' });
+      // A widget has nothing to draw until the app has published once.
+      await this.platform.widgets?.publish(null).catch(() => undefined);
+    } catch (error) {
+      this.show({ phase: 'unreadable', isNewerFormat: error instanceof NewerFormatError });
+    }
   }
 
   private async open({ token, user }: SessionReply): Promise<Account> {

@@ -13,7 +13,7 @@ import { MINUTE, SECOND } from '@/domain/time';
 import { deviceNotifier } from '@/infrastructure/notifications/deviceNotifier';
 import { deviceWidgets } from '@/infrastructure/widgets/deviceWidgets';
 import { FakeBackend } from '@/tests/support/fakeBackend';
-import { TEST_EMAIL, testPlatform } from '@/tests/support/testPlatform';
+import { TEST_EMAIL, testPlatform, type TestPlatform } from '@/tests/support/testPlatform';
 
 import { N5_DECK } from './words';
 
@@ -36,7 +36,7 @@ export const NOW = new Date(2027, 2, 1, 8, 30).getTime();
 async function signedInPhone(
   backend: FakeBackend,
   store: Partial<BillingService>,
-): Promise<AppPlatform> {
+): Promise<TestPlatform> {
   const clock = { now: () => Date.now(), monotonic: () => Date.now() };
   const platform = testPlatform({ backend, clock });
   await platform.vault.write(backend.signIn(TEST_EMAIL));
@@ -66,15 +66,22 @@ export async function press(role: string, name: string | RegExp, afterMs?: numbe
 
 export const openTab = (title: string) => press(Platform.OS === 'ios' ? 'button' : 'tab', title);
 
-/** Opens the app signed in, on the Paywall. `store` replaces parts of the local store. */
-export async function openApp(store: Partial<BillingService> = {}): Promise<FakeBackend> {
+/** A signed-in phone with nothing stored, whose app has yet to be started with `launch`. */
+export async function newPhone(store: Partial<BillingService> = {}): Promise<TestPlatform> {
   jest.useFakeTimers({ now: NOW });
   notificationCenter.reset();
   resetWidgets();
   await AsyncStorage.clear();
   const backend = new FakeBackend({ decks: [N5_DECK] });
-  mockPlatform = await signedInPhone(backend, store);
-  renderRouter('src/app');
+  return (mockPlatform = await signedInPhone(backend, store));
+}
+
+export const launch = () => renderRouter('src/app');
+
+/** Opens the app signed in, on the Paywall. `store` replaces parts of the local store. */
+export async function openApp(store: Partial<BillingService> = {}): Promise<FakeBackend> {
+  const { backend } = await newPhone(store);
+  launch();
   await screen.findByRole('radio', { name: /Monthly/ });
   return backend;
 }
