@@ -11,6 +11,8 @@ export default {
   content: ['./src/{components,features,shell,theme}/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
   presets: [require('nativewind/preset')],
+  // With 'media', NativeWind throws in the web's development build. Dark colours follow the system below.
+  darkMode: 'class',
   theme: {
     colors: {
       transparent: 'transparent',

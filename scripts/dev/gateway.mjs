@@ -19,7 +19,8 @@ onactivate = (event) => event.waitUntil((async () => {
 export async function openGateway({ api, metro }) {
   const host = process.env.HOST || '127.0.0.1';
   const port = Number(process.env.PORT || 4280);
-  const proxy = createProxyServer();
+  // A tab that closes resets its socket, which is no fault.
+  const proxy = createProxyServer().on('error', () => undefined);
   const server = createServer();
   await once(server.listen(port, host), 'listening').catch(({ message }) => {
     throw new Failure(`Cannot listen on port ${port}: ${message}. Check HOST and PORT.`);

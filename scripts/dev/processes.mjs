@@ -23,6 +23,7 @@ export function startProcess(name, args, env) {
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   running.add(child);
+  process.on('exit', () => child.kill());
   child.on('exit', () => {
     running.delete(child);
     if (!isStopping) console.error(`${name} has stopped.`);
