@@ -162,8 +162,8 @@ describe('the sheets', () => {
   });
 
   it.each([
-    ['猫は手と手。|手|手|a means', ['a means', 'hand']],
-    ['猫は手と手。|手|手|hand|paw|2', ['hand', 'paw']],
+    ['猫は手と手。|手|手|A means.', ['a means', 'hand']],
+    ['猫は手と手。|手|手|hand|paw|２.0', ['hand', 'paw']],
     ['猫は手と手。|手|none', ['hand']],
   ])('override it by the choice %s', (choice, expected) => {
     expect(meanings(HANDS, ruled(choice))).toEqual(expected);

@@ -2,7 +2,7 @@ import { groupBy } from '@/domain/collections';
 import { plainSentence } from '@/domain/japanese/ruby';
 import { GAP } from '@/domain/japanese/script';
 
-import { emptyCause, withStandardGaps } from '../cells';
+import { emptyCause, inPlainLatin, withStandardGaps } from '../cells';
 import { describePlace, type Fault, faultAt } from '../faults';
 import { meaningCauses } from '../rowRules';
 import type { Row } from '../sheet';
@@ -32,6 +32,12 @@ export function defaultKeyOf({ text, candidates }: Piece): string {
   return rival ? text : key;
 }
 
+/** A meaning is copied by hand, so its case and the style of its signs do not count. */
+const wordingOf = (meaning: string): string =>
+  inPlainLatin(meaning).toLowerCase().replace(/\.$/, '');
+
+const occurrenceIn = ({ cell }: Row): number => Number(inPlainLatin(cell('occurrence')) || 1);
+
 function outcomeOf(
   { cell }: Row,
   byWord: ReadonlyMap<string, Gloss[]>,
@@ -46,7 +52,9 @@ function outcomeOf(
   const named = (byWord.get(word) ?? []).filter((gloss) => !reading || gloss.reading === reading);
   if (!named.length)
     return { cause: `${`${word} ${reading}`.trim()} is in no deck, nor in the glossary` };
-  const [gloss, rival] = named.filter((each) => !meaning || each.meaning === meaning);
+  const [gloss, rival] = named.filter(
+    (each) => !meaning || wordingOf(each.meaning) === wordingOf(meaning),
+  );
   if (gloss && (!rival || meaning)) return gloss;
   const meanings = named.map((each) => `"${each.meaning}"`).join(', ');
   const lack = meaning ? `no longer means "${meaning}"` : 'has several meanings';
@@ -67,7 +75,7 @@ export function readRulings(
       const [cause] = [
         emptyCause(row, required),
         typeof outcome === 'object' && 'cause' in outcome && outcome.cause,
-        !/^[1-9]?$/.test(row.cell('occurrence')) && 'the occurrence is not a number from 1 to 9',
+        !/^[1-9]$/.test(String(occurrenceIn(row))) && 'the occurrence is not a number from 1 to 9',
         ...(meaningHere ? meaningCauses(meaningHere) : []),
       ].filter(Boolean);
       if (!cause) return { row, meaningHere, outcome: outcome as Ruling['outcome'] };
@@ -80,7 +88,7 @@ export function readRulings(
   );
   const sentenceIn = ({ cell }: Row): string => plainSentence(cell('sentence'));
   const choices = groupBy(read(choiceRows, ['sentence', 'written', 'word']), ({ row }) =>
-    [sentenceIn(row), row.cell('written'), row.cell('occurrence') || 1].join(' '),
+    [sentenceIn(row), row.cell('written'), occurrenceIn(row)].join(' '),
   );
   const used = new Set<Ruling>();
 
