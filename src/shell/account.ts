@@ -13,7 +13,7 @@ import { ReminderKeeper } from '@/features/reminder/services/reminderKeeper';
 import { SettingsEditor } from '@/features/settings/services/settingsEditor';
 import { watchForTuning } from '@/features/settings/services/tuningWatch';
 import { RoundSession } from '@/features/study/services/roundSession';
-import { syncPass } from '@/features/sync/services/syncPass';
+import { syncPasses } from '@/features/sync/services/syncPass';
 import { SyncRunner } from '@/features/sync/services/syncRunner';
 import { WidgetKeeper } from '@/features/widgets/services/widgetKeeper';
 import { Learner } from '@/state/learner';
@@ -77,10 +77,11 @@ export class Account implements OpenAccount {
       clock,
       isMidRound: () => this.rounds.canUndo,
     });
-    this.sync = new SyncRunner(() =>
-      syncPass({
+    this.sync = new SyncRunner(
+      syncPasses({
         learner,
         api,
+        email: user.email,
         clock,
         releasedAnswers: () => this.rounds.releasedAnswers(),
         checkClock: () => clock.check(api.getTime),

@@ -56,6 +56,15 @@ export class Learner {
 
   syncedHistorySample(share: number): Promise<ReviewLog[][]> {
     return this.withHistory(() => this.archive.historySample(share));
+}
+
+  /** Hands over the whole history, a part at a time. */
+  async readHistory(take: (logs: ReviewLog[]) => Promise<void>): Promise<void> {
+    for (let part = 0; ; part++) {
+      const logs = await this.withHistory(() => this.archive.historyPart(part));
+      if (!logs) return;
+      await take(logs);
+    }
   }
 
   /** Resolves once nothing more can be written. */

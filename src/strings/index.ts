@@ -9,6 +9,7 @@ import { catchUp, plan } from './en/plan';
 import { progress } from './en/progress';
 import { settings } from './en/settings';
 import { home, round, summary } from './en/study';
+import { sync } from './en/sync';
 import { when } from './en/when';
 
 export const strings = {
@@ -31,6 +32,7 @@ export const strings = {
   round,
   settings,
   summary,
+  sync,
   welcome,
   when,
 };

@@ -24,6 +24,8 @@ export class BackendError extends Error {
   constructor(
     readonly failure: BackendFailure,
     message: string = failure,
+    /** The message is the server's own, and not about the way to it. */
+    readonly isServersWord = failure !== 'unreachable',
   ) {
     super(message);
   }

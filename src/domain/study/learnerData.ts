@@ -19,6 +19,12 @@ export interface Profile extends TimedSettings {
   settingsUnsent: boolean;
   tuning: Tuning;
   entitlement: Entitlement | null;
+  /** Of the server's last reply. A server that has been restored since does not know it. */
+  mark: string | null;
+  /** The server may lack answers that it had acknowledged, and has yet to be given them. */
+  isRecovering: boolean;
+  /** Stored with the mark, so only for an account whose deletion the server could prove. */
+  email: string | null;
   cursor: string | null;
   /** The account's settings, cards and days have arrived. No round is offered before. */
   hasSchedule: boolean;
@@ -43,6 +49,9 @@ export const NEW_PROFILE: Profile = {
   settingsUnsent: false,
   tuning: UNTUNED,
   entitlement: null,
+  mark: null,
+  isRecovering: false,
+  email: null,
   cursor: null,
   hasSchedule: false,
   historyCursor: null,
@@ -68,10 +77,14 @@ export interface LearnerData {
   days: ReadonlyMap<string, StudyDay>;
   /** Answers that the server has not acknowledged. */
   unsynced: readonly ReviewLog[];
-  /** Answers that the server would not take. They are kept, but not sent again. */
-  refused: readonly ReviewLog[];
   bookmarks: ReadonlyMap<string, LocalBookmark>;
   shelf: Shelf;
+}
+
+/** Adds to the outbox those of `logs` that are not in it. */
+export function withUnsynced({ unsynced }: LearnerData, logs: readonly ReviewLog[]): Pick<LearnerData, 'unsynced'> {
+  const waiting = new Set(unsynced.map(({ id }) => id));
+  return { unsynced: [...unsynced, ...logs.filter(({ id }) => !waiting.has(id))] };
 }
 
 /** Until the schedule and the list of decks have arrived, any figure would be untrue. */

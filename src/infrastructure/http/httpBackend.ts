@@ -65,7 +65,7 @@ async function send(http: Client, request: AxiosRequestConfig): Promise<string> 
   const reply = errorReplySchema.safeParse(parseJson(data)).data;
   if (!reply) throw new BackendError('unreachable', `Unexpected reply (${status})`);
   if (status === 401) http.onUnauthorized?.();
-  throw new BackendError(failureOf(status), reply.message);
+  throw new BackendError(failureOf(status), reply.message, true);
 }
 
 async function ask<Reply>(

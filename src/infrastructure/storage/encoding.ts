@@ -6,14 +6,19 @@ import {
   type ReviewLog,
 } from '@/domain/scheduling/records';
 
+/** Undefined when the text is missing or damaged. */
+export function parseJson(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
+
 /** Null when the text is missing, damaged, or not a list. */
 export function parseList<Row>(text: string | null | undefined): Row[] | null {
-  try {
-    const rows: unknown = JSON.parse(text ?? '');
-    return Array.isArray(rows) ? rows : null;
-  } catch {
-    return null;
-  }
+  const rows = parseJson(text);
+  return Array.isArray(rows) ? rows : null;
 }
 
 type CardRow = [string, number, number, number, number, number, number, number, number, 1?];
@@ -35,13 +40,16 @@ export function encodeCards(cards: readonly CardState[]): string {
   );
 }
 
+const isCardCell = (cell: unknown, column: number): boolean =>
+  typeof cell === (column ? 'number' : 'string');
+
 /** Null when any card is damaged. Checked by hand, since start-up reads every card. */
 export function decodeCards(text: string | null | undefined): CardState[] | null {
   const rows = parseList<CardRow>(text);
   if (!rows) return null;
   const cards: CardState[] = [];
   for (const row of rows) {
-    if (!Array.isArray(row)) return null;
+    if (!Array.isArray(row) || !row.every(isCardCell)) return null;
     const {
       0: itemId,
       1: stability,
@@ -97,12 +105,15 @@ export function encodeLog(log: ReviewLog): string {
   ].join(' ');
 }
 
+const isWholeNumber = (text = ''): boolean => /^-?\d{1,15}$/.test(text);
+
 /** Leaves out lines that are damaged. */
 export function decodeLogs(lines: readonly (string | null | undefined)[]): ReviewLog[] {
   return lines.flatMap((line) => {
     const [id, itemId, rating, responseMs, flipped, reviewedAt, utcOffsetMin, deviceId, checked] =
-      line?.split(' ') ?? [];
+      String(line).split(' ');
     if (!id || !itemId || !deviceId || !RATINGS.includes(Number(rating) as Rating)) return [];
+    if (![responseMs, reviewedAt, utcOffsetMin].every(isWholeNumber)) return [];
     return {
       id,
       itemId,

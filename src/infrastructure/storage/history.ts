@@ -1,10 +1,11 @@
-import { groupBy } from '@/domain/collections';
+import { groupBy, inChunks } from '@/domain/collections';
 import { DamagedHistoryError } from '@/domain/ports/storage';
 import type { ReviewLog } from '@/domain/scheduling/records';
 
 import { decodeLogs, encodeLog, parseList } from './encoding';
 import type { KeyValueStore } from './keyValueStore';
 import { HISTORY_SHARDS, historyKey, shardNumbers, shardOf } from './layout';
+import { isText } from './shapes';
 
 /** Each item's logs as lines of one string, so that adding to a shard decodes none of them. */
 type HistoryShard = Map<string, string>;
@@ -13,14 +14,31 @@ type HistoryShard = Map<string, string>;
 const SHARDS_PER_WRITE = 16;
 const READS_PER_SAMPLE = 16;
 
-/** Damage drops the whole history, since it can only be fetched again from its start. */
+/** A part has about 31,000 logs when the account is at its cap. */
+const PARTS = inChunks(shardNumbers(HISTORY_SHARDS), 4);
+
+const isEntry = (entry: unknown): boolean =>
+  Array.isArray(entry) && isText(entry[0]) && isText(entry[1]);
+
+/** Drops the damaged shards and no others, which a restored server may yet need. */
 async function readShards(store: KeyValueStore, shards: number[]): Promise<HistoryShard[]> {
   const keys = shards.map(historyKey);
   const parsed = (await store.read(keys)).map((text) => parseList<[string, string]>(text ?? '[]'));
-  if (parsed.every((entries) => entries?.every(Array.isArray)))
-    return parsed.map((entries) => new Map(entries));
-  await store.remove(shardNumbers(HISTORY_SHARDS).map(historyKey));
-  throw new DamagedHistoryError();
+  const damaged = keys.filter((_, index) => !parsed[index]?.every(isEntry));
+  if (!damaged.length) return parsed.map((entries) => new Map(entries));
+  await store.remove(damaged);
+  throw new DamagedHistoryError('Some of the history on this device was damaged.');
+}
+
+/** False when the log was there as it is. A restored server may have stored it with another time. */
+function putInShard(shard: HistoryShard, log: ReviewLog): boolean {
+  const line = `${encodeLog(log)}\n`;
+  const lines = shard.get(log.itemId) ?? '';
+  const start = lines.indexOf(log.id);
+  if (start >= 0 && lines.startsWith(line, start)) return false;
+  const others = start < 0 ? lines : lines.split(/^/m).filter((other) => !other.startsWith(log.id)).join('');
+  shard.set(log.itemId, others + line);
+  return true;
 }
 
 export async function addToHistory(
@@ -36,9 +54,7 @@ export async function addToHistory(
     );
     const changed = batch.flatMap(([number, added], index): [string, string][] => {
       const shard = shards[index] as HistoryShard;
-      const unseen = added.filter(({ id, itemId }) => !shard.get(itemId)?.includes(id));
-      for (const log of unseen)
-        shard.set(log.itemId, `${shard.get(log.itemId) ?? ''}${encodeLog(log)}\n`);
+      const unseen = added.filter((log) => putInShard(shard, log));
       return unseen.length ? [[historyKey(number), JSON.stringify([...shard])]] : [];
     });
     await store.write(changed);
@@ -68,4 +84,9 @@ export async function sampleOfHistory(store: KeyValueStore, share: number): Prom
   while (shards.length)
     histories.push(...(await historiesInShards(store, shards.splice(0, shardsPerRead))));
   return histories;
+}
+
+export async function historyPart(store: KeyValueStore, part: number): Promise<ReviewLog[] | null> {
+  const shards = PARTS[part];
+  return shards ? (await historiesInShards(store, shards)).flat() : null;
 }

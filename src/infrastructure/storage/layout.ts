@@ -4,6 +4,7 @@ export const CARD_SHARDS = 16;
 export const HISTORY_SHARDS = 256;
 
 export const UNSYNCED_PREFIX = 'unsynced/';
+/** Where release 1.0 kept the answers that the server had refused. */
 export const REFUSED_PREFIX = 'refused/';
 export const cardsKey = (shard: number): string => `cards/${shard}`;
 export const historyKey = (shard: number): string => `history/${shard}`;

@@ -1,10 +1,11 @@
 import type { LearnerArchive } from '@/domain/ports/storage';
 
-import { addToHistory, historyOfItem, sampleOfHistory } from './history';
+import { addToHistory, historyOfItem, historyPart, sampleOfHistory } from './history';
 import { type KeyValueStore, scopedStore } from './keyValueStore';
 import { loadLearner } from './loadLearner';
 import { upgradeFormat } from './migrations';
 import { saveLearner } from './saveLearner';
+import { decodeProfile } from './storedProfile';
 
 /** Each account has keys of its own, so that unsynced answers never reach another. */
 export function openLearnerArchive(device: KeyValueStore, userId: string): LearnerArchive {
@@ -14,10 +15,12 @@ export function openLearnerArchive(device: KeyValueStore, userId: string): Learn
       await upgradeFormat(store);
       return loadLearner(store);
     },
+    readProfile: async () => decodeProfile((await store.read(['profile']))[0]),
     save: (before, after) => saveLearner(store, before, after),
     addHistory: (logs) => addToHistory(store, logs),
     historyOf: (itemId) => historyOfItem(store, itemId),
     historySample: (share) => sampleOfHistory(store, share),
+    historyPart: (part) => historyPart(store, part),
     wipe: async () => store.remove([...(await store.keys())]),
   };
 }

@@ -1,14 +1,8 @@
 import type { ShelfEntry } from '@/domain/content/shelf';
 import { DamagedHistoryError } from '@/domain/ports/storage';
-import type { CardState, StudyDay } from '@/domain/scheduling/records';
+import type { CardState, ReviewLog, StudyDay } from '@/domain/scheduling/records';
 import { replay } from '@/domain/scheduling/replay';
-import {
-  type LearnerData,
-  type LocalBookmark,
-  NEW_PROFILE,
-  type Profile,
-} from '@/domain/study/learnerData';
-import { storedSettings } from '@/domain/sync/timedSettings';
+import type { LearnerData, LocalBookmark, Profile } from '@/domain/study/learnerData';
 
 import { decodeCards, decodeLogs, encodeCards, parseList } from './encoding';
 import { historiesInShards } from './history';
@@ -21,19 +15,17 @@ import {
   shardNumbers,
   UNSYNCED_PREFIX,
 } from './layout';
+import { outboxEntry } from './saveLearner';
+import { isBookmark, isDay, isShelfEntry } from './shapes';
+import { decodeProfile } from './storedProfile';
 
-/** Validated before it was stored, so only a write that was cut off can have damaged it. */
-function parseProfile(text: string | null | undefined): Profile {
-  try {
-    const stored = JSON.parse(text ?? '');
-    return {
-      ...NEW_PROFILE,
-      ...stored,
-      ...storedSettings(stored.settings, stored.settingsChangedAt),
-    };
-  } catch {
-    return NEW_PROFILE;
-  }
+async function loadOutbox(store: KeyValueStore, keys: readonly string[]): Promise<ReviewLog[]> {
+  const under = (prefix: string): string[] => keys.filter((key) => key.startsWith(prefix));
+  const refused = under(REFUSED_PREFIX);
+  if (!refused.length) return decodeLogs(await store.read(under(UNSYNCED_PREFIX)));
+  await store.write(decodeLogs(await store.read(refused)).map(outboxEntry));
+  await store.remove(refused);
+  return loadOutbox(store, await store.keys());
 }
 
 /** Null when the device lacks some of the logs: a partial history is never replayed. */
@@ -68,22 +60,18 @@ export async function loadLearner(store: KeyValueStore): Promise<LearnerData> {
       ]),
     ],
   );
-  const logsUnder = async (prefix: string): Promise<LearnerData['unsynced']> =>
-    decodeLogs(await store.read(keys.filter((key) => key.startsWith(prefix))));
-  const [unsynced, refused] = await Promise.all([
-    logsUnder(UNSYNCED_PREFIX),
-    logsUnder(REFUSED_PREFIX),
-  ]);
+  const unsynced = await loadOutbox(store, keys);
 
-  let profile = parseProfile(profileText);
+  let profile = decodeProfile(profileText);
   const repairs: [string, string][] = [];
-  const listOf = <Row>(key: string, text: string | null | undefined): Row[] => {
+  const listOf = <Row>(key: string, text: string | null | undefined, isSound: (row: unknown) => boolean): Row[] => {
     const rows = parseList<Row>(text);
-    if (!rows) repairs.push([key, '[]']);
-    return rows ?? [];
+    const sound = rows?.filter(isSound) ?? [];
+    if (sound.length !== rows?.length) repairs.push([key, JSON.stringify(sound)]);
+    return sound;
   };
-  const days = listOf<StudyDay>('days', daysText);
-  const bookmarks = listOf<LocalBookmark>('bookmarks', bookmarksText);
+  const days = listOf<StudyDay>('days', daysText, isDay);
+  const bookmarks = listOf<LocalBookmark>('bookmarks', bookmarksText, isBookmark);
 
   const cards = new Map<string, CardState>();
   for (const [shard, text] of cardTexts.entries()) {
@@ -107,8 +95,7 @@ export async function loadLearner(store: KeyValueStore): Promise<LearnerData> {
     cards,
     days: new Map(days.map((day) => [day.date, day])),
     unsynced,
-    refused,
     bookmarks: new Map(bookmarks.map((bookmark) => [bookmark.itemId, bookmark])),
-    shelf: parseList<ShelfEntry>(shelfText) ?? [],
+    shelf: parseList<ShelfEntry>(shelfText)?.filter(isShelfEntry) ?? [],
   };
 }

@@ -1,29 +1,26 @@
 import { groupBy } from '@/domain/collections';
-import type { ReviewLog } from '@/domain/scheduling/records';
+import type { CardState, ReviewLog } from '@/domain/scheduling/records';
 import type { LearnerData } from '@/domain/study/learnerData';
 
 import { encodeCards, encodeLog } from './encoding';
 import type { KeyValueStore } from './keyValueStore';
-import { CARD_SHARDS, cardsKey, REFUSED_PREFIX, shardOf, UNSYNCED_PREFIX } from './layout';
+import { CARD_SHARDS, cardsKey, shardOf, UNSYNCED_PREFIX } from './layout';
 
 type Entry = [string, string];
 
 function changedShards(before: LearnerData['cards'], after: LearnerData['cards']): Entry[] {
   if (before === after) return [];
-  return [...groupBy(after.values(), ({ itemId }) => shardOf(itemId, CARD_SHARDS))]
-    .filter(([, cards]) => cards.some((card) => card !== before.get(card.itemId)))
-    .map(([shard, cards]) => [cardsKey(shard), encodeCards(cards)]);
+  const shardOfCard = ({ itemId }: CardState): number => shardOf(itemId, CARD_SHARDS);
+  const changed = [
+    ...[...after.values()].filter((card) => card !== before.get(card.itemId)),
+    ...[...before.values()].filter(({ itemId }) => !after.has(itemId)),
+  ];
+  const shards = groupBy(after.values(), shardOfCard);
+  return [...new Set(changed.map(shardOfCard))].map((shard) => [cardsKey(shard), encodeCards(shards.get(shard) ?? [])]);
 }
 
 /** A key for each log, so that an answer costs one small write. */
-function addedLogs(
-  prefix: string,
-  before: readonly ReviewLog[],
-  after: readonly ReviewLog[],
-): Entry[] {
-  const stored = new Set(before);
-  return after.filter((log) => !stored.has(log)).map((log) => [prefix + log.id, encodeLog(log)]);
-}
+export const outboxEntry = (log: ReviewLog): Entry => [UNSYNCED_PREFIX + log.id, encodeLog(log)];
 
 /**
  * An answer leaves the outbox only once its card is stored, and a cursor moves only once what it
@@ -37,9 +34,9 @@ export async function saveLearner(
   const lists = (['days', 'bookmarks', 'shelf'] as const).filter(
     (key) => before[key] !== after[key],
   );
+  const stored = new Set(before.unsynced);
   await store.write([
-    ...addedLogs(UNSYNCED_PREFIX, before.unsynced, after.unsynced),
-    ...addedLogs(REFUSED_PREFIX, before.refused, after.refused),
+    ...after.unsynced.filter((log) => !stored.has(log)).map(outboxEntry),
     ...changedShards(before.cards, after.cards),
     ...lists.map((key): Entry => [key, JSON.stringify([...after[key].values()])]),
   ]);

@@ -17,6 +17,8 @@ export const settings = {
   tuneNeeds: (answers: number): string =>
     `Needs ${count(answers, 'more review')} of due cards. Until then the standard schedule applies.`,
   tuneWaiting: 'Your schedule will be tuned shortly after the next sync.',
+  tuneFailed: (date: string): string =>
+    `Tuning failed on ${date}, so your schedule stays as it was. Turn it off and on to try again.`,
   tuneRestoring: 'The standard schedule returns at the next sync.',
   tuned: (date: string): string => `Last tuned on ${date}.`,
   tuningChange: ({
@@ -46,13 +48,5 @@ export const settings = {
   widgetStyles: { meaning: 'With meaning', japaneseOnly: 'Japanese only' },
 
   sync: 'Sync',
-  lastSync: (moment: string | null): string =>
-    moment ? `Last synced ${moment}` : 'Not synced yet',
-  waiting: (answers: number): string =>
-    answers ? `${count(answers, 'answer')} waiting` : 'No answers waiting',
-  syncFailing: 'The last try did not get through. It will try again by itself.',
-  refused: (answers: number): string =>
-    `The server would not take ${count(answers, 'answer')}, kept on this device.`,
-  syncNow: 'Sync now',
   version: (version: string): string => `Version ${version}`,
 };

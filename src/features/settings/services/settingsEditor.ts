@@ -1,7 +1,7 @@
 import type { Settings } from '@/domain/account/settings';
 import type { Clock } from '@/domain/ports/platform';
 import type { Hint, Profile } from '@/domain/study/learnerData';
-import { editStamp } from '@/domain/sync/lastWrite';
+import { editSettings } from '@/domain/sync/timedSettings';
 import type { Learner } from '@/state/learner';
 
 export type DevicePreferences = Pick<Profile, 'hasSeenGuide' | 'showsFurigana' | 'seenFitAt'>;
@@ -15,9 +15,8 @@ export class SettingsEditor {
 
   async change(change: (settings: Settings) => Partial<Settings>): Promise<void> {
     await this.learner.update(({ profile }) => {
-      const updatedAt = editStamp(profile.settings, this.clock.now());
-      const settings = { ...profile.settings, ...change(profile.settings), updatedAt };
-      return { profile: { ...profile, settings, settingsUnsent: true } };
+      const edited = editSettings(profile, change(profile.settings), this.clock.now());
+      return { profile: { ...profile, ...edited, settingsUnsent: true } };
     });
     this.onEdit();
   }

@@ -10,9 +10,10 @@ const { settings: text, when } = strings;
 export function tuningStatus(data: LearnerData, now: number): string {
   const {
     settings,
-    tuning: { weights, fittedAt, change },
+    tuning: { weights, fittedAt, change, failedAt },
   } = data.profile;
   if (!settings.tuneToMemory) return weights ? text.tuneRestoring : text.tuneOff;
+  if (failedAt) return text.tuneFailed(when.date(failedAt));
   if (weights && fittedAt)
     return [text.tuned(when.date(fittedAt)), change && text.tuningChange(change)].join(' ').trim();
   const missing = TESTS_NEEDED_TO_TUNE - recallRecord(scheduleOf(data).days, now).recallTests;

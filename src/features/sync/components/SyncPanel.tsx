@@ -5,18 +5,19 @@ import { Copy } from '@/components/Copy';
 import { Problem } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
+import { explainFailed } from '@/features/sync/explainSync';
 import { useSync } from '@/features/sync/hooks/useSync';
 import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
-const text = strings.settings;
+const text = strings.sync;
 
 export function SyncPanel() {
   const sync = useSync();
-  const { isRunning, failures } = useStore(sync.status);
+  const { isRunning, failed, refused } = useStore(sync.status);
   const lastSyncAt = useLearner(({ profile }) => profile.lastSyncAt);
   const waiting = useLearner(({ unsynced }) => unsynced.length);
-  const refused = useLearner((data) => data.refused.length);
+  const isRecovering = useLearner(({ profile }) => profile.isRecovering);
   return (
     <Panel>
       <Row
@@ -28,15 +29,18 @@ export function SyncPanel() {
           look="tinted"
           label={text.syncNow}
           busy={isRunning}
-          onPress={() => sync.request()}
+          onPress={() => sync.requestInFull()}
         />
       </Row>
-      {failures > 0 && (
-        <Copy variant="secondary" tone="amber">
-          {text.syncFailing}
-        </Copy>
+      {isRecovering && isRunning && (
+        <Copy variant="secondary" tone="muted">{text.recovering}</Copy>
       )}
-      {refused > 0 && <Problem message={text.refused(refused)} />}
+      {explainFailed(failed).map((message) => (
+        <Copy key={message} variant="secondary" tone="amber">{message}</Copy>
+      ))}
+      {refused.map(({ kind, count, reason }) => (
+        <Problem key={kind + reason} message={text.refused(kind, count, reason)} />
+      ))}
     </Panel>
   );
 }
