@@ -56,8 +56,8 @@ export function publishDecks(
     await tx.execute(PUBLISHING_LOCK);
     const published = await latestPublished(tx);
     const added = decksToAdd(published, choose(published), allowRemovals);
-    const rows = await Promise.all(added.map(compressed));
-    if (rows.length) await tx.insert(deckVersions).values(rows);
+    // One at a time, since each compressor takes tens of megabytes.
+    for (const deck of added) await tx.insert(deckVersions).values(await compressed(deck));
     await addPublishedItems(
       tx,
       added.flatMap(({ itemIds }) => itemIds),
