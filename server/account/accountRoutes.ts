@@ -1,9 +1,11 @@
-import { timeReplySchema } from '@/domain/sync/api';
+import { adoptionReplySchema, adoptionRequestSchema, timeReplySchema } from '@/domain/sync/api';
 
 import { bearerTokenOf } from '../auth/secrets';
 import { revokeSession } from '../auth/sessions';
 import type { Routes } from '../context';
 import { EMPTY_REPLY, replies } from '../http/openApi';
+import { writeAccount } from './accountTransaction';
+import { adoptFormerAccount } from './formerAccounts';
 import { deleteUser } from './users';
 
 export const accountRoutes: Routes = async (app, { context: { db, now } }) => {
@@ -20,6 +22,21 @@ export const accountRoutes: Routes = async (app, { context: { db, now } }) => {
       await revokeSession(db, bearerTokenOf(request));
       return reply.code(204).send(null);
     },
+  );
+
+  app.post(
+    '/account/adoptions',
+    {
+      schema: {
+        summary: 'Ask to take over the records of an account that a restore has lost',
+        body: adoptionRequestSchema,
+        response: replies(adoptionReplySchema),
+      },
+    },
+    ({ userId, body }) =>
+      writeAccount(db, userId, now(), async (account) => ({
+        adopted: await adoptFormerAccount(account, body.formerId),
+      })),
   );
 
   app.delete(

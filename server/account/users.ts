@@ -7,7 +7,7 @@ import { UNTUNED } from '@/domain/scheduling/records';
 import { hashOf } from '../auth/secrets';
 import { forgetSignIns } from '../auth/signInCodes';
 import type { Database } from '../database/connection';
-import { deletedAccounts, users } from '../database/schema';
+import { deletedAccounts, formerAccounts, users } from '../database/schema';
 
 /** The account takes the time zone of its latest sign-in. */
 export async function findOrCreateUser(
@@ -32,10 +32,17 @@ export async function findOrCreateUser(
 /** The foreign keys take the account's records and sessions with it. */
 export function deleteUser(db: Database, userId: string): Promise<void> {
   return db.transaction(async (tx) => {
+    const former = await tx
+      .select({ idHash: formerAccounts.idHash })
+      .from(formerAccounts)
+      .where(eq(formerAccounts.userId, userId));
     const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
     if (!user) return;
     await forgetSignIns(tx, user.email);
-    await tx.insert(deletedAccounts).values({ idHash: hashOf(userId) });
+    await tx
+      .insert(deletedAccounts)
+      .values([{ idHash: hashOf(userId) }, ...former])
+      .onConflictDoNothing();
   });
 }
 

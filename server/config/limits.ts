@@ -8,6 +8,7 @@ export const FORM_BODY_BYTES = 4096;
 
 /** Of one account, in one process. The app makes four. */
 export const REQUESTS_AT_ONCE = 32;
+export const MAX_FORMER_ACCOUNTS = 100;
 export const HEALTH_CHECK_TIME = 3 * SECOND;
 export const STOPPING_TIME = 8 * SECOND;
 

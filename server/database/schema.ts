@@ -159,6 +159,13 @@ export const manageLinks = pgTable('manage_links', {
   expiresAt: instant().notNull(),
 });
 
+/** Accounts that a restore lost, and whose records this one took over from a device. */
+export const formerAccounts = pgTable(
+  'former_accounts',
+  { userId: owner(), idHash: text().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.idHash] })],
+);
+
 export const sessions = pgTable(
   'sessions',
   { tokenHash: text().primaryKey(), userId: owner(), expiresAt: instant().notNull() },

@@ -1,10 +1,17 @@
 import { showToast } from '@/components/Toast';
-import { BackendError, failedAs } from '@/domain/ports/backend';
+import { causeOf } from '@/domain/ports/failures';
 import { strings } from '@/strings';
 
 export function explainFailure(error: unknown): string {
-  if (failedAs(error, 'unreachable')) return strings.common.unreachable;
-  return error instanceof BackendError ? error.message : strings.common.saveFailed;
+  const { unreachable, saveFailed, fault } = strings.common;
+  const message = error instanceof Error ? error.message : String(error);
+  const explanations = {
+    connection: unreachable,
+    server: message,
+    storage: saveFailed,
+    fault: fault(message),
+  };
+  return explanations[causeOf(error)];
 }
 
 /** For the `catch` of an action that the learner asked for. */

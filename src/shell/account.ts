@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { User } from '@/domain/account/user';
 import type { AccountApi } from '@/domain/ports/backend';
 import type { AppPlatform, DeviceEvent } from '@/domain/ports/platform';
+import { adoptLostAccounts } from '@/features/account/services/adoption';
 import type { OpenAccount } from '@/features/account/services/appSession';
 import { Membership } from '@/features/account/services/membership';
 import { BookmarkEditor } from '@/features/bookmarks/services/bookmarkEditor';
@@ -77,13 +78,13 @@ export class Account implements OpenAccount {
       clock,
       isMidRound: () => this.rounds.canUndo,
     });
+    const link = { learner, api, email: user.email };
     this.sync = new SyncRunner(
       syncPasses({
-        learner,
-        api,
-        email: user.email,
+        ...link,
         clock,
         releasedAnswers: () => this.rounds.releasedAnswers(),
+        adoptLostAccounts: () => adoptLostAccounts(platform, user.id, link),
         checkClock: () => clock.check(api.getTime),
         checkEntitlement: () => this.membership.check(),
         downloads: this.downloads,

@@ -379,6 +379,22 @@ export function backendContract(subject: Subject): void {
       expect(await allLogs(api)).toHaveLength(4);
     });
 
+    it('lets an account take over a lost one, but not one that is alive or deleted', async () => {
+      const restore = await subject.backUp();
+      const lostId = (await openSession(newEmail())).user.id;
+      expect(await api.adoptAccount(lostId)).toBe(false);
+      await restore();
+      expect([await api.adoptAccount(lostId), await api.adoptAccount(lostId)]).toEqual([
+        true,
+        true,
+      ]);
+      expect(await subject.backend().wasDeleted(lostId)).toBe(false);
+
+      await api.deleteAccount();
+      expect(await subject.backend().wasDeleted(lostId)).toBe(true);
+      expect(await (await device(email)).adoptAccount(lostId)).toBe(false);
+    });
+
     it("does not know another account's mark, or a damaged one", async () => {
       const { mark } = await (await device(newEmail())).getChanges(null);
       for (const unknown of [mark, '99999999999.\0']) {

@@ -38,6 +38,8 @@ export const failedAs = (error: unknown, failure: BackendFailure): error is Back
 export interface AccountApi {
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** True when a restore has lost that account, and this one may take over its records. */
+  adoptAccount(formerId: string): Promise<boolean>;
   getTime(): Promise<number>;
   getEntitlement(): Promise<Entitlement | null>;
   recordPurchase(productId: string): Promise<Entitlement | null>;

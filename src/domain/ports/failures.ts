@@ -6,5 +6,7 @@ export type Cause = 'connection' | 'server' | 'storage' | 'fault';
 
 export function causeOf(error: unknown): Cause {
   if (error instanceof BackendError) return error.isServersWord ? 'server' : 'connection';
-  return error instanceof StorageError || error instanceof DamagedHistoryError ? 'storage' : 'fault';
+  return error instanceof StorageError || error instanceof DamagedHistoryError
+    ? 'storage'
+    : 'fault';
 }

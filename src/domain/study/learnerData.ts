@@ -23,7 +23,7 @@ export interface Profile extends TimedSettings {
   mark: string | null;
   /** The server may lack answers that it had acknowledged, and has yet to be given them. */
   isRecovering: boolean;
-  /** Stored with the mark, so only for an account whose deletion the server could prove. */
+  /** Finds the address's new account, should a restore lose this one. */
   email: string | null;
   cursor: string | null;
   /** The account's settings, cards and days have arrived. No round is offered before. */
@@ -82,7 +82,10 @@ export interface LearnerData {
 }
 
 /** Adds to the outbox those of `logs` that are not in it. */
-export function withUnsynced({ unsynced }: LearnerData, logs: readonly ReviewLog[]): Pick<LearnerData, 'unsynced'> {
+export function withUnsynced(
+  { unsynced }: LearnerData,
+  logs: readonly ReviewLog[],
+): Pick<LearnerData, 'unsynced'> {
   const waiting = new Set(unsynced.map(({ id }) => id));
   return { unsynced: [...unsynced, ...logs.filter(({ id }) => !waiting.has(id))] };
 }

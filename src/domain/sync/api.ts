@@ -44,6 +44,9 @@ export const deletionCheckSchema = z.object({ userId: userSchema.shape.id });
 export const deletionReplySchema = z.object({ deleted: z.boolean() });
 export const timeReplySchema = z.object({ now: z.int() });
 
+export const adoptionRequestSchema = z.object({ formerId: z.uuid().lowercase() });
+export const adoptionReplySchema = z.object({ adopted: z.boolean() });
+
 export const entitlementReplySchema = z.object({ entitlement: entitlementSchema.nullable() });
 export const purchaseRequestSchema = z.object({ productId: idSchema });
 export const manageLinkReplySchema = z.object({ url: z.string() });

@@ -9,6 +9,7 @@ import {
   type BackendFailure,
 } from '@/domain/ports/backend';
 import {
+  adoptionReplySchema,
   bookmarkReceiptSchema,
   changesPageSchema,
   deckItemIdsReplySchema,
@@ -92,6 +93,10 @@ function accountApi(http: Client): AccountApi {
   return {
     signOut: () => remove('/auth/session'),
     deleteAccount: () => remove('/account'),
+    async adoptAccount(formerId) {
+      const request = { method: 'POST', url: '/account/adoptions', data: { formerId } };
+      return (await ask(http, adoptionReplySchema, request)).adopted;
+    },
     getTime: async () => (await ask(http, timeReplySchema, { url: '/time' })).now,
     getEntitlement: () => entitlement({ url: '/entitlement' }),
     recordPurchase: (productId) =>

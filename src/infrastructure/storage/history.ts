@@ -36,7 +36,13 @@ function putInShard(shard: HistoryShard, log: ReviewLog): boolean {
   const lines = shard.get(log.itemId) ?? '';
   const start = lines.indexOf(log.id);
   if (start >= 0 && lines.startsWith(line, start)) return false;
-  const others = start < 0 ? lines : lines.split(/^/m).filter((other) => !other.startsWith(log.id)).join('');
+  const others =
+    start < 0
+      ? lines
+      : lines
+          .split(/^/m)
+          .filter((other) => !other.startsWith(log.id))
+          .join('');
   shard.set(log.itemId, others + line);
   return true;
 }

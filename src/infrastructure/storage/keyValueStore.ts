@@ -22,7 +22,8 @@ export function scopedStore(store: KeyValueStore, prefix: string): KeyValueStore
         .map((key) => key.slice(prefix.length)),
     read: async (keys) => (keys.length ? store.read(full(keys)).catch(fail) : []),
     write: async (entries) => {
-      if (entries.length) await store.write(entries.map(([key, value]) => [prefix + key, value])).catch(fail);
+      if (entries.length)
+        await store.write(entries.map(([key, value]) => [prefix + key, value])).catch(fail);
     },
     remove: async (keys) => {
       if (keys.length) await store.remove(full(keys)).catch(fail);

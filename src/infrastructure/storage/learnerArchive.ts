@@ -21,7 +21,12 @@ export function openLearnerArchive(device: KeyValueStore, userId: string): Learn
     historyOf: (itemId) => historyOfItem(store, itemId),
     historySample: (share) => sampleOfHistory(store, share),
     historyPart: (part) => historyPart(store, part),
-    wipe: async () => store.remove([...(await store.keys())]),
+    wipe: async () => {
+      // These say whose the rest is, so that a wipe that is cut off is taken up again.
+      const last = ['profile', 'format'];
+      await store.remove((await store.keys()).filter((key) => !last.includes(key)));
+      await store.remove(last);
+    },
   };
 }
 

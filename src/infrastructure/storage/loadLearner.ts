@@ -64,7 +64,11 @@ export async function loadLearner(store: KeyValueStore): Promise<LearnerData> {
 
   let profile = decodeProfile(profileText);
   const repairs: [string, string][] = [];
-  const listOf = <Row>(key: string, text: string | null | undefined, isSound: (row: unknown) => boolean): Row[] => {
+  const listOf = <Row>(
+    key: string,
+    text: string | null | undefined,
+    isSound: (row: unknown) => boolean,
+  ): Row[] => {
     const rows = parseList<Row>(text);
     const sound = rows?.filter(isSound) ?? [];
     if (sound.length !== rows?.length) repairs.push([key, JSON.stringify(sound)]);

@@ -16,7 +16,10 @@ function changedShards(before: LearnerData['cards'], after: LearnerData['cards']
     ...[...before.values()].filter(({ itemId }) => !after.has(itemId)),
   ];
   const shards = groupBy(after.values(), shardOfCard);
-  return [...new Set(changed.map(shardOfCard))].map((shard) => [cardsKey(shard), encodeCards(shards.get(shard) ?? [])]);
+  return [...new Set(changed.map(shardOfCard))].map((shard) => [
+    cardsKey(shard),
+    encodeCards(shards.get(shard) ?? []),
+  ]);
 }
 
 /** A key for each log, so that an answer costs one small write. */

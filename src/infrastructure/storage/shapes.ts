@@ -16,9 +16,18 @@ const isDate: Check = (value) =>
   typeof value === 'string' && /^\d{4}-\d\d-\d\d$/.test(value) && isNumber(Date.parse(value));
 const isLevel: Check = (value) => LEVELS.some((level) => level === value);
 
-const orNone = (check: Check): Check => (value) => value === null || value === undefined || check(value);
-const listOf = (check: Check): Check => (value) => Array.isArray(value) && value.every(check);
-const valuesOf = (check: Check): Check => (value) => isObject(value) && Object.values(value).every(check);
+const orNone =
+  (check: Check): Check =>
+  (value) =>
+    value === null || value === undefined || check(value);
+const listOf =
+  (check: Check): Check =>
+  (value) =>
+    Array.isArray(value) && value.every(check);
+const valuesOf =
+  (check: Check): Check =>
+  (value) =>
+    isObject(value) && Object.values(value).every(check);
 
 function shaped(fields: Checks): Check {
   const checks = Object.entries(fields);
@@ -35,12 +44,29 @@ function likeDefaults(defaults: object): Checks {
   return Object.fromEntries(Object.entries(defaults).map(([name, value]) => [name, kindOf(value)]));
 }
 
-export const isDay = shaped({ date: isDate, reviews: isNumber, recallTests: isNumber, recalled: isNumber });
+export const isDay = shaped({
+  date: isDate,
+  reviews: isNumber,
+  recallTests: isNumber,
+  recalled: isNumber,
+});
 
-export const isBookmark = shaped({ itemId: isText, createdAt: isNumber, updatedAt: isNumber, deleted: isFlag });
+export const isBookmark = shaped({
+  itemId: isText,
+  createdAt: isNumber,
+  updatedAt: isNumber,
+  deleted: isFlag,
+});
 
 export const isShelfEntry = shaped({
-  latest: shaped({ id: isText, level: isLevel, kind: isText, version: isNumber, itemCount: isNumber, sizeBytes: isNumber }),
+  latest: shaped({
+    id: isText,
+    level: isLevel,
+    kind: isText,
+    version: isNumber,
+    itemCount: isNumber,
+    sizeBytes: isNumber,
+  }),
   itemIds: listOf(isText),
   installed: orNone(shaped({ version: isNumber, localPath: isText })),
 });
@@ -52,7 +78,8 @@ export const SETTING_CHECKS: Checks = {
 };
 
 const isCursor = orNone((value) => typeof value === 'string' && /^\d{1,15}$/.test(value));
-const isWeights: Check = (value) => listOf(isNumber)(value) && (value as []).length === DEFAULT_WEIGHTS.length;
+const isWeights: Check = (value) =>
+  listOf(isNumber)(value) && (value as []).length === DEFAULT_WEIGHTS.length;
 const isBeforeAndAfter = shaped({ before: isNumber, after: isNumber });
 
 export const PROFILE_CHECKS: Checks = {
@@ -63,7 +90,9 @@ export const PROFILE_CHECKS: Checks = {
     fittedAt: orNone(isNumber),
     change: orNone(shaped({ mastered: isBeforeAndAfter, intervalDays: isBeforeAndAfter })),
   }),
-  entitlement: orNone(shaped({ active: isFlag, productId: isText, expiresAt: isNumber, renews: isFlag })),
+  entitlement: orNone(
+    shaped({ active: isFlag, productId: isText, expiresAt: isNumber, renews: isFlag }),
+  ),
   clockCheck: orNone(shaped({ at: isNumber, offset: isNumber })),
   mark: orNone(isText),
   cursor: isCursor,
@@ -72,5 +101,10 @@ export const PROFILE_CHECKS: Checks = {
 };
 
 /** The fields of `stored` that pass their checks. */
-export const soundFields = (stored: Record<string, unknown>, checks: Checks): Record<string, unknown> =>
-  Object.fromEntries(Object.entries(stored).filter(([name, value]) => checks[name]?.(value) ?? true));
+export const soundFields = (
+  stored: Record<string, unknown>,
+  checks: Checks,
+): Record<string, unknown> =>
+  Object.fromEntries(
+    Object.entries(stored).filter(([name, value]) => checks[name]?.(value) ?? true),
+  );

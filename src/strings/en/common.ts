@@ -11,6 +11,7 @@ export const common = {
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   wrongClock:
     'This device’s clock is off, so your schedule goes by the server’s time, as last heard.',
+  fault: (detail: string): string => `The app ran into an error: ${detail}`,
   less: (what: string): string => `${what}: less`,
   more: (what: string): string => `${what}: more`,
   wholeNumber: (max: number): string => `Enter a whole number from 0 to ${max}.`,

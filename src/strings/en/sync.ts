@@ -21,6 +21,7 @@ export const sync = {
     bookmarks: 'bookmarks',
     changes: 'schedule',
     history: 'history',
+    clock: 'time',
     entitlement: 'subscription',
     decks: 'decks',
   },

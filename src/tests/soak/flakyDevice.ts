@@ -33,6 +33,10 @@ export class FlakyDevice {
     return state.account;
   }
 
+  get isSignedIn(): boolean {
+    return this.session.store.getState().phase === 'signedIn';
+  }
+
   /** Only what was stored survives: the old process can neither write nor send. */
   async restart(): Promise<void> {
     const { backend, clock, newId } = this.world;

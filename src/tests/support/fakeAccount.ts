@@ -58,6 +58,7 @@ export class FakeAccount {
   timedSettings = storedSettings({});
   tuning: Tuning = UNTUNED;
   subscription: Subscription | null = null;
+  formerIds: readonly string[] = [];
 
   /** Each revision's mark. */
   private marks: string[] = [randomUUID()];
@@ -79,7 +80,7 @@ export class FakeAccount {
 
   /** Returns the function that puts everything back as it is now. */
   backUp(): () => void {
-    const { timedSettings, tuning, subscription } = this;
+    const { timedSettings, tuning, subscription, formerIds } = this;
     const marks = [...this.marks];
     const tables: { rows: Map<string, unknown> }[] = [
       this.logs,
@@ -89,7 +90,7 @@ export class FakeAccount {
     ];
     const rows = tables.map((table) => [...table.rows]);
     return () => {
-      Object.assign(this, { timedSettings, tuning, subscription, marks: [...marks] });
+      Object.assign(this, { timedSettings, tuning, subscription, formerIds, marks: [...marks] });
       tables.forEach((table, index) => (table.rows = new Map(rows[index])));
     };
   }

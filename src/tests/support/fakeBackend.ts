@@ -40,6 +40,14 @@ function backUpMap(map: Map<string, unknown>): () => void {
   };
 }
 
+function backUpSet(set: Set<string>): () => void {
+  const values = [...set];
+  return () => {
+    set.clear();
+    for (const value of values) set.add(value);
+  };
+}
+
 function refuse(message: string): never {
   throw new BackendError('refused', message);
 }
@@ -109,14 +117,13 @@ export class FakeBackend implements Backend {
     const undoers = [
       ...[...this.accounts.values()].map((account) => account.backUp()),
       ...[this.accounts, this.sessions].map(backUpMap),
+      ...[this.publishedItems, this.deletedIds].map(backUpSet),
     ];
-    const [published, itemIds] = [[...this.published], [...this.publishedItems]];
+    const published = [...this.published];
     return () =>
       this.inTurn(() => {
         for (const undo of undoers) undo();
         this.published.splice(0, Infinity, ...published);
-        this.publishedItems.clear();
-        for (const id of itemIds) this.publishedItems.add(id);
       });
   }
 
@@ -176,6 +183,13 @@ export class FakeBackend implements Backend {
     return {
       signOut: () => route(() => void this.sessions.delete(token)),
       deleteAccount: () => route((account) => this.deleteAccount(account)),
+      adoptAccount: (formerId) =>
+        route((account) => {
+          const isAlive = [...this.accounts.values()].some(({ user }) => user.id === formerId);
+          if (isAlive || this.deletedIds.has(formerId)) return false;
+          account.formerIds = [...account.formerIds, formerId];
+          return true;
+        }),
       getTime: () => route(this.now),
       getEntitlement: () => route((account) => this.entitlementOf(account)),
       recordPurchase: (productId) =>
@@ -239,7 +253,7 @@ export class FakeBackend implements Backend {
 
   private deleteAccount(account: FakeAccount): void {
     this.accounts.delete(account.user.email);
-    this.deletedIds.add(account.user.id);
+    for (const id of [account.user.id, ...account.formerIds]) this.deletedIds.add(id);
     for (const [token, holder] of this.sessions)
       if (holder === account) this.sessions.delete(token);
   }

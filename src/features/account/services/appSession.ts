@@ -175,7 +175,10 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
     return this.inTurn(async () => {
       if (this.account !== account) return;
       await account.close();
-      await this.platform.vault.write(null);
+      await this.platform.vault.write(null).catch((error) => {
+        // A token that the server has turned away does no harm where it is.
+        if (!notice) throw error;
+      });
       if (notice === 'deleted') await wipeAccount(this.platform, account.user.id);
       this.show({ phase: 'signedOut', notice });
     });

@@ -33,10 +33,14 @@ export function SyncPanel() {
         />
       </Row>
       {isRecovering && isRunning && (
-        <Copy variant="secondary" tone="muted">{text.recovering}</Copy>
+        <Copy variant="secondary" tone="muted">
+          {text.recovering}
+        </Copy>
       )}
       {explainFailed(failed).map((message) => (
-        <Copy key={message} variant="secondary" tone="amber">{message}</Copy>
+        <Copy key={message} variant="secondary" tone="amber">
+          {message}
+        </Copy>
       ))}
       {refused.map(({ kind, count, reason }) => (
         <Problem key={kind + reason} message={text.refused(kind, count, reason)} />

@@ -16,7 +16,9 @@ function withRecords<Value>(
   isWhole: boolean,
 ): ReadonlyMap<string, Value> {
   const latest = new Map(sent.map((record) => [keyOf(record), record]));
-  const changed = [...latest.values()].filter((record) => !shallow(record, stored.get(keyOf(record))));
+  const changed = [...latest.values()].filter(
+    (record) => !shallow(record, stored.get(keyOf(record))),
+  );
   const merged = withValues(stored, changed, keyOf);
   return isWhole && merged.size > latest.size ? latest : merged;
 }

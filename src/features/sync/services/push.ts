@@ -72,7 +72,10 @@ export function pushBookmarks(link: Link, setAside: SetAside): Promise<void> {
     kind: 'bookmarks',
     keyOf: ({ itemId, updatedAt }) => `${itemId} ${updatedAt}`,
     send: (batch: LocalBookmark[]) =>
-      api.putBookmarks(batch.map(({ unsent, ...bookmark }) => bookmark), markOf(link)),
+      api.putBookmarks(
+        batch.map(({ unsent, ...bookmark }) => bookmark),
+        markOf(link),
+      ),
     async keep(receipt, batch) {
       await keepMark(link, receipt);
       const sent = new Set<unknown>(batch);

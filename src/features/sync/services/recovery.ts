@@ -29,12 +29,17 @@ const isUnvouched = ({ profile, cards, bookmarks }: LearnerData): boolean =>
 async function returnMissing(link: Link, logs: ReviewLog[]): Promise<void> {
   const { learner, api } = link;
   // One damaged id would have the whole check refused.
-  const ids = logs.map(({ id }) => id).filter((id) => reviewLogSchema.shape.id.safeParse(id).success);
+  const ids = logs
+    .map(({ id }) => id)
+    .filter((id) => reviewLogSchema.shape.id.safeParse(id).success);
   const check = await api.findMissingLogs(ids, markOf(link));
   await keepMark(link, check);
   const missing = new Set(check.ids);
 
-  for (const batch of inChunks(logs.filter(({ id }) => missing.has(id)), MAX_BATCH)) {
+  for (const batch of inChunks(
+    logs.filter(({ id }) => missing.has(id)),
+    MAX_BATCH,
+  )) {
     const receipt = await api.uploadReviews(batch, markOf(link));
     await keepMark(link, receipt);
     const refused = receipt.refused.map(({ index }) => batch[index]!);

@@ -32,7 +32,8 @@ export class SetAside {
     const refusals = this.refusals[kind];
     const keys = new Set(waiting.map(keyOf));
     for (const [key, { at }] of refusals) {
-      if (!keys.has(key) || this.clock.monotonic() - at >= OFFERED_AGAIN_AFTER) refusals.delete(key);
+      if (!keys.has(key) || this.clock.monotonic() - at >= OFFERED_AGAIN_AFTER)
+        refusals.delete(key);
     }
     return waiting.filter((record) => !refusals.has(keyOf(record)));
   }

@@ -13,11 +13,14 @@ export interface SyncServices extends Link {
   clock: Clock;
   /** The outbox, less the answers that can still be undone. */
   releasedAnswers(): Promise<ReviewLog[]>;
+  adoptLostAccounts(): Promise<void>;
+  checkClock(): Promise<void>;
   checkEntitlement(): Promise<void>;
   downloads: { refreshShelf(): Promise<void>; downloadWanted(): Promise<void> };
 }
 
-export type SyncStep = RecordKind | 'recovery' | 'changes' | 'history' | 'entitlement' | 'decks';
+export type SyncStep =
+  RecordKind | 'recovery' | 'changes' | 'history' | 'clock' | 'entitlement' | 'decks';
 
 export interface StepFailure {
   step: SyncStep;
@@ -46,8 +49,9 @@ class SyncPass {
   ) {}
 
   async run(): Promise<void> {
-    const { learner, clock, checkEntitlement, downloads } = this.services;
+    const { learner, clock, checkClock, checkEntitlement, downloads } = this.services;
     await Promise.all([
+      this.attempt('clock', checkClock),
       this.exchange(),
       this.attempt('entitlement', checkEntitlement),
       this.attempt('decks', () => downloads.refreshShelf()),
@@ -71,8 +75,11 @@ class SyncPass {
   /** In turn, since each step sends the mark that the one before was given. */
   private async exchange(): Promise<void> {
     const { services: link, setAside } = this;
+    await this.attempt('recovery', link.adoptLostAccounts);
     await this.attempt('recovery', () => recover(link));
-    await this.attempt('answers', async () => pushAnswers(link, setAside, await link.releasedAnswers()));
+    await this.attempt('answers', async () =>
+      pushAnswers(link, setAside, await link.releasedAnswers()),
+    );
     await this.attempt('settings', () => pushSettings(link, setAside));
     await this.attempt('bookmarks', () => pushBookmarks(link, setAside));
     if (this.isRecovering) return;
@@ -99,7 +106,9 @@ class SyncPass {
 }
 
 /** The function that runs one account's next pass. */
-export function syncPasses(services: SyncServices): (offersRefused: boolean) => Promise<PassResult> {
+export function syncPasses(
+  services: SyncServices,
+): (offersRefused: boolean) => Promise<PassResult> {
   const setAside = new SetAside(services.clock);
   let last: SyncPass | undefined;
   return async (offersRefused) => {
