@@ -22,6 +22,7 @@ export interface Config {
   /** The folder of package.json, which also holds the migrations and dist/. */
   packageRoot: string;
   dataDir: string;
+  migrationsDir: string;
   decksDir: string;
   webDir: string;
   /** The entry point of the thread that fits weights, as source or as a bundle. */
@@ -68,6 +69,7 @@ export function resolveConfig(options: ServerOptions): Config {
     host: DEFAULT_HOST,
     port: DEFAULT_PORT,
     dataDir: defaultDataDir(),
+    migrationsDir: path.join(packageRoot, 'server/database/migrations'),
     decksDir: path.join(packageRoot, 'dist/decks'),
     webDir: path.join(packageRoot, 'dist/web'),
     fitWorkerFile: path.join(packageRoot, 'server/tuning/fitWorker.ts'),

@@ -1,12 +1,16 @@
+import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import { replay } from '@/domain/scheduling';
 import { DAY } from '@/domain/time';
 import { openLearnerArchive } from '@/infrastructure/storage/learnerArchive';
 import { upgradeFormat } from '@/infrastructure/storage/migrations';
 
 import { aLog } from '../../../server/tests/support/fixtures';
+import release100 from '../releases/1.0.0/device.json';
+import release101 from '../releases/1.0.1/device.json';
 import { MemoryStore } from '../support/memoryStore';
 import { Phone, withStillTimers } from '../support/phoneUnderTest';
-import deviceFormat1 from './deviceFormat1.json';
+import { TestClock } from '../support/testClock';
+import { testPlatform } from '../support/testPlatform';
 
 withStillTimers();
 
@@ -40,11 +44,11 @@ it('waits for the server when the logs are damaged too', async () => {
 });
 
 it('opens whole what release 1.0.0 stored', async () => {
-  const entries = Object.entries(deviceFormat1).map(([key, text]) => [`learner/mika/${key}`, text]);
+  const entries = Object.entries(release100).map(([key, text]) => [`learner/mika/${key}`, text]);
   const archive = openLearnerArchive(new MemoryStore(new Map(entries)), 'mika');
   const data = await archive.load();
-  expect(data.profile).toMatchObject(JSON.parse(deviceFormat1.profile));
-  expect(data.shelf).toEqual(JSON.parse(deviceFormat1.shelf));
+  expect(data.profile).toMatchObject(JSON.parse(release100.profile));
+  expect(data.shelf).toEqual(JSON.parse(release100.shelf));
   expect([...data.cards.values()]).toEqual([
     replay(await archive.historyOf('n5-word-1')),
     replay(await archive.historyOf('n5-word-2')),
@@ -52,6 +56,88 @@ it('opens whole what release 1.0.0 stored', async () => {
   expect(data.unsynced).toMatchObject([{ itemId: 'n5-word-3', rating: 1 }]);
   expect(data.days.get('2027-03-01').reviews).toBe(2);
   expect(data.bookmarks.get('n5-word-1').deleted).toBe(false);
+});
+
+it('opens whole what release 1.0.1 stored, offline, with defaults for newer settings', async () => {
+  const clock = new TestClock(Date.UTC(2027, 2, 3, 12));
+  const phone = new Phone(
+    testPlatform({ clock, store: new MemoryStore(new Map(Object.entries(release101))) }),
+    clock,
+  );
+  phone.backend.offline = true;
+  await phone.restart();
+  await phone.restart();
+  const stored = (key) => JSON.parse(release101[`learner/${phone.account.user.id}/${key}`]);
+  const { profile, days, bookmarks, shelf, unsynced } = phone.data;
+  const { settings, tuning, entitlement } = stored('profile');
+  expect(profile).toMatchObject({ tuning, entitlement, settingsUnsent: true });
+  expect(profile.settings).toEqual({ ...DEFAULT_SETTINGS, ...settings });
+  expect([[...days.values()], shelf]).toEqual([stored('days'), stored('shelf')]);
+  expect([...bookmarks.values()]).toMatchObject(stored('bookmarks'));
+  expect(unsynced.map(({ itemId }) => itemId)).toEqual(['n5-word-2', 'n5-word-6']);
+  expect([...phone.cards.values()].map(({ reps }) => reps)).toEqual([2, 3, 1]);
+  expect(await phone.start()).toContain('n5-word-3');
+});
+
+/** Each copy of `value` that has one part, at any depth, replaced by `wrong`. */
+function* misshapen(value: unknown, wrong: unknown): Generator<unknown> {
+  yield wrong;
+  if (!value || typeof value !== 'object') return;
+  for (const [key, part] of Object.entries(value).slice(0, Array.isArray(value) ? 9 : undefined)) {
+    for (const copy of misshapen(part, wrong)) {
+      yield Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [key]: copy });
+    }
+    if (Array.isArray(value) && typeof part === 'object') break;
+  }
+}
+
+it.each([null, 'x', {}, [null]].map((wrong) => [wrong]))(
+  'opens with %j anywhere in its data, and is whole after a sync',
+  async (wrong) => {
+    const phone = await Phone.signedIn();
+    await phone.account.bookmarks.set('n5-word-1', true);
+    await phone.study(1);
+    const sound = new Map(phone.platform.store.values);
+    const whole = ({ cards, home, data: { days, profile } }: Phone) => [
+      cards,
+      days,
+      home.fresh,
+      profile.settings,
+      profile.tuning,
+    ];
+    const expected = whole(phone);
+
+    let tried = 0;
+    for (const [key, text] of sound) {
+      if (!/\/(profile|days|bookmarks|shelf|cards|history)/.test(key) || text === '[]') continue;
+      for (const value of misshapen(JSON.parse(text), wrong)) {
+        // Text in the place of an id or a path is not the wrong shape.
+        if (
+          wrong === 'x' &&
+          /"(x",\d|\w+(Id|Path)":"x"|id":"x")|\["x"|,"x"/.test(JSON.stringify(value))
+        )
+          continue;
+        phone.platform.store.values.clear();
+        for (const entry of sound) phone.platform.store.values.set(...entry);
+        phone.platform.store.values.set(key, JSON.stringify(value));
+        await phone.restart();
+        expect([key, value, whole(phone), phone.account.sync.status.getState().failed]).toEqual([
+          key,
+          value,
+          expected,
+          [],
+        ]);
+        tried++;
+      }
+    }
+    expect(tried).toBeGreaterThan(50);
+  },
+);
+
+it('keeps an unsent bookmark beside a damaged one', async () => {
+  const unsent = { itemId: 'n5-word-1', createdAt: 1, updatedAt: 1, deleted: false, unsent: true };
+  const { phone } = await studiedThenDamaged(/\/bookmarks$/, () => JSON.stringify([null, unsent]));
+  expect([...phone.data.bookmarks.values()]).toEqual([unsent]);
 });
 
 it('fetches the settings again when the profile is half written', async () => {

@@ -28,6 +28,22 @@ describe('two devices', () => {
     expect(other.data.profile.settings.romajiDefault).toBe(true);
   });
 
+  it("keep each other's changes of different settings", async () => {
+    const other = await Phone.signedIn(phone);
+    await phone.account.settings.change(() => ({ activeLevels: ['N5', 'N4'], dailyNewLimit: 12 }));
+    await settle();
+    phone.clock.advance(MINUTE);
+    await other.account.settings.change(() => ({ romajiDefault: true }));
+    for (const device of [other, phone]) {
+      await device.sync();
+      expect(device.data.profile.settings).toMatchObject({
+        activeLevels: ['N5', 'N4'],
+        dailyNewLimit: 12,
+        romajiDefault: true,
+      });
+    }
+  });
+
   it('share the answers of a round that was killed', async () => {
     await phone.start();
     await phone.swipe();

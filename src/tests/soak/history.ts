@@ -129,9 +129,9 @@ export async function playHistory(seed: number): Promise<number> {
     () => backups.push(backend.backUp()),
     // Also to a later backup than the last one restored.
     async () => {
- await pick(backups)();
- await subscribe(backend);
-},
+      await pick(backups)();
+      await subscribe(backend);
+    },
   ];
 
   // The first is from before the account was made.
