@@ -41,6 +41,7 @@ describe.each(DATABASES)('upgrading what 1.0.1 stored on %s', (kind) => {
     const atNight = logs
       .filter(({ sinceMidnight, log }) => sinceMidnight < 4 * HOUR && log.rating > 1)
       .map(({ log }) => replay([log]));
+    await server.allowItems(logs.map(({ log }) => log.itemId));
     const learner = await signIn(server);
     await upload(
       learner,

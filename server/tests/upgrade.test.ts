@@ -58,7 +58,8 @@ describe.each(DATABASES)('what release 1.0.1 stored in %s', (kind) => {
     server.now = FROZEN_AT;
     server.storage = await createStorage(kind);
     await storeAsReleased(server.storage);
-    await server.start();
+    // The upgrade queues a new fit, which would replace the stored weights.
+    await server.start({ fitWorkerFile: 'none' });
   });
   afterAll(async () => {
     await server.stop();

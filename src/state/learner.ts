@@ -56,7 +56,7 @@ export class Learner {
 
   syncedHistorySample(share: number): Promise<ReviewLog[][]> {
     return this.withHistory(() => this.archive.historySample(share));
-}
+  }
 
   /** Hands over the whole history, a part at a time. */
   async readHistory(take: (logs: ReviewLog[]) => Promise<void>): Promise<void> {

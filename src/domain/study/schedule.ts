@@ -35,5 +35,12 @@ export const scheduleOf = memoize((data: LearnerData): Schedule => {
     tallyAnswers(days, stored, answers);
     return stepThrough(stored, answers, data.profile.tuning.weights);
   });
-  return { cards: withValues(data.cards, stepped, itemIdOf), days };
+  return {
+    cards: withValues(
+      data.cards,
+      stepped.filter(({ reps }) => reps),
+      itemIdOf,
+    ),
+    days,
+  };
 });

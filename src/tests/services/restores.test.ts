@@ -53,7 +53,7 @@ describe('after a restore', () => {
     const check = jest
       .spyOn(api, 'findMissingLogs')
       .mockRejectedValue(new BackendError('unreachable'));
-    phone.clock.advance(DAY);
+    phone.clock.advance(10 * DAY);
     const before = phone.cards;
     const [itemId] = await phone.start();
     await phone.swipe();

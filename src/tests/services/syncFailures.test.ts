@@ -54,11 +54,12 @@ it.each([
 it('keeps refused settings, says why, and offers them again after an hour or when asked', async () => {
   const put = failing('putSettings', new BackendError('refused', 'Not today.'));
   await phone.account.settings.change(() => ({ romajiDefault: true }));
-  await other.account.settings.change(() => ({ dailyNewLimit: 3 }));
-  await other.sync();
   await phone.sync();
   await phone.sync();
   expect(put).toHaveBeenCalledTimes(1);
+  await other.account.settings.change(() => ({ dailyNewLimit: 3 }));
+  await other.sync();
+  await phone.sync();
   expect(phone.data.profile.settings).toMatchObject({ romajiDefault: true, dailyNewLimit: 3 });
   expect(status()).toMatchObject({
     failures: 0,
