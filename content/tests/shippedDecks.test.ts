@@ -4,6 +4,7 @@ import { type Item, type VocabItem, writtenForm } from '@/domain/content/items';
 import { itemsOf } from '@/domain/content/readDeck';
 import { type ExplainedWord, wordByWord } from '@/domain/content/wordByWord';
 import { inflect } from '@/domain/japanese/conjugation';
+import { headwordUnits } from '@/domain/japanese/headword';
 import { isInflecting } from '@/domain/japanese/paradigms';
 import { sentenceRomaji, wordRomaji } from '@/domain/japanese/romaji';
 import {
@@ -14,6 +15,7 @@ import {
   plainSentence,
   textOf,
 } from '@/domain/japanese/ruby';
+import { createSearch } from '@/domain/japanese/search';
 import { spokenReading, spokenWord } from '@/domain/japanese/speech';
 
 import { checkDecks } from '../tool/check';
@@ -103,6 +105,43 @@ it('puts no furigana over the kana of any headword', () => {
   const readsKanjiOnly = (item: Item) =>
     itemRuby(item).every(({ text, reading }) => !reading || !/[ぁ-ゔァ-ヴー〜]/.test(text));
   expect(breaking(items, readsKanjiOnly)).toEqual([]);
+});
+
+it('can break every headword into lines that spell it and its reading', () => {
+  const isWhole = (item: Item) => {
+    const parts = headwordUnits(item).flat();
+    return textOf(parts) === writtenForm(item) && kanaOf(parts) === kanaOf(itemRuby(item));
+  };
+  expect(breaking(items, isWhole)).toEqual([]);
+});
+
+describe('search', () => {
+  const words = items.filter((item) => item.kind === 'vocab').filter(({ level }) => level === 'N5');
+  const search = createSearch(words);
+  const missed = (queriesOf: (word: VocabItem) => string[]) =>
+    words.flatMap((word) =>
+      [...new Set(queriesOf(word))].filter((query) => !search(query).slice(0, 10).includes(word)),
+    );
+
+  it('finds every N5 word by each form that it shows, in kanji, kana and romaji', () => {
+    const forms = (word: VocabItem) =>
+      inflect(word).flatMap(({ written, reading }) => [
+        written,
+        reading,
+        wordRomaji(reading, written),
+      ]);
+    expect(words.flatMap(forms).length).toBeGreaterThan(5000);
+    expect(missed(forms)).toEqual([]);
+  });
+
+  it('finds every N5 word by each spelling, count and sense', () => {
+    const names = (word: VocabItem) => [
+      ...(word.spellings ?? []),
+      ...(word.counts?.flat() ?? []),
+      ...[word, ...(word.senses ?? [])].flatMap(({ meaning }) => meaning.split(/; (?![^(]*\))/)),
+    ];
+    expect(missed(names)).toEqual([]);
+  });
 });
 
 it('gives a voice no spelling that two cards read differently', () => {

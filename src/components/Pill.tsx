@@ -4,10 +4,16 @@ import type { Accent } from '@/theme/palettes';
 import { Copy } from './Copy';
 import { View } from './primitives';
 
-export function Pill({ label, accent = 'primary' }: { label: string; accent?: Accent }) {
+interface Props {
+  label: string;
+  accent?: Accent;
+  small?: boolean;
+}
+
+export function Pill({ label, accent = 'primary', small }: Props) {
   return (
-    <View className={`shrink rounded-full px-3 py-1 ${TINT_CLASS[accent]}`}>
-      <Copy variant="label" tone={accent}>
+    <View className={`shrink rounded-full py-1 ${small ? 'px-2' : 'px-3'} ${TINT_CLASS[accent]}`}>
+      <Copy variant={small ? 'caption' : 'label'} tone={accent} className="font-semibold">
         {label}
       </Copy>
     </View>

@@ -16,44 +16,59 @@ interface Props {
   hidesReadings?: boolean;
 }
 
+/** The size of the furigana over a headword. */
+export const readingSize = (size: number): number =>
+  Math.max(Math.min(14, Math.round(size / 2)), Math.round(size * 0.3));
+
+const sized = (fontSize: number | undefined) =>
+  fontSize
+    ? { style: { fontSize, lineHeight: Math.round(fontSize * 1.25) }, allowFontScaling: false }
+    : null;
+
 /** Japanese text with each reading over its own kanji. */
 export function Ruby({ words, size, hidesReadings }: Props) {
-  const sized = (fontSize: number | undefined) =>
-    fontSize
-      ? { style: { fontSize, lineHeight: Math.round(fontSize * 1.25) }, allowFontScaling: false }
-      : null;
   const centred = size ? 'justify-center' : '';
+  const drawPart = ({ text, reading, marked }: RubyPart, key: number) => {
+    const base = (
+      <Copy
+        key={key}
+        japanese
+        variant={marked ? 'section' : 'large'}
+        tone={marked ? 'primary' : 'text'}
+        className={size ? 'text-center font-medium' : ''}
+        {...sized(size)}
+      >
+        {text}
+      </Copy>
+    );
+    if (!reading) return base;
+    return (
+      <View key={key} className="max-w-full items-center">
+        <Copy
+          japanese
+          aria-hidden
+          variant="caption"
+          tone={marked ? 'primary' : 'muted'}
+          className={hidesReadings ? 'opacity-0' : ''}
+          {...sized(size && readingSize(size))}
+        >
+          {reading}
+        </Copy>
+        {base}
+      </View>
+    );
+  };
   return (
     <View className={`flex-row flex-wrap items-end gap-y-1 ${centred}`}>
-      {words.map((parts, wordIndex) => (
-        <View key={wordIndex} className={`max-w-full flex-row flex-wrap items-end ${centred}`}>
-          {parts.map(({ text, reading, marked }, partIndex) => (
-            <View key={partIndex} className="max-w-full items-center">
-              {reading && (
-                <Copy
-                  japanese
-                  aria-hidden
-                  variant="caption"
-                  tone={marked ? 'primary' : 'muted'}
-                  className={hidesReadings ? 'opacity-0' : ''}
-                  {...sized(size && Math.max(14, Math.round(size * 0.3)))}
-                >
-                  {reading}
-                </Copy>
-              )}
-              <Copy
-                japanese
-                variant={marked ? 'section' : 'large'}
-                tone={marked ? 'primary' : 'text'}
-                className={size ? 'text-center font-medium' : ''}
-                {...sized(size)}
-              >
-                {text}
-              </Copy>
-            </View>
-          ))}
-        </View>
-      ))}
+      {words.map((parts, index) =>
+        parts.length === 1 ? (
+          drawPart(parts[0]!, index)
+        ) : (
+          <View key={index} className={`max-w-full flex-row flex-wrap items-end ${centred}`}>
+            {parts.map(drawPart)}
+          </View>
+        ),
+      )}
     </View>
   );
 }

@@ -2,9 +2,9 @@ import { account, paywall, renewal, welcome } from './en/account';
 import { browse, downloads } from './en/browse';
 import { check, flipping } from './en/check';
 import { common } from './en/common';
-import { item, memory } from './en/item';
+import { item, memory, structureTerms } from './en/item';
 import { kana } from './en/kana';
-import { partsOfSpeech } from './en/partsOfSpeech';
+import { partsOfSpeech, registers, wordLabels } from './en/partsOfSpeech';
 import { catchUp, plan } from './en/plan';
 import { progress } from './en/progress';
 import { settings } from './en/settings';
@@ -28,11 +28,14 @@ export const strings = {
   paywall,
   plan,
   progress,
+  registers,
   renewal,
   round,
   settings,
+  structureTerms,
   summary,
   sync,
   welcome,
   when,
+  wordLabels,
 };

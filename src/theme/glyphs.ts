@@ -6,6 +6,8 @@ export const glyphs = {
   settings: 'settings',
   back: 'arrow-left',
   onward: 'chevron-right',
+  expand: 'chevron-down',
+  collapse: 'chevron-up',
   close: 'x',
   help: 'help-circle',
   due: 'clock',

@@ -18,3 +18,8 @@ export const inKatakana = (text: string): string =>
   text.replace(/[ぁ-ゔ]+/g, (run) => toKatakana(run));
 
 export const escapeRegExp = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+const ONE_KANJI = new RegExp(`(?![々〆〇ヶヵ])[${KANJI}]`, 'gu');
+
+/** Each different kanji of the text, without the signs that only stand among them. */
+export const kanjiIn = (text: string): string[] => [...new Set(text.match(ONE_KANJI))];

@@ -12,7 +12,14 @@ export interface Matcher {
   rank: (text: string) => number;
 }
 
-const FILLER = `[ ~'${GAP}]*`;
+/** The rank of a text that is not matched after all. */
+export const NO_MATCH = Match.inside + 1;
+
+/** The same matcher for weaker evidence, which never ranks above `best`. */
+export const atBest = (best: number, matcher: Matcher | undefined): Matcher | undefined =>
+  matcher && { ...matcher, rank: (text) => Math.max(best, matcher.rank(text)) };
+
+const FILLER = `[ ~'・、${GAP}]*`;
 
 /** Matches a spelling: `exact` to the letter, `loose` with the slips that learners make. */
 function spellingMatcher(exact: readonly string[], loose: readonly string[]): Matcher {
@@ -82,18 +89,23 @@ export function romajiMatcher(query: string): Matcher | undefined {
   return spellingMatcher(exact, loose);
 }
 
-/** Matches kana with romaji, also as a Japanese keyboard takes it: si, tuduku, konnichiha. */
-export function keyboardMatcher(query: string): Matcher | undefined {
-  // One letter is found through stored romaji, so the first keystroke skips wanakana's set-up.
-  if (query.length < 2) return undefined;
+/** Romaji as a Japanese keyboard takes it (si, tuduku, konnichiha), and any half syllable left. */
+export function typedKana(query: string): { kana: string; consonants: string } | undefined {
+  // Alone, it starts な or に, and is not ん.
+  if (query === 'n') return undefined;
   const keys = query
     .normalize('NFD')
     .replace(/[\u0304\u0302]/g, '-')
     // An n that ends a word is ん, whatever follows.
-    .replace(/n (?=[aeiouy])/g, "n'")
-    .replace(/ /g, '');
-  const [, kana, consonants] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(keys)) ?? [];
-  if (!kana) return undefined;
+    .replace(/n (?=[aeiouy])|m(?=[bp])/g, "n'")
+    .replace(/tch/g, 'cch')
+    .replace(/[ /,]/g, '');
+  const [, kana, consonants = ''] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(keys)) ?? [];
+  return kana ? { kana, consonants } : undefined;
+}
+
+/** Matches kana with what `typedKana` made of romaji. */
+export function keyboardMatcher(kana: string, consonants: string): Matcher {
   const letters = [...kana];
   const loose = looseKana(letters).map((source, index) =>
     lengthenersOf(letters[index]).includes('う') ? `${source}う?` : source,
@@ -104,32 +116,4 @@ export function keyboardMatcher(query: string): Matcher | undefined {
   const { finder } = spellingMatcher([], [...loose, eitherScript(nextKana)]);
   // Half a syllable is weak evidence: the query may as well be English.
   return { finder, rank: () => Match.inside };
-}
-
-const ASIDE = '(?: ?\\([^)\\n]*\\) ?)?';
-const WORD_BREAK = `\\)?${ASIDE} \\(?`;
-
-const acrossBrackets = (word: string): string => [...word].map(escapeRegExp).join('[()]?');
-
-/**
- * Matches English from the start of a word, with or without what is in brackets: "wake up" is all
- * of "to wake (someone) up", and "train station" finds "(train) station".
- */
-export function meaningMatcher(query: string): Matcher {
-  const source = query.replace(/^to /, '').split(' ').map(acrossBrackets).join(WORD_BREAK);
-  const sense = `${ASIDE}(?:to (?:be )?|an? |the )?${source}[.!?]?${ASIDE}(?:$|[;,])`;
-  const word = new RegExp(`\\b${source}\\b`, 'i');
-  // Most texts that a short query finds fail this, and need no further test.
-  const standsAlone = new RegExp(`(?:\\b|^|\\W)${source}(?:\\b|$|\\W)`, 'i');
-  const firstSense = new RegExp(`^${sense}`, 'i');
-  const laterSense = new RegExp(`[;,] ${sense}`, 'i');
-  const rank = (meaning: string): number => {
-    if (!standsAlone.test(meaning)) return Match.wordStart;
-    if (firstSense.test(meaning)) return Match.exact;
-    if (laterSense.test(meaning)) return Match.close;
-    return word.test(meaning) ? Match.start : Match.wordStart;
-  };
-  // There is no word boundary before the sign in "-ness".
-  const boundary = /^\w/.test(source) ? '\\b' : '';
-  return { finder: new RegExp(boundary + source, 'gi'), rank };
 }

@@ -13,8 +13,38 @@ export const item = {
   listenToExample: 'Listen to the example',
   noVoice: 'Install a Japanese voice in system settings',
   plainForm: 'Plain form',
-  structure: 'Structure',
+  politeForm: 'Polite',
+  particles: 'Used as',
+  spellings: 'Also written',
   hint: 'As in',
+  more: (examples: number, kind: 'vocab' | 'grammar', comparisons: number): string =>
+    [
+      examples > 0 && count(examples, kind === 'vocab' ? 'more sense' : 'more example'),
+      comparisons > 0 && `${comparisons} to compare`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  wordByWord: 'Word by word',
+  met: 'Met',
+  /** "Polite past of the passive of 言う", from the steps in the order that they are taken. */
+  formOf: (steps: readonly string[], word: string): string =>
+    `${[...steps]
+      .reverse()
+      .map((step) => step.replace(/^(Plain|Polite|Past|Negative|Adverbial)$/, '$1 form'))
+      .map((step, index) => (index ? step.toLowerCase() : step))
+      .join(' of the ')} of ${word}`,
+  counting: 'Counting',
+  howMany: 'How many',
+  irregular: (reading: string): string => `${reading}, irregular`,
+  irregularMark: '*',
+  irregularKey: '* Irregular: not just the number and then the counter.',
+  sameKanji: 'Words with the same kanji',
+  moreWith: (words: number, kanji: string): string => `${words} more with ${kanji}`,
+  elsewhere: 'Download this level to open the item',
+  explainsTerm: 'Shows how this form is made',
+  rule: (from: string, to: string): string =>
+    !from ? (to ? `Add ${to}` : 'No change') : to ? `${from} → ${to}` : `Drop ${from}`,
+  exception: 'Exception',
   addBookmark: 'Add bookmark',
   removeBookmark: 'Remove bookmark',
   missing: 'This item is no longer in the decks',
@@ -59,9 +89,29 @@ export const item = {
     teshimau: 'Shortened てしまう',
     teoku: 'Shortened ておく',
     adverbial: 'Adverbial',
-    beforeNoun: 'Before a noun',
+    beforeNoun: 'Noun-modifying form',
     sa: 'さ-form (as a noun)',
   },
+};
+
+/** What each term of a pattern's structure is. The rules under it come from the conjugations. */
+export const structureTerms = {
+  dictionary: 'The form that a verb is listed in.',
+  plain: 'Any form without です or ます: present or past, affirmative or negative.',
+  masuStem: 'The polite form without ます.',
+  polite: 'The polite form, which ends in ます.',
+  te: 'The form that links a word to what follows.',
+  past: 'The plain past.',
+  naiStem: 'The plain negative without ない.',
+  negative: 'The plain negative.',
+  ba: 'The form for “if”.',
+  tara: 'The plain past with ら added, for “if” or “when”.',
+  volitional: 'The plain form for “let’s” or “I will”.',
+  potential: 'The form for “can”.',
+  passive: 'The form for having something done to you.',
+  causative: 'The form for making or letting someone do it.',
+  imperative: 'The blunt command.',
+  adjectiveStem: 'An adjective without its last い or な.',
 };
 
 export const memory = {

@@ -77,3 +77,28 @@ export const partsOfSpeech = {
   suffix: label('Suffix', 'Attaches to the end of another word, where the 〜 is.'),
   expression: label('Expression', 'A set phrase, best learned whole.'),
 };
+
+export const registers = {
+  casual: label('Casual', 'For friends and family. It can sound rude to a stranger or a superior.'),
+  formal: label(
+    'Formal',
+    'For business, speeches and announcements. It sounds stiff among friends.',
+  ),
+  written: label('Written', 'Found in news, essays and books, and seldom in conversation.'),
+  honorific: label(
+    'Honorific',
+    'Shows respect for the person that you speak to or about. Never use it of yourself.',
+  ),
+  humble: label(
+    'Humble',
+    'Shows respect by lowering yourself or your own side. Never use it of the person that you honor.',
+  ),
+};
+
+/** What a word of a sentence can be, beside a part of speech. */
+export const wordLabels = {
+  name: { name: 'Name' },
+  copula: { name: 'Copula' },
+  helper: { name: 'Helping word' },
+  pattern: { name: 'Grammar' },
+};

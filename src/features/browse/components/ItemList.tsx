@@ -1,5 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { RefAttributes } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Activity, type RefAttributes } from 'react';
+import { Platform } from 'react-native';
 
 import type { Item } from '@/domain/content/items';
 import { GUTTER } from '@/theme/sizes';
@@ -8,16 +10,21 @@ const PADDING = { paddingHorizontal: GUTTER, paddingBottom: GUTTER };
 const idOf = ({ id }: Item): string => id;
 
 export function ItemList(list: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>) {
+  // In a browser a covered screen has no size. A list left awake would measure every row as empty,
+  // and lose its place.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      drawDistance={80}
-      keyExtractor={idOf}
-      contentContainerStyle={PADDING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // New results start at the top, wherever the old ones have moved to.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...list}
-    />
+    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <FlashList
+        drawDistance={80}
+        keyExtractor={idOf}
+        contentContainerStyle={PADDING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // New results start at the top, wherever the old ones have moved to.
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...list}
+      />
+    </Activity>
   );
 }

@@ -11,10 +11,9 @@ const { browse } = strings;
 interface Props {
   query: string;
   onChange(query: string): void;
-  onFocus(): void;
 }
 
-export function SearchField({ query, onChange, onFocus }: Props) {
+export function SearchField({ query, onChange }: Props) {
   const { muted } = usePalette();
   return (
     <View className="flex-row items-center gap-2 rounded-xl border border-border bg-surface pl-3">
@@ -26,7 +25,6 @@ export function SearchField({ query, onChange, onFocus }: Props) {
         placeholderTextColor={muted}
         value={query}
         onChangeText={onChange}
-        onFocus={onFocus}
         maxLength={100}
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,6 +9,7 @@ import { bookmarkedIds } from '@/domain/account/bookmarks';
 import { writtenForm } from '@/domain/content/items';
 import { LEVELS } from '@/domain/content/levels';
 import { deckByItem } from '@/domain/content/shelf';
+import { hasArrived } from '@/domain/study/learnerData';
 import { useSetBookmark } from '@/features/bookmarks/hooks/useSetBookmark';
 import { ItemList } from '@/features/browse/components/ItemList';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
@@ -24,6 +25,7 @@ export function BookmarksScreen() {
   const setBookmark = useSetBookmark();
   const bookmarks = useLearner((data) => data.bookmarks);
   const decks = useLearner(({ shelf }) => deckByItem(shelf));
+  const isKnown = useLearner(hasArrived);
   const ids = useMemo(() => bookmarkedIds(bookmarks), [bookmarks]);
   const items = useItems(ids);
   const levels = LEVELS.filter((level) => ids.some((id) => decks.get(id)?.latest.level === level));
@@ -53,7 +55,13 @@ export function BookmarksScreen() {
           <MissingLevels levels={levels} reasonFor={() => browse.bookmarksElsewhere} />
         }
         ListEmptyComponent={
-          !items ? (
+          !isKnown ? (
+            <Notice
+              glyph="offline"
+              title={browse.bookmarksAwaited}
+              detail={browse.bookmarksAwaitedDetail}
+            />
+          ) : !items ? (
             <Waiting />
           ) : levels.length ? null : (
             <Notice glyph="bookmark" title={browse.noBookmarks} detail={browse.noBookmarksDetail} />

@@ -5,21 +5,21 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { Heading } from '@/components/Heading';
-import { Notice, Waiting } from '@/components/Notice';
+import { Waiting } from '@/components/Notice';
 import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import type { DeckKind } from '@/domain/content/decks';
 import { type Item, levelOf } from '@/domain/content/items';
 import type { Level } from '@/domain/content/levels';
 import { decksOfLevel, type Shelf } from '@/domain/content/shelf';
-import { createSearch } from '@/domain/japanese/search';
+import { AbsentLevels } from '@/features/browse/components/AbsentLevels';
 import { Filters, JLPT_LEVELS, type LevelFilter } from '@/features/browse/components/Filters';
 import { ItemList } from '@/features/browse/components/ItemList';
+import { NoMatches } from '@/features/browse/components/NoMatches';
 import { SearchField } from '@/features/browse/components/SearchField';
-import { MissingLevels } from '@/features/decks/components/MissingLevels';
+import { useSearch } from '@/features/browse/hooks/useSearch';
 import { useItems } from '@/features/decks/hooks/useItems';
 import { ItemRow } from '@/features/items/components/ItemRow';
-import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
 
@@ -55,21 +55,16 @@ export function BrowseScreen() {
   const shelf = useLearner((data) => data.shelf);
   const isSearching = query.trim() !== '';
   const opening = useItems(openingIds(shelf));
-  const all = useItems();
-  const items = all ?? (isSearching || kind !== 'vocab' || filter !== 'all' ? undefined : opening);
+  const isOpening = !isSearching && kind === 'vocab' && filter === 'all';
+  const found = useSearch(useItems(), query) ?? (isOpening ? opening : undefined);
 
   const levels = useMemo<readonly Level[]>(
     () => (kind === 'kana' ? KANA_LEVELS : filter === 'all' ? JLPT_LEVELS : [filter]),
     [kind, filter],
   );
-  const listed = useMemo(
-    () => (items ?? []).filter((item) => item.kind === kind && levels.includes(levelOf(item))),
-    [items, kind, levels],
-  );
-  const search = useMemo(() => createSearch(listed), [listed]);
   const shown = useMemo(
-    () => (isSearching ? search(query) : listed),
-    [isSearching, search, query, listed],
+    () => found?.filter((item) => item.kind === kind && levels.includes(levelOf(item))),
+    [found, kind, levels],
   );
 
   const list = useRef<FlashListRef<Item>>(null);
@@ -78,7 +73,11 @@ export function BrowseScreen() {
     [query, kind, filter],
   );
 
-  const downloads = shelf.length ? <MissingLevels levels={levels} /> : <AwaitingSchedule />;
+  const showAllOf = (other: DeckKind): void => {
+    setKind(other);
+    setFilter('all');
+  };
+  const downloads = <AbsentLevels levels={levels} />;
   return (
     <Screen
       inTabs
@@ -94,7 +93,7 @@ export function BrowseScreen() {
               onPress={() => router.push('/bookmarks')}
             />
           </Heading>
-          <SearchField query={query} onChange={setQuery} onFocus={search.prepare} />
+          <SearchField query={query} onChange={setQuery} />
           <Filters kind={kind} filter={filter} onKind={setKind} onFilter={setFilter} />
         </View>
       }
@@ -105,10 +104,10 @@ export function BrowseScreen() {
         renderItem={renderRow}
         ListHeaderComponent={isSearching ? null : downloads}
         ListEmptyComponent={
-          !items ? (
+          !found ? (
             <Waiting />
           ) : isSearching ? (
-            <Notice glyph="search" title={browse.noMatches} detail={browse.noMatchesDetail} />
+            <NoMatches kind={kind} filter={filter} elsewhere={found} onShow={showAllOf} />
           ) : null
         }
         ListFooterComponent={isSearching ? <View className="pt-3">{downloads}</View> : null}

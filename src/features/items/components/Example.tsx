@@ -1,14 +1,18 @@
 import { Copy } from '@/components/Copy';
+import { Disclosure } from '@/components/Disclosure';
 import { View, Pressable } from '@/components/primitives';
 import { Ruby } from '@/components/Ruby';
 import type { Example as ExampleSentence } from '@/domain/content/items';
 import { sentenceRomaji } from '@/domain/japanese/romaji';
-import { parseSentence, plainSentence } from '@/domain/japanese/ruby';
+import { parseSentence, plainSentence, type RubySegment } from '@/domain/japanese/ruby';
 import { spokenSentence } from '@/domain/japanese/speech';
 import { useSpeak } from '@/features/items/hooks/useSpeech';
 import { strings } from '@/strings';
 
 import { SpeakButton } from './SpeakButton';
+import { WordByWord } from './WordByWord';
+
+const text = strings.item;
 
 interface Props {
   example: ExampleSentence;
@@ -16,9 +20,37 @@ interface Props {
   look?: 'full' | 'compact' | 'question';
   showsFurigana?: boolean;
   showsRomaji?: boolean;
+  /** The item that it is an example of. */
+  ownerId?: string;
 }
 
-export function Example({ example, look = 'full', showsFurigana = true, showsRomaji }: Props) {
+function SmallSentence({ words }: { words: RubySegment[][] }) {
+  return (
+    <View className="flex-row flex-wrap">
+      {words.map((word, wordIndex) => (
+        <Copy key={wordIndex} japanese>
+          {word.map((part, index) =>
+            part.marked ? (
+              <Copy key={index} variant="strong" tone="primary">
+                {part.text}
+              </Copy>
+            ) : (
+              part.text
+            ),
+          )}
+        </Copy>
+      ))}
+    </View>
+  );
+}
+
+export function Example({
+  example,
+  look = 'full',
+  showsFurigana = true,
+  showsRomaji,
+  ownerId,
+}: Props) {
   const speak = useSpeak();
   const words = parseSentence(example.ruby);
   const romaji = showsRomaji && (
@@ -26,30 +58,20 @@ export function Example({ example, look = 'full', showsFurigana = true, showsRom
       {sentenceRomaji(example.ruby)}
     </Copy>
   );
+  const translation = (
+    <Copy variant={look === 'compact' ? 'secondary' : 'body'} tone="muted">
+      {example.translation}
+    </Copy>
+  );
   if (look === 'compact') {
     return (
       <View>
-        <View className="flex-row flex-wrap">
-          {words.map((word, wordIndex) => (
-            <Copy key={wordIndex} japanese>
-              {word.map((part, index) =>
-                part.marked ? (
-                  <Copy key={index} variant="strong" tone="primary">
-                    {part.text}
-                  </Copy>
-                ) : (
-                  part.text
-                ),
-              )}
-            </Copy>
-          ))}
-        </View>
-        <Copy variant="secondary" tone="muted">
-          {example.translation}
-        </Copy>
+        <SmallSentence words={words} />
+        {translation}
       </View>
     );
   }
+
   const sentence = <Ruby words={words} hidesReadings={!showsFurigana} />;
   if (look === 'question') {
     return (
@@ -59,24 +81,28 @@ export function Example({ example, look = 'full', showsFurigana = true, showsRom
       </View>
     );
   }
+
   const spoken = spokenSentence(example);
+  const listen = <SpeakButton text={spoken} label={text.listenToExample} />;
   return (
-    <View className="gap-1 border-t border-border pt-3">
+    <View className="gap-1">
       <Pressable
         role="button"
-        aria-label={strings.item.listenTo(plainSentence(example.ruby))}
+        aria-label={text.listenTo(plainSentence(example.ruby))}
         onPress={() => speak(spoken)}
         className="min-h-11 justify-center active:opacity-60"
       >
         {sentence}
       </Pressable>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 gap-1">
-          {romaji}
-          <Copy tone="muted">{example.translation}</Copy>
-        </View>
-        <SpeakButton text={spoken} label={strings.item.listenToExample} />
-      </View>
+      {romaji}
+      {translation}
+      {example.wordIndexes?.length ? (
+        <Disclosure label={text.wordByWord} beside={listen}>
+          <WordByWord example={example} ownerId={ownerId} />
+        </Disclosure>
+      ) : (
+        <View className="items-end">{listen}</View>
+      )}
     </View>
   );
 }

@@ -1,79 +1,71 @@
-import { Copy } from '@/components/Copy';
-import { View, Pressable } from '@/components/primitives';
-import { exampleInTurn, type Item, meaningOf, writtenForm } from '@/domain/content/items';
-import { itemRomaji } from '@/domain/japanese/itemRomaji';
-import { spokenWord } from '@/domain/japanese/speech';
-import { useSpeak } from '@/features/items/hooks/useSpeech';
+import { Disclosure } from '@/components/Disclosure';
+import { DrawnLater } from '@/components/DrawnLater';
+import { View } from '@/components/primitives';
+import { exampleInTurn, type Item, type TaughtItem } from '@/domain/content/items';
 import { strings } from '@/strings';
 
+import { AnswerHead } from './AnswerHead';
 import { Comparisons } from './Comparisons';
-import { Example } from './Example';
-import { Headword } from './Headword';
 import { KanaAids } from './KanaAids';
 import { Labels } from './Labels';
-import { SpeakButton } from './SpeakButton';
+import { type ReadingOptions, Senses } from './Senses';
+import { Structure } from './Structure';
+import { Usage } from './Usage';
 
-function Fact({ name, value }: { name: string; value: string }) {
-  return (
-    <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
-      <Copy variant="secondary" tone="muted">
-        {name}
-      </Copy>
-      <Copy japanese variant="strong" className="shrink text-center">
-        {value}
-      </Copy>
+interface Props<Shown = Item> extends ReadingOptions {
+  item: Shown;
+  /** Counts up as the item is answered, so that a pattern's examples take turns. */
+  exampleTurn?: number;
+  /** Every sense and example at once, as for a first meeting, and not behind a tap. */
+  whole?: boolean;
+  /** Leaves out the comparisons, for a caller that shows them in its own way. */
+  withoutComparisons?: boolean;
+}
+
+function Lesson({
+  item,
+  exampleTurn = 0,
+  whole,
+  withoutComparisons,
+  ...options
+}: Props<TaughtItem>) {
+  const first = exampleInTurn(item, exampleTurn);
+  const others = item.examples.filter((example) => example !== first);
+  const comparisons = withoutComparisons ? 0 : (item.compare?.length ?? 0);
+  const usage = <Usage item={item} whole={whole} />;
+  // A word's senses are numbered, so nothing comes between them.
+  const isUsageLast = whole && item.kind === 'vocab' && others.length > 0;
+  const depth = (others.length > 0 || comparisons > 0) && (
+    <View className="gap-2">
+      <Senses item={item} examples={others} {...options} />
+      {isUsageLast && usage}
+      {comparisons > 0 && <Comparisons item={item} />}
     </View>
+  );
+  return (
+    <>
+      <Labels item={item} />
+      {item.kind === 'grammar' && <Structure structure={item.structure} />}
+      <Senses item={item} examples={[first]} brief={!whole} {...options} />
+      {!isUsageLast && usage}
+      {depth &&
+        (whole ? (
+          <DrawnLater>{depth}</DrawnLater>
+        ) : (
+          <Disclosure label={strings.item.more(others.length, item.kind, comparisons)}>
+            {depth}
+          </Disclosure>
+        ))}
+    </>
   );
 }
 
-interface Props {
-  item: Item;
-  showsRomaji: boolean;
-  /** Of the examples. The word's own reading is part of the answer. */
-  showsFurigana?: boolean;
-  /** Counts up as the item is answered, so that a pattern's examples take turns. */
-  exampleTurn?: number;
-  /** Every example and comparison, for a first meeting. */
-  whole?: boolean;
-}
-
-/** All that a card teaches: its back in a round, and the top of its own screen. */
-export function ItemAnswer({ item, exampleTurn = 0, whole, ...aids }: Props) {
-  const speak = useSpeak();
-  const spoken = spokenWord(item);
+/** What a card teaches: its back in a round, and the top of its own screen. */
+export function ItemAnswer({ item, ...options }: Props) {
   return (
-    <View className="gap-2">
-      <Pressable
-        role="button"
-        aria-label={strings.item.listenTo(writtenForm(item))}
-        onPress={() => speak(spoken)}
-        className="self-center active:opacity-60"
-      >
-        <Headword item={item} largest={44} />
-      </Pressable>
-      {aids.showsRomaji && item.kind !== 'kana' && (
-        <Copy tone="muted" className="text-center italic">
-          {itemRomaji(item)}
-        </Copy>
-      )}
-      <View className="flex-row items-center justify-center gap-3">
-        <Copy variant={item.kind === 'kana' ? 'page' : 'section'} className="shrink text-center">
-          {meaningOf(item)}
-        </Copy>
-        <SpeakButton text={spoken} />
-      </View>
-      {item.kind === 'kana' && <KanaAids item={item} />}
-      {item.kind === 'vocab' && <Labels labels={item.partOfSpeech} />}
-      {item.kind === 'vocab' && item.plainForm && (
-        <Fact name={strings.item.plainForm} value={item.plainForm} />
-      )}
-      {item.kind === 'grammar' && <Fact name={strings.item.structure} value={item.structure} />}
-      {item.kind !== 'kana' && item.hint && <Fact name={strings.item.hint} value={item.hint} />}
-      {item.kind !== 'kana' &&
-        (whole ? item.examples : [exampleInTurn(item, exampleTurn)]).map((example) => (
-          <Example key={example.ruby} example={example} {...aids} />
-        ))}
-      {whole && <Comparisons item={item} />}
+    <View key={item.id} className="gap-2">
+      <AnswerHead item={item} showsRomaji={options.showsRomaji} />
+      {item.kind === 'kana' ? <KanaAids item={item} /> : <Lesson item={item} {...options} />}
     </View>
   );
 }

@@ -5,20 +5,36 @@ import { View, Pressable } from '@/components/primitives';
 import { type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
 import { openItem } from '@/hooks/navigation';
 
-export function WordWithReading({ item }: { item: Item }) {
-  const reading = kanaBeside(item);
+interface SpellingProps {
+  written: string;
+  reading: string;
+  /** A level or a label, in small print. */
+  aside?: string;
+}
+
+/** A word, and beside it any reading. */
+export function Spelling({ written, reading, aside }: SpellingProps) {
   return (
     <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
       <Copy japanese variant="large">
-        {writtenForm(item)}
+        {written}
       </Copy>
       {reading !== '' && (
         <Copy japanese variant="secondary" tone="muted">
           {reading}
         </Copy>
       )}
+      {aside && (
+        <Copy variant="caption" tone="muted">
+          {aside}
+        </Copy>
+      )}
     </View>
   );
+}
+
+export function WordWithReading({ item }: { item: Item }) {
+  return <Spelling written={writtenForm(item)} reading={kanaBeside(item)} />;
 }
 
 /** Opens the item. `children` are shown at the end of the row. */

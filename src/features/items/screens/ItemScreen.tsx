@@ -5,15 +5,18 @@ import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { BookmarkToggle } from '@/features/bookmarks/components/BookmarkToggle';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { useItems } from '@/features/decks/hooks/useItems';
 import { useLevelOfItem } from '@/features/decks/hooks/useLevelOfItem';
 import { captionOf } from '@/features/items/caption';
-import { Forms } from '@/features/items/components/Forms';
+import { ComparisonRows } from '@/features/items/components/Comparisons';
+import { Counts } from '@/features/items/components/Counts';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
 import { MemoryPanel } from '@/features/items/components/MemoryPanel';
 import { Partner } from '@/features/items/components/Partner';
+import { Reference } from '@/features/items/components/Reference';
 import { goBack } from '@/hooks/navigation';
 import { strings } from '@/strings';
 
@@ -35,18 +38,28 @@ export function ItemScreen() {
       {found &&
         !item &&
         (level ? (
-          <MissingLevels levels={[level]} />
+          <MissingLevels levels={[level]} reasonFor={() => strings.item.elsewhere} />
         ) : (
           <Notice glyph="search" title={strings.item.missing} detail={strings.item.missingDetail} />
         ))}
       {item && (
         <>
           <Panel>
-            <ItemAnswer item={item} showsRomaji />
+            <ItemAnswer item={item} showsRomaji whole withoutComparisons />
           </Panel>
-          {item.kind === 'vocab' && item.pairId && <Partner verb={item} pairId={item.pairId} />}
+          <DrawnLater>
+            {item.kind === 'vocab' && <Counts item={item} />}
+            {item.kind !== 'kana' && item.compare && (
+              <Section title={strings.item.compare[item.kind]}>
+                <Panel>
+                  <ComparisonRows comparisons={item.compare} />
+                </Panel>
+              </Section>
+            )}
+            {item.kind === 'vocab' && item.pairId && <Partner verb={item} pairId={item.pairId} />}
+          </DrawnLater>
           <MemoryPanel itemId={item.id} />
-          <DrawnLater>{item.kind === 'vocab' && <Forms item={item} />}</DrawnLater>
+          {item.kind === 'vocab' && <Reference word={item} />}
         </>
       )}
     </Screen>
