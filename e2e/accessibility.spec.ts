@@ -35,12 +35,18 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await visit(app, '/', 'Start');
     await visit(app, '/round', '1 / 10');
     await app.answerByKey('ArrowRight');
-    await app.button('Flip').click();
+    await app.button('Learn it').click();
     await audit(app, 'The back, and the last answer');
+    await app.page.keyboard.press('Space');
     await app.group('Last answer').getByRole('button').first().click();
     await audit(app, 'The last answer, opened');
     await app.button('Close').click();
-    await app.answerByKey('ArrowRight', 9);
+    await app.answerByKey('ArrowRight');
+    await app.page.keyboard.press('ArrowLeft');
+    await expect(app.button('Continue')).toBeVisible();
+    await audit(app, 'A held miss');
+    await app.button('Continue').click();
+    await app.answerByKey('ArrowRight', 7);
     await audit(app, 'Summary');
     await visit(app, '/browse', FIRST_WORD.meaning);
     await visit(app, `/item/${FIRST_WORD.id}`, 'Past answers');
@@ -65,7 +71,7 @@ test('a round works at 320 wide with 200% text and reduced motion', async ({
   });
   await app.page.addStyleTag({ content: 'html { font-size: 200% !important }' });
   await app.startRound();
-  for (const name of ['Not yet', 'Flip', 'Known'])
+  for (const name of ['Learn it', 'I know it'])
     await expect(app.button(name)).toBeInViewport({ ratio: 0.99 });
   await swipeRight(app);
   await app.button('Undo').click();

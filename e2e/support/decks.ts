@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import type { VocabRecord } from '@/domain/content/decks';
+import type { GrammarRecord, KanaRecord, VocabRecord } from '@/domain/content/decks';
 
-export const N5_WORDS: VocabRecord[] = JSON.parse(
-  readFileSync('dist/decks/n5-vocab.json', 'utf8'),
-).items;
+const itemsOf = (deckId: string) =>
+  JSON.parse(readFileSync(`dist/decks/${deckId}.json`, 'utf8')).items;
+
+export const N5_WORDS: VocabRecord[] = itemsOf('n5-vocab');
+export const N5_PATTERNS: GrammarRecord[] = itemsOf('n5-grammar');
+export const KANA: KanaRecord[] = itemsOf('kana');
 
 export function n5Word(written: string): VocabRecord {
   const word = N5_WORDS.find(({ kanji, kana }) => (kanji ?? kana) === written);

@@ -75,12 +75,16 @@ export class Device {
     await this.page.waitForTimeout(DOUBLE_TAP_MS);
   }
 
-  /** Answers the card in hand, and waits until the round has moved on. */
+  /** Answers the card in hand, goes on past a held miss, and waits until the round has moved on. */
   async answer(give: () => Promise<void>): Promise<void> {
     const counter = this.page.getByRole('heading', { name: /^\d+ \/ \d+$/ });
     const position = (await counter.textContent())!;
     await this.pause();
     await give();
+    const isHeld = () => this.button('Continue').isVisible();
+    const hasMoved = () => this.heading(position).isHidden();
+    await expect.poll(async () => (await hasMoved()) || isHeld(), { intervals: [20] }).toBe(true);
+    if (await isHeld()) await this.page.keyboard.press('ArrowRight');
     await expect(this.heading(position)).toHaveCount(0);
   }
 

@@ -2,10 +2,11 @@ import { shadows } from '@/theme/sizes';
 
 import { View, type ViewProps } from './primitives';
 
-export function Panel({ className = '', ...box }: ViewProps) {
+/** A `flush` one leaves its padding to what it holds. */
+export function Panel({ className = '', flush, ...box }: ViewProps & { flush?: boolean }) {
   return (
     <View
-      className={`gap-3 rounded-2xl border border-border bg-surface p-4 ${className}`}
+      className={`gap-3 rounded-2xl border border-border bg-surface ${flush ? '' : 'p-4'} ${className}`}
       style={shadows.panel}
       {...box}
     />

@@ -12,6 +12,8 @@ interface Props {
   words: readonly (readonly RubyPart[])[];
   /** In px, for a headword. Without it the text is the size of a sentence. */
   size?: number;
+  /** A sentence at the size of body text. */
+  small?: boolean;
   /** A hidden reading keeps its room, so that showing it moves nothing. */
   hidesReadings?: boolean;
 }
@@ -26,14 +28,15 @@ const sized = (fontSize: number | undefined) =>
     : null;
 
 /** Japanese text with each reading over its own kanji. */
-export function Ruby({ words, size, hidesReadings }: Props) {
+export function Ruby({ words, size, small, hidesReadings }: Props) {
   const centred = size ? 'justify-center' : '';
+  const [plain, bold] = small ? (['body', 'strong'] as const) : (['large', 'section'] as const);
   const drawPart = ({ text, reading, marked }: RubyPart, key: number) => {
     const base = (
       <Copy
         key={key}
         japanese
-        variant={marked ? 'section' : 'large'}
+        variant={marked ? bold : plain}
         tone={marked ? 'primary' : 'text'}
         className={size ? 'text-center font-medium' : ''}
         {...sized(size)}
@@ -59,7 +62,7 @@ export function Ruby({ words, size, hidesReadings }: Props) {
     );
   };
   return (
-    <View className={`flex-row flex-wrap items-end gap-y-1 ${centred}`}>
+    <View className={`flex-row flex-wrap items-end ${small ? '' : 'gap-y-1'} ${centred}`}>
       {words.map((parts, index) =>
         parts.length === 1 ? (
           drawPart(parts[0]!, index)

@@ -7,8 +7,9 @@ import { kana } from './en/kana';
 import { partsOfSpeech, registers, wordLabels } from './en/partsOfSpeech';
 import { catchUp, plan } from './en/plan';
 import { progress } from './en/progress';
+import { round, secondTry, summary, tricky } from './en/round';
 import { settings } from './en/settings';
-import { home, round, summary } from './en/study';
+import { home } from './en/study';
 import { sync } from './en/sync';
 import { when } from './en/when';
 
@@ -31,10 +32,12 @@ export const strings = {
   registers,
   renewal,
   round,
+  secondTry,
   settings,
   structureTerms,
   summary,
   sync,
+  tricky,
   welcome,
   when,
   wordLabels,

@@ -1,13 +1,8 @@
 import type { Level } from '@/domain/content/levels';
-import {
-  AGAIN,
-  type CardState,
-  MAX_RESPONSE_MS,
-  type Rating,
-  RATINGS,
-  type ReviewLog,
-} from '@/domain/scheduling/records';
+import { type CardState, MAX_RESPONSE_MS, type ReviewLog } from '@/domain/scheduling/records';
+import { isTricky } from '@/domain/study/tricky';
 
+import { isMiss } from './result';
 import { turnInHand } from './turns';
 
 /** Why the answer timer stands still. */
@@ -24,12 +19,19 @@ export interface RoundAnswer {
   card: CardState;
 }
 
-export interface Round {
-  /** Tells it from the next round, which may hold the same cards. */
-  serial: number;
+export interface Deal {
   itemIds: readonly string[];
+  /** As they stood when dealt. A second try keeps all those of its round. */
+  cards: ReadonlyMap<string, CardState>;
   /** The level, when the round is a check of what is already known. */
   checkOf?: Level;
+  /** Practice after a round. Its answers are never stored. */
+  isSecondTry?: boolean;
+}
+
+export interface Round extends Deal {
+  /** Tells it from the next round, which may hold the same cards. */
+  serial: number;
   /** In the order given. `turnsOf` derives the rest from them. */
   answers: readonly RoundAnswer[];
   /** How many answers are released for upload, and so can no longer be changed. */
@@ -37,26 +39,28 @@ export interface Round {
   /** By turn. Kept through an undo, so that a flip cannot be taken back. */
   attempts: Readonly<Record<string, Attempt>>;
   showsBack: boolean;
+  /** The card just missed stays until the learner goes on. The next one and its timer wait. */
+  holdsMiss: boolean;
   pauses: readonly Pause[];
   /** When the attempt in hand was last brought up to date, on the monotonic clock. */
   countedUntil: number;
 }
 
 export type RoundEvent =
-  | { type: 'flipped' | 'undone' | 'released' }
+  | { type: 'flipped' | 'wentOn' | 'undone' | 'released' }
   | { type: 'answered' | 'corrected'; answer: RoundAnswer }
   | { type: 'paused' | 'resumed'; pause: Pause };
 
 /** The timer waits for the screen to show the first card. */
-export function beginRound(serial: number, itemIds: readonly string[], checkOf?: Level): Round {
+export function beginRound(serial: number, deal: Deal): Round {
   return {
+    ...deal,
     serial,
-    itemIds,
-    checkOf,
     answers: [],
     released: 0,
     attempts: {},
     showsBack: false,
+    holdsMiss: false,
     pauses: ['offScreen'],
     countedUntil: 0,
   };
@@ -71,9 +75,11 @@ export const openAnswer = ({ answers, released }: Round): RoundAnswer | undefine
 export function attemptAt(round: Round, at: number): Attempt {
   const turn = turnInHand(round);
   const { flipped = false, responseMs = 0 } = (turn && round.attempts[turn.id]) ?? {};
-  const running = round.pauses.length ? 0 : at - round.countedUntil;
+  const running = round.pauses.length || round.holdsMiss ? 0 : at - round.countedUntil;
   return { flipped, responseMs: Math.min(Math.round(responseMs + running), MAX_RESPONSE_MS) };
 }
+
+const holding = (holdsMiss: boolean) => ({ holdsMiss, showsBack: holdsMiss });
 
 /** `at` is on the monotonic clock. */
 export function roundAfter(before: Round, event: RoundEvent, at: number): Round {
@@ -89,19 +95,30 @@ export function roundAfter(before: Round, event: RoundEvent, at: number): Round 
 
   switch (event.type) {
     case 'flipped':
-      return { ...withAttempt({ ...attempt, flipped: true }), showsBack: !round.showsBack };
-    case 'answered':
-      return {
-        ...withAttempt(event.answer.log),
-        answers: [...round.answers, event.answer],
-        showsBack: false,
-      };
-    case 'undone':
-      return openAnswer(round)
-        ? { ...round, answers: earlier, showsBack: round.answers.at(-1)?.log.flipped === true }
+      return round.holdsMiss
+        ? round
+        : { ...withAttempt({ ...attempt, flipped: true }), showsBack: !round.showsBack };
+    case 'answered': {
+      const { answer } = event;
+      // A check passes over what is not known, which is taught in its turn.
+      const isUnread = isMiss(answer) && !answer.log.flipped && !round.checkOf;
+      const answers = [...round.answers, answer];
+      return { ...withAttempt(answer.log), answers, ...holding(isUnread) };
+    }
+    case 'wentOn':
+      return { ...round, ...holding(false) };
+    case 'undone': {
+      const undone = openAnswer(round);
+      return undone
+        ? { ...round, answers: earlier, showsBack: undone.log.flipped, holdsMiss: false }
         : round;
-    case 'corrected':
-      return openAnswer(round) ? { ...round, answers: [...earlier, event.answer] } : round;
+    }
+    case 'corrected': {
+      const { answer } = event;
+      // The strip has been read by now, so only a tricky card is brought back to be taught.
+      const teaches = isTricky(answer.card) && holding(true);
+      return openAnswer(round) ? { ...round, answers: [...earlier, answer], ...teaches } : round;
+    }
     case 'released':
       return { ...round, released: round.answers.length };
     case 'paused':
@@ -109,24 +126,4 @@ export function roundAfter(before: Round, event: RoundEvent, at: number): Round 
     case 'resumed':
       return { ...round, pauses: round.pauses.filter((pause) => pause !== event.pause) };
   }
-}
-
-export interface RoundResult {
-  /** The share of answers that are not Again. */
-  accuracy: number;
-  counts: { rating: Rating; count: number }[];
-  missedFirst: RoundAnswer[];
-}
-
-export function resultOf(answers: readonly RoundAnswer[]): RoundResult {
-  const missed = answers.filter(({ log }) => log.rating === AGAIN);
-  const known = answers.filter(({ log }) => log.rating !== AGAIN);
-  return {
-    accuracy: answers.length && known.length / answers.length,
-    counts: RATINGS.map((rating) => ({
-      rating,
-      count: answers.filter(({ log }) => log.rating === rating).length,
-    })),
-    missedFirst: [...missed, ...known],
-  };
 }

@@ -15,7 +15,7 @@ export function commitDistance(cardWidth: number): number {
   return cardWidth * COMMIT_SHARE;
 }
 
-/** 1 for known, -1 for not yet, 0 to spring back. Runs on the UI thread. */
+/** 1 for known, -1 for missed, 0 to spring back. Runs on the UI thread. */
 export function swipeDirection({ x, y, speedX }: Drag, cardWidth: number): number {
   'worklet';
   const direction = Math.sign(x);

@@ -8,6 +8,7 @@ import {
   intervalDays,
   MAX_INTERVAL_DAYS,
   stepCard,
+  stepThrough,
   unseenCard,
 } from './replay';
 
@@ -46,4 +47,19 @@ export function recallOverTime(
       return { time, recall: retrievability(after, time) };
     });
   });
+}
+
+/**
+ * The first answer, and each that tested the memory, at the chance of recall that it met. A retry
+ * soon after a miss tests nothing.
+ */
+export function testsOverTime<Log extends Answer>(
+  answers: readonly Log[],
+  weights: Weights | null,
+): { answer: Log; recall: number }[] {
+  const tests = answers.slice(0, 1).map((answer) => ({ answer, recall: 1 }));
+  stepThrough(unseenCard(''), answers, weights, (recall, index) =>
+    tests.push({ answer: answers[index]!, recall }),
+  );
+  return tests;
 }

@@ -33,7 +33,6 @@ export interface Profile extends TimedSettings {
   hasHistory: boolean;
   lastSyncAt: number | null;
   clockCheck: ClockCheck | null;
-  hasSeenGuide: boolean;
   showsFurigana: boolean;
   /** Shown once, or until they are answered. */
   seenHints: readonly Hint[];
@@ -58,7 +57,6 @@ export const NEW_PROFILE: Profile = {
   hasHistory: false,
   lastSyncAt: null,
   clockCheck: null,
-  hasSeenGuide: false,
   showsFurigana: true,
   seenHints: [],
   seenFitAt: null,

@@ -78,6 +78,12 @@ export function forecastAt({ cards, shelf }: ShelvedCards, now: number): Forecas
   return days;
 }
 
+/** Some card has been answered again since it was new. */
+export function hasReviewed(cards: StudyPool['cards']): boolean {
+  for (const { reps } of cards.values()) if (reps > 1) return true;
+  return false;
+}
+
 export const isMastered = ({ state, stability }: CardState): boolean =>
   state === 'review' && stability >= MASTERED_STABILITY_DAYS;
 

@@ -64,6 +64,16 @@ export function workloadAt(pool: StudyPool, now: number): Workload {
   return { due, dueElsewhere, startedToday, fresh, nextDue, laterToday };
 }
 
+const recallPercent = (card: CardState, now: number): number =>
+  Math.round(100 * retrievability(card, now));
+
+/** How many of the cards due now will be asked before this one, once it is due too. */
+export function cardsAhead(pool: StudyPool, card: CardState, now: number): number {
+  const then = Math.max(now, card.due);
+  const own = recallPercent(card, then);
+  return workloadAt(pool, now).due.filter((other) => recallPercent(other, then) < own).length;
+}
+
 /**
  * Due cards, least likely to be recalled first, then new ones. Within one whole percent the order
  * changes daily, so that no word is known by its neighbour.
@@ -71,7 +81,7 @@ export function workloadAt(pool: StudyPool, now: number): Workload {
 export function pickRound(pool: StudyPool, now: number): string[] {
   const { due, fresh } = workloadAt(pool, now);
   const today = dayNumberAt(now);
-  const percents = new Uint8Array(due.map((card) => Math.round(100 * retrievability(card, now))));
+  const percents = new Uint8Array(due.map((card) => recallPercent(card, now)));
   // Sorting bare numbers is quick, and spares sorting a backlog of thousands of cards.
   const highest = percents.slice().sort()[ROUND_SIZE - 1] ?? 100;
   const candidates: { itemId: string; place: number }[] = [];

@@ -122,15 +122,19 @@ export const memory = {
   noNewCards: 'You have not studied this yet, and new cards are set to 0 a day in Settings.',
   recall: 'Chance of recalling it now',
   nextReview: (date: string): string => `Next review, ${date}`,
+  missed: 'Missed',
+  lastAnswer: 'At your last answer',
+  overdue: 'Due now',
+  dueSince: (when: string): string => `Since ${when}`,
   reasons: {
-    missed: 'You missed it last time, so it returns after 10 minutes.',
+    missed: 'A missed card is due again 10 minutes later.',
     firstGood: 'You knew it at first sight, so it gets one check the next day.',
     longest: 'You know it so well that it waits the longest gap, a year.',
   },
-  fades: (days: number, recall: string): string =>
-    `It returns ${count(days, 'day')} after your last answer, by when your chance of recalling it has fallen to ${recall}.`,
-  curve: (answers: number, recall: string): string =>
-    `Forgetting curve over ${count(answers, 'answer')}. The chance of recall is now ${recall}.`,
+  fades: (days: number, recall: string, isDue: boolean): string =>
+    `It ${isDue ? 'came' : 'is'} due ${count(days, 'day')} after your last answer, by when your chance of recalling it ${isDue ? 'had' : 'has'} fallen to ${recall}.`,
+  curve: (answers: number, misses: number): string =>
+    `Forgetting curve over ${count(answers, 'answer')}, ${misses} missed.`,
   today: 'Now',
   answers: 'Past answers',
   answerDetail: (seconds: number, flipped: boolean, synced: boolean): string =>

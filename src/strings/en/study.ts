@@ -45,38 +45,3 @@ export const home = {
   tuningDetail: 'The result shows here shortly, once you are online.',
   tuned: 'Your schedule is tuned',
 };
-
-export const round = {
-  leave: 'End round',
-  position: (position: number, total: number): string => `${position} / ${total}`,
-  progress: 'Round progress',
-  known: 'Known',
-  notYet: 'Not yet',
-  flip: 'Flip',
-  furigana: 'Furigana',
-  romaji: 'Romaji',
-  undo: 'Undo',
-  wasWrong: 'I was wrong',
-  lastAnswer: 'Last answer',
-  showAnswer: 'Opens the whole card',
-  returns: (when: string): string => `Back ${when}`,
-  stripHint: 'Swipe from memory. The answer shows here, so there is no need to flip.',
-  saveFailed: 'Your answer could not be saved. Free some space on this device and try again.',
-  guide: {
-    title: 'How rounds work',
-    right: 'Swipe right if you know it: Easy in under 3 seconds, otherwise Good.',
-    left: 'Swipe left if you don’t: Again. Either way, the answer then shows here.',
-    flip: 'Tap to flip only when stuck: a flipped card counts as Hard at best.',
-    keys: 'Keys: → known, ← not yet, Space flips, Z undoes, W for “I was wrong”.',
-  },
-};
-
-export const summary = {
-  title: 'Round complete',
-  answered: (cards: number): string => `${count(cards, 'card')} answered`,
-  accuracy: 'Accuracy',
-  nextDue: 'Next review',
-  cards: 'This round',
-  nextRound: 'Next round',
-  done: 'Done',
-};

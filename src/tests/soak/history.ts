@@ -95,6 +95,7 @@ export async function playHistory(seed: number): Promise<number> {
       note(id, known);
       if (!below(8) && (await rounds.markWrong())) note(id, false);
       if (!below(8) && (await rounds.undo())) given.delete(id);
+      rounds.goOn();
     }
   };
   const actions: ((device: FlakyDevice) => unknown)[] = [

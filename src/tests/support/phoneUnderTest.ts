@@ -68,9 +68,12 @@ export class Phone {
     return [...this.rounds.store.getState().items.keys()];
   }
 
-  swipe(known = true, afterMs = 4000) {
+  /** Answers the card in hand, and goes on past a held miss. */
+  async swipe(known = true, afterMs = 4000) {
     this.clock.advance(afterMs);
-    return this.rounds.answer(this.rounds.turn!.id, known);
+    const wasStored = await this.rounds.answer(this.rounds.turn!.id, known);
+    this.rounds.goOn();
+    return wasStored;
   }
 
   async study(count: number, known = true) {

@@ -16,7 +16,7 @@ const text = strings.item;
 
 interface Props {
   example: ExampleSentence;
-  /** Only a full one takes taps. A compact one has no furigana, and a question no translation. */
+  /** Only a full one takes taps. A compact one keeps no room for hidden furigana, and a question has no translation. */
   look?: 'full' | 'compact' | 'question';
   showsFurigana?: boolean;
   showsRomaji?: boolean;
@@ -24,25 +24,8 @@ interface Props {
   ownerId?: string;
 }
 
-function SmallSentence({ words }: { words: RubySegment[][] }) {
-  return (
-    <View className="flex-row flex-wrap">
-      {words.map((word, wordIndex) => (
-        <Copy key={wordIndex} japanese>
-          {word.map((part, index) =>
-            part.marked ? (
-              <Copy key={index} variant="strong" tone="primary">
-                {part.text}
-              </Copy>
-            ) : (
-              part.text
-            ),
-          )}
-        </Copy>
-      ))}
-    </View>
-  );
-}
+const withoutReadings = (words: RubySegment[][]): RubySegment[][] =>
+  words.map((word) => word.map(({ text, marked }) => ({ text, marked })));
 
 export function Example({
   example,
@@ -66,7 +49,8 @@ export function Example({
   if (look === 'compact') {
     return (
       <View>
-        <SmallSentence words={words} />
+        <Ruby small words={showsFurigana ? words : withoutReadings(words)} />
+        {romaji}
         {translation}
       </View>
     );

@@ -1,9 +1,9 @@
 import { Circle, Line, Polyline } from 'react-native-svg';
 
 import { Chart, ChartText } from '@/components/Chart';
-import { type CurvePoint, recallOverTime } from '@/domain/scheduling/explain';
-import { retrievability, TARGET_RETENTION, type Weights } from '@/domain/scheduling/memoryModel';
-import type { CardState, ReviewLog } from '@/domain/scheduling/records';
+import { type CurvePoint, recallOverTime, testsOverTime } from '@/domain/scheduling/explain';
+import { TARGET_RETENTION, type Weights } from '@/domain/scheduling/memoryModel';
+import { AGAIN, type CardState, type ReviewLog } from '@/domain/scheduling/records';
 import { DAY } from '@/domain/time';
 import { strings } from '@/strings';
 import { usePalette } from '@/theme/usePalette';
@@ -34,13 +34,12 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
   const y = (recall: number): number =>
     BOX.top + ((BOX.bottom - BOX.top) * (1 - recall)) / (1 - floor);
   const at = ({ time, recall }: CurvePoint): string => `${x(time)},${y(recall)}`;
+  // Misses are drawn last, so that no other dot covers one.
+  const dots = testsOverTime(answers, weights).sort((a, b) => b.answer.rating - a.answer.rating);
   const { percent } = strings.common;
 
   return (
-    <Chart
-      label={strings.memory.curve(answers.length, percent(retrievability(card, now)))}
-      size={BOX}
-    >
+    <Chart label={strings.memory.curve(answers.length, card.lapses)} size={BOX}>
       {[1, TARGET_RETENTION, floor].map((recall) => (
         <Line
           key={recall}
@@ -75,12 +74,12 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      {answers.map(({ id, rating, reviewedAt }) => (
+      {dots.map(({ answer: { id, rating, reviewedAt }, recall }) => (
         <Circle
           key={id}
           cx={x(reviewedAt)}
-          cy={y(1)}
-          r={5}
+          cy={y(recall)}
+          r={rating === AGAIN ? 5.5 : 4.5}
           fill={palette[RATING_ACCENT[rating]]}
           stroke={palette.surface}
           strokeWidth={1.5}

@@ -1,16 +1,20 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useCallback, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { DrawnLater } from '@/components/DrawnLater';
-import { Figures } from '@/components/Figures';
+import { type Figure, Figures } from '@/components/Figures';
 import { Panel } from '@/components/Panel';
+import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { dueReason } from '@/domain/scheduling/explain';
 import { retrievability } from '@/domain/scheduling/memoryModel';
+import type { CardState } from '@/domain/scheduling/records';
 import type { LearnerData } from '@/domain/study/learnerData';
 import { cardOf } from '@/domain/study/schedule';
+import { isTricky } from '@/domain/study/tricky';
 import { SECOND } from '@/domain/time';
 import { type PastAnswer, useAnswerHistory } from '@/features/items/hooks/useAnswerHistory';
 import { useLiveView } from '@/hooks/useLiveView';
@@ -20,7 +24,7 @@ import { ForgettingCurve } from './ForgettingCurve';
 import { NotYetStudied } from './NotYetStudied';
 import { RatingPill } from './RatingPill';
 
-const { memory, when } = strings;
+const { memory, tricky, when } = strings;
 const RECENT_ANSWERS = 5;
 
 function PastAnswers({ answers, isWhole }: { answers: readonly PastAnswer[]; isWhole: boolean }) {
@@ -57,6 +61,22 @@ function PastAnswers({ answers, isWhole }: { answers: readonly PastAnswer[]; isW
   );
 }
 
+/** The curve takes a missed card for relearnt, which nothing shows until it is known again. */
+function recallFigure(card: CardState, now: number): Figure {
+  if (card.state === 'relearning')
+    return { glyph: 'missed', accent: 'red', label: memory.lastAnswer, value: memory.missed };
+  const value = strings.common.percent(retrievability(card, now));
+  return { glyph: 'accuracy', accent: 'teal', label: memory.recall, value };
+}
+
+function dueFigure({ due }: CardState, now: number): Figure {
+  const look = { glyph: 'forecast', accent: 'primary' } as const;
+  if (due > now)
+    return { ...look, label: memory.nextReview(when.date(due)), value: when.due(due, now) };
+  const since = isSameDay(due, now) ? when.clock(due) : when.date(due);
+  return { ...look, label: memory.dueSince(since), value: memory.overdue };
+}
+
 /** This learner's memory of one item, and why it returns when it does. */
 export function MemoryPanel({ itemId }: { itemId: string }) {
   const { card, weights, now } = useLiveView(
@@ -83,26 +103,20 @@ export function MemoryPanel({ itemId }: { itemId: string }) {
   const isWhole = answers?.length === card.reps;
   return (
     <Section title={memory.title}>
-      <Figures
-        figures={[
-          {
-            glyph: 'accuracy',
-            accent: 'teal',
-            label: memory.recall,
-            value: strings.common.percent(retrievability(card, now)),
-          },
-          {
-            glyph: 'forecast',
-            accent: 'primary',
-            label: memory.nextReview(when.date(card.due)),
-            value: when.due(card.due, now),
-          },
-        ]}
-      />
+      <Figures figures={[recallFigure(card, now), dueFigure(card, now)]} />
       <Panel>
+        {isTricky(card) && (
+          <Row label={tricky.missed(card.lapses)}>
+            <Pill accent="amber" label={tricky.mark} />
+          </Row>
+        )}
         <Copy>
           {reason.kind === 'fades'
-            ? memory.fades(reason.days, strings.common.percent(retrievability(card, card.due)))
+            ? memory.fades(
+                reason.days,
+                strings.common.percent(retrievability(card, card.due)),
+                card.due <= now,
+              )
             : memory.reasons[reason.kind]}
         </Copy>
         {isWhole && <ForgettingCurve card={card} answers={answers} weights={weights} now={now} />}

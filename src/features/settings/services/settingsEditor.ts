@@ -4,7 +4,7 @@ import type { Hint, Profile } from '@/domain/study/learnerData';
 import { editSettings } from '@/domain/sync/timedSettings';
 import type { Learner } from '@/state/learner';
 
-export type DevicePreferences = Pick<Profile, 'hasSeenGuide' | 'showsFurigana' | 'seenFitAt'>;
+export type DevicePreferences = Pick<Profile, 'showsFurigana' | 'seenFitAt'>;
 
 export class SettingsEditor {
   constructor(

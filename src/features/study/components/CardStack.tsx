@@ -1,45 +1,57 @@
 import { useDeferredValue } from 'react';
 
 import { View } from '@/components/primitives';
-import { turnsOf } from '@/domain/round/turns';
-import { AGAIN } from '@/domain/scheduling/records';
+import { isMiss } from '@/domain/round/result';
+import type { Round } from '@/domain/round/round';
+import { isNewIn, momentOf, positionOf, type Turn, turnsOf } from '@/domain/round/turns';
+import { isTricky } from '@/domain/study/tricky';
 import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
 import { useRound } from '@/features/study/hooks/useRound';
 
+import type { Mark } from './CardCaption';
 import { StudyCard } from './StudyCard';
+
+/** The miss that makes a card tricky is the first to be taught so. */
+function standingOf(round: Round, turn: Turn): { mark?: Mark; misses: number } {
+  const card = turn.answer?.card ?? turn.card;
+  const misses = card.lapses;
+  if (isNewIn(round, turn)) return { mark: 'new', misses };
+  if (isTricky(card)) return { mark: 'tricky', misses };
+  return { mark: round.isSecondTry ? 'secondTry' : undefined, misses };
+}
 
 /** The card in hand, the one flying off above it, and the next, already drawn underneath. */
 export function CardStack({ aids }: { aids: ReadingAids }) {
   const { round, items } = useRound((state) => state);
-  const turns = round ? turnsOf(round) : [];
-  const position = round?.answers.length ?? 0;
+  const position = round ? positionOf(round) : 0;
   // Its neighbours come and go just after the card in hand has shown, so they never delay it.
   const settled = useDeferredValue(position, -Infinity);
-  return (
-    <View className="min-h-[17rem] grow">
-      {turns.map(({ id, itemId, answer }, index) => {
-        const item = items.get(itemId);
-        const isInHand = index === position;
-        if (!item || (!isInHand && Math.abs(index - settled) > 1)) return null;
-        return (
-          <View
-            key={id}
-            testID={isInHand ? 'card' : undefined}
-            aria-hidden={!isInHand}
-            pointerEvents={isInHand ? 'auto' : 'none'}
-            className="absolute inset-0"
-            style={{ zIndex: turns.length - index }}
-          >
-            <StudyCard
-              turnId={id}
-              item={item}
-              aids={aids}
-              exit={answer ? (answer.log.rating === AGAIN ? -1 : 1) : 0}
-              isFlipped={isInHand && round?.showsBack === true}
-            />
-          </View>
-        );
-      })}
-    </View>
-  );
+  if (!round) return null;
+  return turnsOf(round).map((turn, index, turns) => {
+    const item = items.get(turn.itemId);
+    const isInHand = index === position;
+    if (!item || (!isInHand && Math.abs(index - settled) > 1)) return null;
+    return (
+      <View
+        key={turn.id}
+        testID={isInHand ? 'card' : undefined}
+        aria-hidden={!isInHand}
+        pointerEvents={isInHand ? 'auto' : 'none'}
+        className="absolute inset-0"
+        style={{ zIndex: turns.length - index }}
+      >
+        <StudyCard
+          turnId={turn.id}
+          item={item}
+          exampleTurn={turn.card.reps}
+          aids={aids}
+          moment={momentOf(round, turn)}
+          {...standingOf(round, turn)}
+          exit={turn.answer && !isInHand ? (isMiss(turn.answer) ? -1 : 1) : 0}
+          showsBack={isInHand && round.showsBack}
+          wasFlipped={round.attempts[turn.id]?.flipped === true}
+        />
+      </View>
+    );
+  });
 }

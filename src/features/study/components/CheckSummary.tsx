@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Copy } from '@/components/Copy';
 import { Hero } from '@/components/Hero';
-import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import type { Level } from '@/domain/content/levels';
 import type { RoundAnswer } from '@/domain/round/round';
@@ -36,7 +35,7 @@ export function CheckSummary({ level, answers, strip, onNextRound }: Props) {
       <Copy variant="secondary" tone="muted">
         {check.outcome(known, answers.length - known)}
       </Copy>
-      <Panel className="pb-1 pt-3">{strip}</Panel>
+      {strip}
     </Screen>
   );
 }

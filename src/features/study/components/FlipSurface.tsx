@@ -1,12 +1,18 @@
 import { type ReactNode, useRef } from 'react';
-import { type GestureResponderEvent, Pressable, ScrollView } from 'react-native';
+import { type GestureResponderEvent, Pressable } from 'react-native';
 
 import { isSecondTap } from '@/components/doubleTap';
 
 const TAP_SLOP = 10;
 
-/** A face of a card: it scrolls when long, and a tap anywhere on it flips the card. */
-export function FlipSurface({ onFlip, children }: { onFlip(): void; children: ReactNode }) {
+interface Props {
+  className: string;
+  onFlip(): void;
+  children: ReactNode;
+}
+
+/** A part of a card's face, where a tap on anything but a control flips the card. */
+export function FlipSurface({ className, onFlip, children }: Props) {
   const pressedAt = useRef(0);
   // With a mouse, a drag that springs back ends in a click too.
   const flipUnlessDragged = ({ nativeEvent, timeStamp }: GestureResponderEvent): void => {
@@ -14,17 +20,15 @@ export function FlipSurface({ onFlip, children }: { onFlip(): void; children: Re
     if (!wasDragged && !isSecondTap(nativeEvent, timeStamp)) onFlip();
   };
   return (
-    <ScrollView nestedScrollEnabled className="web:touch-pan-y" contentContainerClassName="grow">
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPointerDown={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageX)}
-        onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageX)}
-        onPress={flipUnlessDragged}
-        className="grow justify-center p-4 web:outline-none"
-      >
-        {children}
-      </Pressable>
-    </ScrollView>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPointerDown={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageX)}
+      onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageX)}
+      onPress={flipUnlessDragged}
+      className={`web:outline-none ${className}`}
+    >
+      {children}
+    </Pressable>
   );
 }

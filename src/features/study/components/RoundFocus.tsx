@@ -20,12 +20,15 @@ export function RoundFocus({ hasSheet, onAnswer }: Props) {
   const isFocused = useIsFocused();
   useEffect(() => rounds.setPaused('offScreen', !isFocused), [rounds, serial, isFocused]);
   useEffect(() => rounds.setPaused('sheet', hasSheet), [rounds, hasSheet]);
+  const isHeld = useRound(({ round }) => round?.holdsMiss === true);
+  const goOn = (): void => rounds.goOn();
   useRoundKeys(isFocused && !hasSheet, {
     ...(onAnswer && {
       arrowright: () => onAnswer(true),
       arrowleft: () => onAnswer(false),
       ' ': () => rounds.flip(),
     }),
+    ...(isHeld && { arrowright: goOn, arrowleft: goOn, ' ': goOn }),
     z: () => rounds.undo(),
     w: () => rounds.markWrong(),
   });

@@ -1,48 +1,86 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 
 import type { Item } from '@/domain/content/items';
-import { ItemAnswer } from '@/features/items/components/ItemAnswer';
+import type { Moment } from '@/domain/round/turns';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
 import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
 import { useRounds } from '@/features/study/hooks/useRound';
+import { strings } from '@/strings';
 
+import { CardBack } from './CardBack';
+import { CardCaption, type Mark } from './CardCaption';
+import { CardFace } from './CardFace';
 import { CardFront } from './CardFront';
-import { FlipSurface } from './FlipSurface';
 import { SwipeCard } from './SwipeCard';
 
-interface Props {
-  turnId: string;
-  item: Item;
-  aids: ReadingAids;
-  exit: number;
-  isFlipped: boolean;
+interface Look {
+  moment: Moment;
+  showsBack: boolean;
+  mark?: Mark;
+  misses: number;
 }
 
-export const StudyCard = memo(function StudyCard({ turnId, item, aids, exit, isFlipped }: Props) {
-  const rounds = useRounds();
-  // A card flies off with the face that it had.
-  const [showsBack, setShowsBack] = useState(isFlipped);
-  if (!exit && showsBack !== isFlipped) setShowsBack(isFlipped);
+interface Props extends Look {
+  turnId: string;
+  item: Item;
+  exampleTurn: number;
+  aids: ReadingAids;
+  exit: number;
+  /** Its back has been seen. */
+  wasFlipped: boolean;
+}
 
-  const answer = useCallback(
-    (known: boolean) => answerWithHaptic(rounds, turnId, known),
-    [rounds, turnId],
+/** A card flies off looking as it did. */
+function useLookInHand(look: Look, hasGone: boolean): Look {
+  const [kept, keep] = useState(look);
+  const hasChanged = (Object.keys(look) as (keyof Look)[]).some((key) => look[key] !== kept[key]);
+  if (hasChanged && !hasGone) keep(look);
+  return hasGone ? kept : look;
+}
+
+export const StudyCard = memo(function StudyCard(props: Props) {
+  const { turnId, item, exampleTurn, aids, exit, wasFlipped, ...look } = props;
+  const { moment, showsBack, mark, misses } = useLookInHand(look, exit !== 0);
+  const rounds = useRounds();
+  const isHeld = moment === 'held';
+
+  // Each closure does one thing, so that a second event for the swipe that missed cannot go on.
+  const swipe = useCallback(
+    async (known: boolean) => {
+      if (!isHeld) return answerWithHaptic(rounds, turnId, known);
+      rounds.goOn();
+      return true;
+    },
+    [rounds, turnId, isHeld],
   );
   const face = useMemo(() => {
-    const flip = (): void => rounds.flip();
+    const tap = (): void => (moment === 'held' ? rounds.goOn() : rounds.flip());
+    const shared = { item, exampleTurn, aids };
     return (
-      <FlipSurface key={String(showsBack)} onFlip={flip}>
-        {showsBack ? (
-          <ItemAnswer item={item} showsRomaji={aids.showsRomaji} />
+      <CardFace
+        key={String(showsBack)}
+        item={item}
+        caption={<CardCaption item={item} mark={mark} misses={misses} />}
+        onFlip={tap}
+      >
+        {showsBack || moment === 'held' ? (
+          <CardBack {...shared} mark={mark} />
         ) : (
-          <CardFront item={item} aids={aids} onFlip={flip} onAnswer={answer} />
+          <CardFront {...shared} moment={moment} onFlip={tap} onAnswer={swipe} />
         )}
-      </FlipSurface>
+      </CardFace>
     );
-  }, [rounds, item, aids, showsBack, answer]);
+  }, [rounds, item, exampleTurn, aids, moment, showsBack, mark, misses, swipe]);
 
   return (
-    <SwipeCard name={item.id} exit={exit} showsBack={showsBack} onSwipe={answer}>
+    <SwipeCard
+      name={item.id}
+      exit={exit}
+      staysOnMiss={!wasFlipped && !isHeld && moment !== 'check'}
+      stamps={isHeld ? undefined : strings.round.answers[moment]}
+      showsBack={showsBack}
+      onSwipe={swipe}
+    >
       {face}
     </SwipeCard>
   );

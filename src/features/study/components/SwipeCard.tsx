@@ -14,7 +14,6 @@ import { DrawnLater } from '@/components/DrawnLater';
 import { View } from '@/components/primitives';
 import { commitDistance } from '@/domain/round/swipe';
 import { type Swipe, type SwipeOptions, useSwipe } from '@/features/study/hooks/useSwipe';
-import { strings } from '@/strings';
 import { shadows } from '@/theme/sizes';
 
 const TILT_DEGREES = 12;
@@ -22,10 +21,12 @@ const TURN_MS = 160;
 
 function Stamp({
   side,
+  label,
   offset,
   cardWidth,
 }: {
   side: 1 | -1;
+  label: string;
   offset: SharedValue<number>;
   cardWidth: number;
 }) {
@@ -43,7 +44,7 @@ function Stamp({
       >
         <View className={`rounded-xl px-4 py-2 ${isKnown ? 'bg-green-tint' : 'bg-red-tint'}`}>
           <Copy variant="hero" tone={isKnown ? 'green' : 'red'}>
-            {isKnown ? strings.round.known : strings.round.notYet}
+            {label}
           </Copy>
         </View>
       </View>
@@ -53,6 +54,8 @@ function Stamp({
 
 interface Face {
   showsBack: boolean;
+  /** What each swipe says. Absent when a swipe answers nothing. */
+  stamps?: { known: string; missed: string };
   children: ReactNode;
 }
 
@@ -61,6 +64,7 @@ const MovingCard = memo(function MovingCard({
   offset,
   cardWidth,
   showsBack,
+  stamps,
   children,
 }: Swipe & Face) {
   const tilt = useReducedMotion() ? 0 : TILT_DEGREES;
@@ -95,10 +99,12 @@ const MovingCard = memo(function MovingCard({
           >
             {children}
           </View>
-          <DrawnLater>
-            <Stamp side={1} offset={offset} cardWidth={cardWidth} />
-            <Stamp side={-1} offset={offset} cardWidth={cardWidth} />
-          </DrawnLater>
+          {stamps && (
+            <DrawnLater>
+              <Stamp side={1} label={stamps.known} offset={offset} cardWidth={cardWidth} />
+              <Stamp side={-1} label={stamps.missed} offset={offset} cardWidth={cardWidth} />
+            </DrawnLater>
+          )}
         </Animated.View>
       </NativeView>
     </GestureDetector>
@@ -106,6 +112,6 @@ const MovingCard = memo(function MovingCard({
 });
 
 /** A card that follows the finger, flies off and turns over. Flying off redraws nothing. */
-export function SwipeCard({ name, exit, onSwipe, ...face }: SwipeOptions & Face) {
-  return <MovingCard {...useSwipe({ name, exit, onSwipe })} {...face} />;
+export function SwipeCard({ name, exit, staysOnMiss, onSwipe, ...face }: SwipeOptions & Face) {
+  return <MovingCard {...useSwipe({ name, exit, staysOnMiss, onSwipe })} {...face} />;
 }

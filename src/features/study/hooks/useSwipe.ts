@@ -24,6 +24,8 @@ export interface SwipeOptions {
   name: string;
   /** 1 or -1 once the card is answered, however that was done. */
   exit: number;
+  /** A left swipe turns the card over where it is, so it must not fly off. */
+  staysOnMiss: boolean;
   /** Resolves false when the answer was not stored. */
   onSwipe(known: boolean): Promise<boolean>;
 }
@@ -35,24 +37,28 @@ export interface Swipe {
 }
 
 /** Moves a card with the finger, on the UI thread. */
-export function useSwipe({ name, exit, onSwipe }: SwipeOptions): Swipe {
+export function useSwipe({ name, exit, staysOnMiss, onSwipe }: SwipeOptions): Swipe {
   const { width } = useWindowDimensions();
   const cardWidth = Math.min(width, COLUMN_WIDTH);
   const away = width + cardWidth / 2;
   const offset = useSharedValue(exit * away);
   // A key or button can answer a card in the middle of a drag, which must not bring it back.
   const rest = useSharedValue(exit * away);
+  // The side that the card left by. A correction, or going on to the right, must not change it.
+  const side = useSharedValue(exit);
 
   useEffect(() => {
-    // A correction changes the side of a card that has gone, which must not cross the screen.
-    if (exit && rest.get()) offset.set(exit * away);
-    else if (exit || offset.get()) offset.set(withTiming(exit * away, FLY));
-    rest.set(exit * away);
-  }, [exit, away, offset, rest]);
+    const target = exit && (side.get() || exit);
+    if (target || offset.get()) offset.set(withTiming(target * away, FLY));
+    side.set(target);
+    rest.set(target * away);
+  }, [exit, away, offset, rest, side]);
 
   const pan = useMemo(() => {
     const commit = async (known: boolean): Promise<void> => {
-      if (!(await onSwipe(known))) offset.set(withSpring(rest.get(), SPRING));
+      if (await onSwipe(known)) return;
+      side.set(Math.sign(rest.get()));
+      offset.set(withSpring(rest.get(), SPRING));
     };
     return Gesture.Pan()
       .withTestId(name)
@@ -66,10 +72,12 @@ export function useSwipe({ name, exit, onSwipe }: SwipeOptions): Swipe {
         const direction = wasReleased
           ? swipeDirection({ x: translationX, y: translationY, speedX: velocityX }, cardWidth)
           : 0;
-        offset.set(direction ? withTiming(direction * away, FLY) : withSpring(0, SPRING));
+        const flies = direction > 0 || (direction < 0 && !staysOnMiss);
+        side.set(flies ? direction : 0);
+        offset.set(flies ? withTiming(direction * away, FLY) : withSpring(0, SPRING));
         if (direction) scheduleOnRN(commit, direction > 0);
       });
-  }, [name, onSwipe, offset, rest, cardWidth, away]);
+  }, [name, staysOnMiss, onSwipe, offset, rest, side, cardWidth, away]);
 
   return { pan, offset, cardWidth };
 }

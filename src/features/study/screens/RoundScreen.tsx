@@ -10,14 +10,13 @@ import type { Level } from '@/domain/content/levels';
 import { isFinished } from '@/domain/round/round';
 import { captionOf } from '@/features/items/caption';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
+import { OpenItemContext } from '@/features/items/hooks/useOpenItem';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
-import { AnswerStrip } from '@/features/study/components/AnswerStrip';
 import { CheckGuide } from '@/features/study/components/CheckGuide';
-import { CheckSummary } from '@/features/study/components/CheckSummary';
 import { Guide } from '@/features/study/components/Guide';
+import { RoundEnd } from '@/features/study/components/RoundEnd';
 import { RoundFocus } from '@/features/study/components/RoundFocus';
 import { RoundPlay } from '@/features/study/components/RoundPlay';
-import { RoundSummary } from '@/features/study/components/RoundSummary';
 import { useReadingAids } from '@/features/study/hooks/useReadingAids';
 import { useRound, useRounds } from '@/features/study/hooks/useRound';
 import { goBack } from '@/hooks/navigation';
@@ -28,9 +27,8 @@ const { guide } = strings.round;
 /** The round and its Summary are one route, so that Undo can go from one back to the other. */
 export function RoundScreen() {
   const rounds = useRounds();
-  const items = useRound((state) => state.items);
   const serial = useRound(({ round }) => round?.serial);
-  const finished = useRound(({ round }) => (round && isFinished(round) ? round.answers : null));
+  const finished = useRound(({ round }) => round !== null && isFinished(round));
   const checkOf = useRound(({ round }) => round?.checkOf);
   const aids = useReadingAids();
   const [sheet, setSheet] = useState<'guide' | Item | null>(null);
@@ -49,34 +47,28 @@ export function RoundScreen() {
     if (rounds.turn) answerWithHaptic(rounds, rounds.turn.id, known);
   };
 
-  if (!items.size)
+  if (!serial)
     return (
       <Screen>
         <Waiting />
       </Screen>
     );
-  const strip = <AnswerStrip onExpand={setSheet} />;
 
   return (
     <>
       <RoundFocus hasSheet={sheet !== null} onAnswer={finished ? undefined : answer} />
-      {finished && checkOf ? (
-        <CheckSummary
-          level={checkOf}
-          answers={finished}
-          strip={strip}
-          onNextRound={() => start(checkOf)}
-        />
-      ) : finished ? (
-        <RoundSummary answers={finished} items={items} strip={strip} onNextRound={() => start()} />
+      {finished ? (
+        <RoundEnd aids={aids} onExpand={setSheet} onStart={start} />
       ) : (
-        <RoundPlay
-          key={serial}
-          aids={aids}
-          strip={strip}
-          onAnswer={answer}
-          onHelp={() => setSheet('guide')}
-        />
+        <OpenItemContext value={null}>
+          <RoundPlay
+            key={serial}
+            aids={aids}
+            onAnswer={answer}
+            onExpand={setSheet}
+            onHelp={() => setSheet('guide')}
+          />
+        </OpenItemContext>
       )}
       {sheet === 'guide' && (
         <Sheet title={guide.title} onClose={() => setSheet(null)}>
@@ -90,7 +82,14 @@ export function RoundScreen() {
       )}
       {sheet && sheet !== 'guide' && (
         <Sheet title={captionOf(sheet)} onClose={() => setSheet(null)}>
-          <ItemAnswer item={sheet} showsRomaji={aids.showsRomaji} />
+          <OpenItemContext value={null}>
+            <ItemAnswer
+              whole
+              item={sheet}
+              showsFurigana={aids.showsFurigana}
+              showsRomaji={aids.showsRomaji}
+            />
+          </OpenItemContext>
         </Sheet>
       )}
     </>

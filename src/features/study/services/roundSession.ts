@@ -6,6 +6,7 @@ import type { AppPlatform } from '@/domain/ports/platform';
 import {
   attemptAt,
   beginRound,
+  isFinished,
   openAnswer,
   type Pause,
   type Round,
@@ -13,6 +14,7 @@ import {
   type RoundAnswer,
   type RoundEvent,
 } from '@/domain/round/round';
+import { pickSecondTry } from '@/domain/round/secondTry';
 import { type Turn, turnInHand } from '@/domain/round/turns';
 import { rateSwipe } from '@/domain/scheduling/rating';
 import { AGAIN, type ReviewLog } from '@/domain/scheduling/records';
@@ -72,12 +74,10 @@ export class RoundSession {
       const items = await (checkOf
         ? library.find(pickCheck(learner.data, checkOf))
         : this.prepare());
+      const itemIds = items.map(({ id }) => id);
+      const cards = new Map(itemIds.map((id) => [id, cardOf(learner.data, id)]));
       const round = items.length
-        ? beginRound(
-            ++this.roundsBegun,
-            items.map(({ id }) => id),
-            checkOf,
-          )
+        ? beginRound(++this.roundsBegun, { itemIds, cards, checkOf })
         : null;
       this.store.setState({
         round,
@@ -85,6 +85,18 @@ export class RoundSession {
         saveFailed: false,
       });
       return round !== null;
+    });
+  }
+
+  /** Practises what the finished round missed or taught. Its own answers become final. */
+  tryAgain(): Promise<void> {
+    return this.inOrder(() => {
+      const { round } = this;
+      if (!round || !isFinished(round) || round.checkOf || round.isSecondTry) return;
+      const deal = { itemIds: pickSecondTry(round.answers), cards: round.cards, isSecondTry: true };
+      if (!deal.itemIds.length) return;
+      this.releaseNow();
+      this.store.setState({ round: beginRound(++this.roundsBegun, deal), saveFailed: false });
     });
   }
 
@@ -117,12 +129,13 @@ export class RoundSession {
   /** Naming the turn makes a second event for one swipe harmless. Resolves true if it was stored. */
   answer(turnId: string, known: boolean): Promise<boolean> {
     const { learner, clock, newId, deviceId } = this.services;
-    if (!this.round || this.turn?.id !== turnId) return Promise.resolve(false);
+    const isAsked = (): boolean => this.turn?.id === turnId && !this.turn.answer;
+    if (!this.round || !this.turn || !isAsked()) return Promise.resolve(false);
     const { itemId } = this.turn;
     const attempt = attemptAt(this.round, clock.monotonic());
 
     return this.inOrder(() => {
-      if (this.turn?.id !== turnId) return false;
+      if (!isAsked()) return false;
       const reviewedAt = Math.max(clock.now(), cardOf(learner.data, itemId).lastReview + 1);
       const rating = rateSwipe({ known, ...attempt });
       const log = {
@@ -140,6 +153,11 @@ export class RoundSession {
         () => ({ type: 'answered', answer: this.answerOf(log) }),
       );
     });
+  }
+
+  /** Lets a held miss go. Not queued, so that it cannot let go of one that is still being stored. */
+  goOn(): void {
+    if (this.round?.holdsMiss) this.apply({ type: 'wentOn' });
   }
 
   undo(): Promise<boolean> {
@@ -194,9 +212,11 @@ export class RoundSession {
     event: () => RoundEvent,
   ): Promise<boolean> {
     try {
-      await this.services.learner.update(({ unsynced }) => ({
-        unsynced: change(unsynced).filter(isLogged),
-      }));
+      if (!this.round?.isSecondTry) {
+        await this.services.learner.update(({ unsynced }) => ({
+          unsynced: change(unsynced).filter(isLogged),
+        }));
+      }
     } catch {
       this.store.setState({ saveFailed: true });
       return false;

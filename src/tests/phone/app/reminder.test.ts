@@ -25,7 +25,7 @@ it("acceptance 8: one review cancels that day's reminder", async () => {
 
   await openTab('Study');
   await press('button', /^Start/);
-  await press('button', 'Known');
+  await press('button', 'I know it');
 
   expect(notificationCenter.hoursOn(NOW)).toEqual([]);
   expect(notificationCenter.hoursOn(NOW + DAY)).toEqual([9]);

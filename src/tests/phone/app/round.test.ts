@@ -1,13 +1,13 @@
 import { openAsSubscriber, press, wait } from './phone';
 
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { SECOND } from '@/domain/time';
 import type { FakeBackend } from '@/tests/support/fakeBackend';
 import { TEST_EMAIL } from '@/tests/support/testPlatform';
+
+import { swipe } from './gestures';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -18,18 +18,6 @@ const { Light, Medium } = ImpactFeedbackStyle;
 const haptics = () => jest.mocked(impactAsync).mock.calls.flat();
 
 let backend: FakeBackend;
-
-async function swipe(itemId: string, translationX: number): Promise<void> {
-  const drag = { translationX, translationY: 0, velocityX: 0 };
-  act(() =>
-    fireGestureHandler(getByGestureTestId(itemId), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, ...drag },
-      { state: State.END, ...drag },
-    ]),
-  );
-  await wait();
-}
 
 async function screenReader(word: string, actionName: string): Promise<void> {
   const card = screen.getByRole('group', { name: word });
@@ -56,12 +44,13 @@ beforeEach(async () => {
 it('plays a round by swiping, with a haptic for each answer', async () => {
   await swipe('cat', 300);
   await swipe('dog', -300);
+  await swipe('dog', 300);
   await wait(4 * SECOND);
   await swipe('bird', 300);
-  await press('button', 'Flip');
+  await press('button', 'Learn it');
   await swipe('fish', 300);
 
-  expect(screen.getByText('Round complete')).toBeOnTheScreen();
+  expect(screen.getByText('4 new words met')).toBeOnTheScreen();
   expect(haptics()).toEqual([Light, Medium, Light, Light]);
   expect(await ratingsOnServer()).toEqual({ cat: 4, dog: 1, bird: 3, fish: 2 });
 });
@@ -75,21 +64,22 @@ it('keeps the card after a short drag', async () => {
 
 it("plays a round by a screen reader's actions, with a haptic for each answer", async () => {
   await screenReader('猫', 'known');
-  await screenReader('犬', 'notYet');
+  await screenReader('犬', 'missed');
+  await press('button', 'Continue');
   await screenReader('鳥', 'known');
   await screenReader('魚', 'activate');
   expect(screen.getByText('It is a fish.')).toBeOnTheScreen();
-  await press('button', 'Known');
+  await press('button', 'Got it');
 
   expect(haptics()).toEqual([Light, Medium, Light, Light]);
   expect(await ratingsOnServer()).toEqual({ cat: 4, dog: 1, bird: 4, fish: 2 });
 });
 
 it('takes a double tap as one answer, and two taps a second as two', async () => {
-  await press('button', 'Known');
-  await press('button', 'Known', 300);
+  await press('button', 'I know it');
+  await press('button', 'I know it', 300);
   expect(screen.getByText('2 / 4')).toBeOnTheScreen();
 
-  await press('button', 'Known', 200);
+  await press('button', 'I know it', 200);
   expect(screen.getByText('3 / 4')).toBeOnTheScreen();
 });
