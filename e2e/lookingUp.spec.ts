@@ -1,3 +1,9 @@
+import { readFileSync } from 'node:fs';
+
+import { meaningOf } from '@/domain/content/items';
+import { itemsOf } from '@/domain/content/readDeck';
+import { createSearch } from '@/domain/japanese/search';
+
 import { n5Word } from './support/decks';
 import type { Device } from './support/device';
 import { aLog, expect, test } from './support/fixtures';
@@ -108,4 +114,18 @@ test('a new device does not say that there are no bookmarks before it has synced
   await app.page.unrouteAll();
   await app.page.reload();
   await expect(app.text('No bookmarks yet')).toBeVisible();
+});
+
+test('hundreds of results can be scrolled to their end', async ({ app }) => {
+  const words = itemsOf(JSON.parse(readFileSync('dist/decks/n5-vocab.json', 'utf8')));
+  const results = createSearch(words)('t');
+  expect(results.length).toBeGreaterThan(200);
+  await app.openTab('Browse');
+  await app.page.getByRole('searchbox').fill('t');
+  await app.page.mouse.move(150, 500);
+  const last = app.page.getByRole('link').filter({ hasText: meaningOf(results.at(-1)!) });
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 20_000);
+    await expect(last.last()).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
 });

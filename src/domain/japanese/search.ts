@@ -55,7 +55,7 @@ type AnyItem = Partial<
 >;
 
 /** Between them, these read every field and build wanakana's tables, a few at a time. */
-export const WARM_UP_QUERIES = ['#', 'q', '読', 'yonde'];
+export const WARM_UP_QUERIES = ['#', 'q', '読', 's', 'kaka', 'shimasu'];
 
 /** The items whose key is under `limit`, by key and then in their given order. */
 function sortedByKey(items: readonly Item[], keys: ArrayLike<number>, limit: number): Item[] {
@@ -127,7 +127,7 @@ export function createSearch(items: readonly Item[]): (query: string) => Item[] 
   function rankBySound(japanese: string, matcher: Matcher, ranks: Uint8Array): void {
     inReading(matcher, ranks);
     inSpellings(atBest(Match.close, matcher), ranks);
-    inForms(japanese, matcher, ranks);
+    if (japanese.length > 1) inForms(japanese, matcher, ranks);
   }
 
   function rankByMeaning(matcher: Matcher | undefined, ranks: Uint8Array): void {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
@@ -9,7 +9,7 @@ import { Waiting } from '@/components/Notice';
 import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
 import type { DeckKind } from '@/domain/content/decks';
-import { type Item, levelOf } from '@/domain/content/items';
+import type { Item } from '@/domain/content/items';
 import type { Level } from '@/domain/content/levels';
 import { decksOfLevel, type Shelf } from '@/domain/content/shelf';
 import { AbsentLevels } from '@/features/browse/components/AbsentLevels';
@@ -17,6 +17,7 @@ import { Filters, JLPT_LEVELS, type LevelFilter } from '@/features/browse/compon
 import { ItemList } from '@/features/browse/components/ItemList';
 import { NoMatches } from '@/features/browse/components/NoMatches';
 import { SearchField } from '@/features/browse/components/SearchField';
+import { usePages } from '@/features/browse/hooks/usePages';
 import { useSearch } from '@/features/browse/hooks/useSearch';
 import { useItems } from '@/features/decks/hooks/useItems';
 import { ItemRow } from '@/features/items/components/ItemRow';
@@ -27,6 +28,8 @@ const { browse } = strings;
 const KANA_LEVELS = ['KANA'] as const;
 
 const OPENING_ROWS = 20;
+/** The list lays out every row that it is given, and one letter matches thousands. */
+const RESULTS_AT_A_TIME = 100;
 
 /** The first words of the list, which can show while the other decks are still being read. */
 function openingIds(shelf: Shelf): string[] {
@@ -48,6 +51,18 @@ function renderRow({ item }: { item: Item }) {
   );
 }
 
+const Title = memo(function Title() {
+ return (<Heading title={browse.title}>
+            <Button
+              compact
+              look="tinted"
+              glyph="bookmark"
+              label={browse.bookmarks}
+              onPress={() => router.push('/bookmarks')}
+            />
+          </Heading>);
+});
+
 export function BrowseScreen() {
   const [kind, setKind] = useState<DeckKind>('vocab');
   const [filter, setFilter] = useState<LevelFilter>('all');
@@ -62,10 +77,11 @@ export function BrowseScreen() {
     () => (kind === 'kana' ? KANA_LEVELS : filter === 'all' ? JLPT_LEVELS : [filter]),
     [kind, filter],
   );
-  const shown = useMemo(
-    () => found?.filter((item) => item.kind === kind && levels.includes(levelOf(item))),
-    [found, kind, levels],
+  const listed = useMemo(
+    () => found?.filter((item) => item.kind === kind && (item.kind === 'kana' || filter === 'all' || item.level === filter)),
+    [found, kind, filter],
   );
+  const { rows, showMore } = usePages(listed, isSearching ? RESULTS_AT_A_TIME : Infinity);
 
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(
@@ -84,15 +100,7 @@ export function BrowseScreen() {
       fixed
       header={
         <View className="gap-2 py-2">
-          <Heading title={browse.title}>
-            <Button
-              compact
-              look="tinted"
-              glyph="bookmark"
-              label={browse.bookmarks}
-              onPress={() => router.push('/bookmarks')}
-            />
-          </Heading>
+          <Title />
           <SearchField query={query} onChange={setQuery} />
           <Filters kind={kind} filter={filter} onKind={setKind} onFilter={setFilter} />
         </View>
@@ -100,7 +108,8 @@ export function BrowseScreen() {
     >
       <ItemList
         ref={list}
-        data={shown}
+        data={rows}
+onEndReached={showMore}
         renderItem={renderRow}
         ListHeaderComponent={isSearching ? null : downloads}
         ListEmptyComponent={

@@ -1,22 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DrawnLater } from '@/components/DrawnLater';
 import { Heading } from '@/components/Heading';
 import { Notice, Waiting } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
 import { BookmarkToggle } from '@/features/bookmarks/components/BookmarkToggle';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
 import { useItems } from '@/features/decks/hooks/useItems';
 import { useLevelOfItem } from '@/features/decks/hooks/useLevelOfItem';
 import { captionOf } from '@/features/items/caption';
-import { ComparisonRows } from '@/features/items/components/Comparisons';
-import { Counts } from '@/features/items/components/Counts';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
-import { MemoryPanel } from '@/features/items/components/MemoryPanel';
-import { Partner } from '@/features/items/components/Partner';
-import { Reference } from '@/features/items/components/Reference';
+import { ItemSections } from '@/features/items/components/ItemSections';
 import { goBack } from '@/hooks/navigation';
 import { strings } from '@/strings';
 
@@ -47,19 +41,7 @@ export function ItemScreen() {
           <Panel>
             <ItemAnswer item={item} showsRomaji whole withoutComparisons />
           </Panel>
-          <DrawnLater>
-            {item.kind === 'vocab' && <Counts item={item} />}
-            {item.kind !== 'kana' && item.compare && (
-              <Section title={strings.item.compare[item.kind]}>
-                <Panel>
-                  <ComparisonRows comparisons={item.compare} />
-                </Panel>
-              </Section>
-            )}
-            {item.kind === 'vocab' && item.pairId && <Partner verb={item} pairId={item.pairId} />}
-          </DrawnLater>
-          <MemoryPanel itemId={item.id} />
-          {item.kind === 'vocab' && <Reference word={item} />}
+<ItemSections item={item} />
         </>
       )}
     </Screen>
