@@ -80,7 +80,7 @@ test('search points to the segment with a match, where a term shows its rules', 
 test('Browse keeps downloads to one line, and its place after an item', async ({ app }) => {
   await app.openTab('Browse');
   await expect(app.button('Download N4')).toHaveCount(0);
-  await app.button('Not on this device: N4, N3, N2, N1').click();
+  await app.button('Not downloaded: N4, N3, N2, N1').click();
   await expect(app.button('Download N4')).toBeVisible();
 
   const rowInView = () =>

@@ -49,7 +49,7 @@ export function Choice<Value extends string | number>({
     <View
       role={isSeveral ? 'group' : 'radiogroup'}
       aria-label={label}
-      className="flex-row flex-wrap gap-1.5"
+      className="flex-row flex-wrap gap-1"
     >
       {options.map((option) => (
         <Chip

@@ -13,7 +13,7 @@ export const browse = {
   matchesIn: (matches: number, place: string): string =>
     `${matches.toLocaleString('en-US')} ${matches === 1 ? 'match' : 'matches'} in ${place}`,
   otherLevels: 'other levels',
-  notOnDevice: (levels: readonly string[]): string => `Not on this device: ${levels.join(', ')}`,
+  notOnDevice: (levels: readonly string[]): string => `Not downloaded: ${levels.join(', ')}`,
   bookmarks: 'Bookmarks',
   bookmarksAwaited: 'Waiting for the first sync',
   bookmarksAwaitedDetail: 'Any bookmarks of yours will show here once this device has synced.',

@@ -52,15 +52,17 @@ function renderRow({ item }: { item: Item }) {
 }
 
 const Title = memo(function Title() {
- return (<Heading title={browse.title}>
-            <Button
-              compact
-              look="tinted"
-              glyph="bookmark"
-              label={browse.bookmarks}
-              onPress={() => router.push('/bookmarks')}
-            />
-          </Heading>);
+  return (
+    <Heading title={browse.title}>
+      <Button
+        compact
+        look="tinted"
+        glyph="bookmark"
+        label={browse.bookmarks}
+        onPress={() => router.push('/bookmarks')}
+      />
+    </Heading>
+  );
 });
 
 export function BrowseScreen() {
@@ -78,7 +80,11 @@ export function BrowseScreen() {
     [kind, filter],
   );
   const listed = useMemo(
-    () => found?.filter((item) => item.kind === kind && (item.kind === 'kana' || filter === 'all' || item.level === filter)),
+    () =>
+      found?.filter(
+        (item) =>
+          item.kind === kind && (item.kind === 'kana' || filter === 'all' || item.level === filter),
+      ),
     [found, kind, filter],
   );
   const { rows, showMore } = usePages(listed, isSearching ? RESULTS_AT_A_TIME : Infinity);
@@ -109,7 +115,7 @@ export function BrowseScreen() {
       <ItemList
         ref={list}
         data={rows}
-onEndReached={showMore}
+        onEndReached={showMore}
         renderItem={renderRow}
         ListHeaderComponent={isSearching ? null : downloads}
         ListEmptyComponent={

@@ -15,16 +15,24 @@ import { Explanation } from './Explanation';
 
 const text = strings.item;
 
-/** 来る changes its sound behind its kanji, so there the kana is shown too. */
-function formationText({ word, results }: FormationRow): string {
-  const shown = results.map(({ written, reading }) =>
-    written[0] !== reading[0] && word.reading[0] !== reading[0]
-      ? `${written}（${reading}）`
-      : written,
+/** A word and what it becomes, each whole on its line. */
+function Change({ word, results }: Pick<FormationRow, 'word' | 'results'>) {
+  const parts = results.map(({ written, reading }, index) => {
+    // 来る changes its sound behind its kanji.
+    const isSoundHidden = written[0] !== reading[0] && word.reading[0] !== reading[0];
+    const form = isSoundHidden ? `${written}（${reading}）` : written;
+    if (index < results.length - 1) return `${form}、`;
+    return results.length > 1 || written === word.written ? form : `${word.written} → ${form}`;
+  });
+  return (
+    <View className="shrink flex-row flex-wrap">
+      {parts.map((part) => (
+        <Copy key={part} japanese variant="secondary">
+          {part}
+        </Copy>
+      ))}
+    </View>
   );
-  return results[0]?.written === word.written
-    ? shown.join('、')
-    : `${word.written} → ${shown.join('、')}`;
 }
 
 function Formation({ term }: { term: StructureTerm }) {
@@ -46,9 +54,7 @@ function Formation({ term }: { term: StructureTerm }) {
                   </Copy>
                 )
               )}
-              <Copy japanese variant="secondary">
-                {formationText(row)}
-              </Copy>
+              <Change word={row.word} results={row.results} />
             </View>
           ))}
         </View>

@@ -41,7 +41,7 @@ export function ItemScreen() {
           <Panel>
             <ItemAnswer item={item} showsRomaji whole withoutComparisons />
           </Panel>
-<ItemSections item={item} />
+          <ItemSections item={item} />
         </>
       )}
     </Screen>
