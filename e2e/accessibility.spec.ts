@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { FIRST_WORD } from './support/decks';
+import { FIRST_WORD, n5Word } from './support/decks';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import { swipeRight } from './support/gestures';
@@ -76,4 +76,22 @@ test('a round works at 320 wide with 200% text and reduced motion', async ({
   await swipeRight(app);
   await app.button('Undo').click();
   await app.expectPosition(1);
+});
+
+test('an opened entry passes axe, and fits 320 wide with 200% text', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.page.goto(`/item/${n5Word('見る').id}`);
+  await app.page.addStyleTag({ content: 'html { font-size: 200% !important }' });
+  await app.button('Word by word').first().click();
+  await app.button('Transitive').click();
+  await expect(app.heading('Words with the same kanji')).toBeVisible();
+  await audit(app, 'An entry, opened');
+  const cutOff = await app.page
+    .locator('.text')
+    .evaluateAll((texts) =>
+      texts.flatMap((text) =>
+        text.getBoundingClientRect().right > innerWidth ? text.textContent : [],
+      ),
+    );
+  expect(cutOff).toEqual([]);
 });
