@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { type RunningServer, startServer } from '../../server/startServer';
 import { printedCode } from '../../server/tests/support/signInFlow';
+import { backUpTables } from '../../server/tests/support/tables';
 
 /** Noon in Tokyo, where every test begins, far from both midnight and the 04:00 due time. */
 export const NOON = Date.UTC(2027, 2, 1, 3);
@@ -20,6 +21,11 @@ export class AppServer {
 
   codeFor(email: string): string {
     return printedCode(this.printed, email);
+  }
+
+  /** Resolves with the function that restores the backup. */
+  backUp(): Promise<() => Promise<void>> {
+    return backUpTables(this.running!.db);
   }
 
   async start(): Promise<void> {
