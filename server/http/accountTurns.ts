@@ -1,3 +1,5 @@
+import { setImmediate as letRequestsThrough } from 'node:timers/promises';
+
 import type { FastifyInstance } from 'fastify';
 
 import { type SerialQueue, serialQueue } from '@/domain/serialQueue';
@@ -51,7 +53,9 @@ export function takeTurnsByAccount(app: FastifyInstance): void {
       const leave = holdPlace(request.userId, request.id);
       const { readers, writers } = lines.get(request.userId)!;
       const inTurn = request.method === 'GET' ? readers : writers;
-      return inTurn(() => handler.call(this, request, reply)).finally(leave);
+      const result = inTurn(() => handler.call(this, request, reply));
+      void inTurn(letRequestsThrough);
+      return result.finally(leave);
     };
   });
 }

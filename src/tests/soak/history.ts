@@ -112,11 +112,15 @@ export async function playHistory(seed: number): Promise<number> {
     async (device) => {
       const own = devices.indexOf(device);
       const isOn = below(2) > 0;
+      // Past any skew that is small enough to be believed.
+      clock.advance(11 * MINUTE);
       // An edit that a crash cuts off may or may not have been stored.
       lastEdits.delete(own);
+      const knowsTime = device.account.learner.data.profile.clockCheck;
       await device.account.settings.change(() => ({ [OWN_SETTINGS[own]!]: isOn }));
       await device.account.bookmarks.set(ownBookmark(own), isOn);
-      lastEdits.set(own, isOn);
+      // Until a new account has had the server's time, a slow clock rightly makes an edit lose.
+      if (knowsTime) lastEdits.set(own, isOn);
     },
     (device) => (device.isOffline = !below(3)),
     (device) => (device.skew = pick(SKEWS)),

@@ -1,4 +1,4 @@
-import { type QueryClient, queryOptions } from '@tanstack/react-query';
+import { CancelledError, type QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { Entitlement, Plan } from '@/domain/account/entitlement';
 import type { User } from '@/domain/account/user';
@@ -40,7 +40,10 @@ export class Membership {
   }
 
   async check(): Promise<void> {
-    await this.services.queries.fetchQuery(this.entitlementQuery);
+    await this.services.queries.fetchQuery(this.entitlementQuery).catch((error) => {
+      // A purchase, or leaving the Paywall, calls the check off once newer news is stored.
+      if (!(error instanceof CancelledError)) throw error;
+    });
   }
 
   async purchase(productId: string): Promise<Entitlement | 'cancelled'> {

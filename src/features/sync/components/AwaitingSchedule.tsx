@@ -17,7 +17,7 @@ export function AwaitingSchedule() {
   const hasSynced = useLearner(({ profile }) => profile.lastSyncAt !== null);
   if (!failures && (isRunning || !hasSynced)) return <Waiting label={home.fetching} />;
   const explained = failed.filter(({ error }) => causeOf(error) !== 'connection');
-  const cause = explainFailed(explained).join(' ') || home.fetchFailedDetail;
+  const cause = explainFailed(explained).join('\n') || home.fetchFailedDetail;
   return (
     <Notice
       glyph="offline"
