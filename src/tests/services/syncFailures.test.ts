@@ -110,3 +110,13 @@ it('backs off from a server that never knows its own marks', async () => {
   await phone.sync();
   expect([pull.mock.calls.length, status().failures]).toEqual([2, 1]);
 });
+
+it('does not fail when leaving the Paywall calls off the first check of the subscription', async () => {
+  const { api, queries } = phone.account;
+  jest.spyOn(api, 'getEntitlement').mockReturnValueOnce(new Promise(() => {}));
+  queries.removeQueries();
+  const syncing = phone.sync();
+  await queries.cancelQueries({ queryKey: ['entitlement'] });
+  await syncing;
+  expect(status().failed).toEqual([]);
+});
