@@ -73,7 +73,9 @@ test('a round works at 320 wide with 200% text and reduced motion', async ({
   await app.startRound();
   for (const name of ['Learn it', 'I know it'])
     await expect(app.button(name)).toBeInViewport({ ratio: 0.99 });
+  await expect(app.card.getByText(FIRST_WORD.kana)).toBeInViewport({ ratio: 0.99 });
   await swipeRight(app);
+  await expect(app.button('Undo')).toBeInViewport({ ratio: 0.99 });
   await app.button('Undo').click();
   await app.expectPosition(1);
 });

@@ -1,7 +1,7 @@
 import { n5Word } from './support/decks';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
-import { answeredBefore } from './support/history';
+import { answeredBefore, startWithDue } from './support/history';
 
 /** Wholly on screen, with nothing lying over it. */
 async function expectClear(app: Device, names: string[]): Promise<void> {
@@ -37,7 +37,7 @@ for (const viewport of [
       [eat, 3, 10],
     ]);
     const app = await openDevice({ as: learner, viewport, reducedMotion: 'reduce' });
-    await app.startRound(12);
+    await startWithDue(app, 2);
     await app.card.getByRole('checkbox', { name: 'Romaji' }).click();
     await app.answerByKey('ArrowRight');
     const controls = ['Undo', 'I was wrong', 'Again', 'Flip', 'Known'];

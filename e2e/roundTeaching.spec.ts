@@ -5,7 +5,7 @@ import { FIRST_WORD, KANA, N5_WORDS, n5Word } from './support/decks';
 import type { Device } from './support/device';
 import { allCards, allLogs, expect, test } from './support/fixtures';
 import { drag, tapCard } from './support/gestures';
-import { answeredBefore, type PastAnswer } from './support/history';
+import { answeredBefore, type PastAnswer, startWithDue } from './support/history';
 
 async function press(app: Device, name: string): Promise<void> {
   await app.pause();
@@ -103,7 +103,7 @@ test('a backlog says what a miss waits behind, stays true, and offers a second t
     [FIRST_WORD, 3, 19],
   ]);
   const app = await openDevice({ as: learner });
-  await app.startRound(20);
+  await startWithDue(app, 60);
   // This device is new, but the account is not.
   await expect(app.text(/^Swipe from memory/)).toBeVisible();
   await app.answerByKey('ArrowRight', 19);
@@ -129,8 +129,7 @@ test('a kana is taught with a word and its lookalike, and the strip follows roma
     [eat, 3, 10],
   ]);
   const app = await openDevice({ as: learner });
-  await app.expectFigures({ 'Due now': 2 });
-  await app.startRound(12);
+  await startWithDue(app, 2);
   await expect(app.text(/^Swipe left if/)).toBeVisible();
   await press(app, 'Again');
   await expect(app.card).toContainText('タクシー');

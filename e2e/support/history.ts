@@ -1,8 +1,10 @@
 import type { Rating } from '@/domain/scheduling/records';
+import { ROUND_SIZE } from '@/domain/study/selection';
 import { DAY } from '@/domain/time';
 
 import type { Learner } from '../../server/tests/support/signInFlow';
-import { aLog } from './fixtures';
+import type { Device } from './device';
+import { aLog, expect } from './fixtures';
 import { NOON } from './server';
 
 export type PastAnswer = [item: { id: string }, rating: Rating, daysAgo: number];
@@ -14,4 +16,10 @@ export async function answeredBefore({ api }: Learner, past: PastAnswer[]): Prom
       aLog({ itemId: id, rating, reviewedAt: NOON - days * DAY }),
     ),
   );
+}
+
+/** A new device offers Start as soon as one deck is there, so this waits for all of them. */
+export async function startWithDue(app: Device, due: number): Promise<void> {
+  await expect(app.start).toContainText(`${due} due · 10 new`);
+  await app.startRound(Math.min(due + 10, ROUND_SIZE));
 }

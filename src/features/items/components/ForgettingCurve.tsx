@@ -11,6 +11,8 @@ import { usePalette } from '@/theme/usePalette';
 import { RATING_ACCENT } from './RatingPill';
 
 const BOX = { width: 324, height: 150, left: 40, right: 316, top: 22, bottom: 126 };
+/** Below this, the label of the target would touch the one above it. */
+const CROWDED_FLOOR = 0.3;
 
 interface Props {
   card: CardState;
@@ -24,7 +26,12 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
   const palette = usePalette();
   const start = card.firstReview;
   const end = Math.max(card.due, now, card.lastReview + DAY);
-  const points = recallOverTime(answers, end, weights);
+  const tests = testsOverTime(answers, weights);
+  // The line ends at a miss that has yet to be put right.
+  const miss = card.state === 'relearning' ? tests.at(-1)?.answer : undefined;
+  const points = miss
+    ? recallOverTime(answers.slice(0, answers.indexOf(miss)), miss.reviewedAt, weights)
+    : recallOverTime(answers, end, weights);
   const floor = Math.min(
     0.8,
     Math.floor(points.reduce((least, { recall }) => Math.min(least, recall), 1) * 10) / 10,
@@ -35,7 +42,7 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
     BOX.top + ((BOX.bottom - BOX.top) * (1 - recall)) / (1 - floor);
   const at = ({ time, recall }: CurvePoint): string => `${x(time)},${y(recall)}`;
   // Misses are drawn last, so that no other dot covers one.
-  const dots = testsOverTime(answers, weights).sort((a, b) => b.answer.rating - a.answer.rating);
+  const dots = [...tests].sort((a, b) => b.answer.rating - a.answer.rating);
   const { percent } = strings.common;
 
   return (
@@ -51,7 +58,7 @@ export function ForgettingCurve({ card, answers, weights, now }: Props) {
           strokeDasharray={recall === TARGET_RETENTION ? '4 4' : undefined}
         />
       ))}
-      {[1, TARGET_RETENTION, floor].map((recall) => (
+      {(floor < CROWDED_FLOOR ? [1, floor] : [1, TARGET_RETENTION, floor]).map((recall) => (
         <ChartText key={recall} x={BOX.left - 8} y={y(recall) + 4} anchor="end">
           {percent(recall)}
         </ChartText>

@@ -20,6 +20,8 @@ interface Props<Shown = Item> extends ReadingOptions {
   whole?: boolean;
   /** Leaves out the comparisons, for a caller that shows them in its own way. */
   withoutComparisons?: boolean;
+  /** Sets them straight under the meaning, for a word that keeps being missed. */
+  comparisonsFirst?: boolean;
 }
 
 function Lesson({
@@ -27,11 +29,12 @@ function Lesson({
   exampleTurn = 0,
   whole,
   withoutComparisons,
+  comparisonsFirst,
   ...options
 }: Props<TaughtItem>) {
   const first = exampleInTurn(item, exampleTurn);
   const others = item.examples.filter((example) => example !== first);
-  const comparisons = withoutComparisons ? 0 : (item.compare?.length ?? 0);
+  const comparisons = withoutComparisons || comparisonsFirst ? 0 : (item.compare?.length ?? 0);
   const usage = <Usage item={item} whole={whole} />;
   // A word's senses are numbered, so nothing comes between them.
   const isUsageLast = whole && item.kind === 'vocab' && others.length > 0;
@@ -45,6 +48,7 @@ function Lesson({
   return (
     <>
       <Labels item={item} />
+      {comparisonsFirst && <Comparisons item={item} />}
       {item.kind === 'grammar' && <Structure structure={item.structure} />}
       <Senses item={item} examples={[first]} brief={!whole} {...options} />
       {!isUsageLast && usage}

@@ -48,7 +48,7 @@ function Verdict({ answer, isPractice }: Pick<Props, 'answer' | 'isPractice'>) {
 function Outcome({ answer: { log, card }, isPractice }: Pick<Props, 'answer' | 'isPractice'>) {
   if (isLogged(log) && !isPractice) return <DueNote card={card} />;
   return (
-    <Copy variant="secondary" tone="muted">
+    <Copy variant="secondary" tone="muted" className="line-clamp-2">
       {isPractice ? strings.secondTry.practice : strings.check.staysNew}
     </Copy>
   );
@@ -83,13 +83,13 @@ const LastAnswer = memo(function LastAnswer(props: Props) {
           </View>
         </Pressable>
       )}
-      <View className="min-h-11 flex-row flex-wrap items-center justify-end pl-3">
+      <View className="min-h-11 flex-row items-center pl-3">
         <View
           aria-live={isHeld ? 'polite' : undefined}
-          className="min-w-[3rem] flex-1 flex-row items-center gap-2"
+          className="flex-1 flex-row items-center gap-2 overflow-hidden"
         >
           {isHeld && <View>{verdict}</View>}
-          <View className="flex-1">
+          <View className="min-w-[4.5rem] flex-1">
             {room === 'line' && !isHeld ? (
               <Copy japanese tone="muted" className="line-clamp-1">
                 {writtenForm(item)}
@@ -104,6 +104,7 @@ const LastAnswer = memo(function LastAnswer(props: Props) {
             compact
             look="plain"
             accent="red"
+            className="shrink"
             label={text.wasWrong}
             onPress={() => rounds.markWrong()}
           />

@@ -1,5 +1,6 @@
 import { Copy } from '@/components/Copy';
 import { Pill } from '@/components/Pill';
+import { View } from '@/components/primitives';
 import type { Item } from '@/domain/content/items';
 import { captionOf } from '@/features/items/caption';
 import { strings } from '@/strings';
@@ -17,7 +18,11 @@ const PILLS = {
 export function CardCaption({ item, mark, misses }: { item: Item; mark?: Mark; misses: number }) {
   return (
     <>
-      {mark && <Pill {...PILLS[mark]} />}
+      {mark && (
+        <View className="max-w-full">
+          <Pill {...PILLS[mark]} />
+        </View>
+      )}
       <Copy variant="label" tone="muted" className="line-clamp-1 shrink">
         {mark === 'tricky' ? tricky.missed(misses) : captionOf(item)}
       </Copy>

@@ -62,7 +62,7 @@ export function CardFace({ item, caption, onFlip, children }: Props) {
         onContentSizeChange={(_, content) => measured({ content })}
         onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y })}
       >
-        <FlipSurface onFlip={onFlip} className="grow justify-center px-4 pb-3">
+        <FlipSurface onFlip={onFlip} className="grow px-4 pb-3">
           {children}
         </FlipSurface>
       </ScrollView>

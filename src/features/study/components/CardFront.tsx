@@ -75,19 +75,20 @@ export function CardFront({ item, moment, exampleTurn, aids, onFlip, onAnswer }:
   const sentence = item.kind === 'grammar' ? exampleInTurn(item, exampleTurn) : undefined;
   const hint = item.kind === 'vocab' ? (item.hintRuby ?? item.hint) : undefined;
   const context = sentence?.ruby ?? hint ?? '';
+  const question = (
+    <Copy variant="strong" className="text-center">
+      {round.knowIt}
+    </Copy>
+  );
 
   return (
     <View className="grow gap-2">
-      {moment === 'meeting' && (
-        <View className={isShort ? '' : 'pt-4'}>
-          <Copy variant="strong" className="text-center">
-            {round.knowIt}
+      {moment === 'meeting' && !isShort && (
+        <View className="pt-4">
+          {question}
+          <Copy variant="secondary" tone="muted" className="text-center">
+            {round.knowItDetail}
           </Copy>
-          {!isShort && (
-            <Copy variant="secondary" tone="muted" className="text-center">
-              {round.knowItDetail}
-            </Copy>
-          )}
         </View>
       )}
       <View
@@ -128,6 +129,8 @@ export function CardFront({ item, moment, exampleTurn, aids, onFlip, onAnswer }:
       ) : (
         <AidToggles item={item} context={context} aids={aids} />
       )}
+      {/* Where room is short, the word comes first. */}
+      {moment === 'meeting' && isShort && question}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function DueNote({ card }: { card: CardState }) {
   const when = strings.when.due(card.due, Math.max(now, card.lastReview));
   const isBehind = ahead >= ROUND_SIZE;
   return (
-    <Copy variant={isBehind ? 'caption' : 'secondary'} tone="muted">
+    <Copy variant={isBehind ? 'caption' : 'secondary'} tone="muted" className="line-clamp-2">
       {isBehind ? strings.round.dueBehind(when, ahead) : strings.round.due(when)}
     </Copy>
   );

@@ -19,13 +19,13 @@ export function StripPanel(strip: Omit<StripProps, 'room'>) {
   if (showsBack && !hasAnswer) return null;
   const size = showsBack ? 'min-h-[46px]' : 'max-h-[15rem] min-h-[46px] grow-[4] basis-0';
   return (
-    <Panel flush className={`justify-center overflow-hidden ${size}`}>
+    <Panel flush className={`overflow-hidden ${size}`}>
       <DrawnLater>
         {showsAnswer ? (
           <AnswerStrip {...strip} room={showsBack ? 'line' : 'share'} />
         ) : (
           !showsBack && (
-            <View className="px-3">
+            <View className="my-auto px-3">
               <OpeningHint />
             </View>
           )
