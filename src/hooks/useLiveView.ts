@@ -39,6 +39,7 @@ export function useLiveView<View>(compute: Compute<View>): View {
       if (navigation.isFocused()) setShown(look(compute, learner.data, clock.now()));
     };
     const refreshIfStale = (): void => {
+      if (!navigation.isFocused()) return;
       const now = clock.now();
       const isCurrent = compute === shown.compute && now >= shown.since && now < shown.until;
       if (!isCurrent || !isSameForStudy(learner.data, shown.data)) refresh();

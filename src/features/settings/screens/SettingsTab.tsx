@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import { Copy } from '@/components/Copy';
+import { DrawnLater } from '@/components/DrawnLater';
 import { Heading } from '@/components/Heading';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
@@ -32,32 +33,36 @@ export function SettingsTab() {
           <Section title={text.reminder}>
             <ReminderSettings />
           </Section>
-          <Section title={text.widgets}>
-            <WidgetSettings />
-          </Section>
-          <Section title={downloads.title}>
-            <Panel>
-              {LEVELS.map((level) => (
-                <LevelDownloadRow key={level} level={level} removable />
-              ))}
-              <Copy variant="secondary" tone="muted">
-                {downloads.keepsProgress}
-              </Copy>
-            </Panel>
-          </Section>
+          <DrawnLater>
+            <Section title={text.widgets}>
+              <WidgetSettings />
+            </Section>
+            <Section title={downloads.title}>
+              <Panel>
+                {LEVELS.map((level) => (
+                  <LevelDownloadRow key={level} level={level} removable />
+                ))}
+                <Copy variant="secondary" tone="muted">
+                  {downloads.keepsProgress}
+                </Copy>
+              </Panel>
+            </Section>
+          </DrawnLater>
         </>
       ) : (
         <AwaitingSchedule />
       )}
-      <Section title={text.sync}>
-        <SyncPanel />
-      </Section>
-      <Section title={strings.account.title}>
-        <AccountPanel />
-      </Section>
-      <Copy variant="caption" tone="muted" className="text-center">
-        {text.version(Constants.expoConfig?.version ?? '')}
-      </Copy>
+      <DrawnLater>
+        <Section title={text.sync}>
+          <SyncPanel />
+        </Section>
+        <Section title={strings.account.title}>
+          <AccountPanel />
+        </Section>
+        <Copy variant="caption" tone="muted" className="text-center">
+          {text.version(Constants.expoConfig?.version ?? '')}
+        </Copy>
+      </DrawnLater>
     </Screen>
   );
 }

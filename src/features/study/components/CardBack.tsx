@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { View } from '@/components/primitives';
 import type { Item } from '@/domain/content/items';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
@@ -14,7 +16,7 @@ interface Props {
 }
 
 /** A new card is taught whole. So is a tricky one, unless it has rivals to be set beside. */
-export function CardBack({ item, mark, exampleTurn, aids }: Props) {
+export const CardBack = memo(function CardBack({ item, mark, exampleTurn, aids }: Props) {
   const showsRivals = mark === 'tricky' && item.kind !== 'kana' && item.compare !== undefined;
   const isShort = useIsShortScreen();
   // Not centred, or opening one of its parts would move the rest from under the finger.
@@ -30,4 +32,4 @@ export function CardBack({ item, mark, exampleTurn, aids }: Props) {
       />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 
 import { Chip } from '@/components/Choice';
@@ -61,7 +62,14 @@ function AidToggles({
 }
 
 /** A kana card has no romaji and no audio, since they are its answer. */
-export function CardFront({ item, moment, exampleTurn, aids, onFlip, onAnswer }: Props) {
+export const CardFront = memo(function CardFront({
+  item,
+  moment,
+  exampleTurn,
+  aids,
+  onFlip,
+  onAnswer,
+}: Props) {
   const isShort = useIsShortScreen();
   const { showsFurigana, showsRomaji } = aids;
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void =>
@@ -133,4 +141,4 @@ export function CardFront({ item, moment, exampleTurn, aids, onFlip, onAnswer }:
       {moment === 'meeting' && isShort && question}
     </View>
   );
-}
+});

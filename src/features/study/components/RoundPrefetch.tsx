@@ -1,12 +1,17 @@
+import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { OnceShown } from '@/components/OnceShown';
-import { useRounds } from '@/features/study/hooks/useRound';
+import { useRound, useRounds } from '@/features/study/hooks/useRound';
 import { useLearner } from '@/hooks/useLearner';
 
-/** Opens the next round's decks once the screen has shown, so that Start need not. */
+/** Deals the next round and has the router draw its screen, so that Start only has to show it. */
 export function RoundPrefetch() {
   const rounds = useRounds();
   const shelf = useLearner((data) => data.shelf);
-  return <OnceShown run={useCallback(() => shelf.length && rounds.prepare(), [rounds, shelf])} />;
+  const isWanted = useRound(({ round }) => round === null);
+  const prefetch = useCallback(async () => {
+    if (shelf.length && (await rounds.prepare())) router.prefetch('/round');
+  }, [rounds, shelf]);
+  return isWanted ? <OnceShown run={prefetch} /> : null;
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 
 import type { Item } from '@/domain/content/items';
 import type { Moment } from '@/domain/round/turns';
@@ -26,6 +26,7 @@ interface Props extends Look {
   exampleTurn: number;
   aids: ReadingAids;
   exit: number;
+  isInHand: boolean;
   /** Its back has been seen. */
   wasFlipped: boolean;
 }
@@ -39,7 +40,7 @@ function useLookInHand(look: Look, hasGone: boolean): Look {
 }
 
 export const StudyCard = memo(function StudyCard(props: Props) {
-  const { turnId, item, exampleTurn, aids, exit, wasFlipped, ...look } = props;
+  const { turnId, item, exampleTurn, aids, exit, isInHand, wasFlipped, ...look } = props;
   const { moment, showsBack, mark, misses } = useLookInHand(look, exit !== 0);
   const rounds = useRounds();
   const isHeld = moment === 'held';
@@ -53,24 +54,12 @@ export const StudyCard = memo(function StudyCard(props: Props) {
     },
     [rounds, turnId, isHeld],
   );
-  const face = useMemo(() => {
-    const tap = (): void => (moment === 'held' ? rounds.goOn() : rounds.flip());
-    const shared = { item, exampleTurn, aids };
-    return (
-      <CardFace
-        key={String(showsBack)}
-        item={item}
-        caption={<CardCaption item={item} mark={mark} misses={misses} />}
-        onFlip={tap}
-      >
-        {showsBack || moment === 'held' ? (
-          <CardBack {...shared} mark={mark} />
-        ) : (
-          <CardFront {...shared} moment={moment} onFlip={tap} onAnswer={swipe} />
-        )}
-      </CardFace>
-    );
-  }, [rounds, item, exampleTurn, aids, moment, showsBack, mark, misses, swipe]);
+  const tap = useCallback(() => (isHeld ? rounds.goOn() : rounds.flip()), [rounds, isHeld]);
+  const isBackUp = showsBack || isHeld;
+  // The back is drawn while the learner reads the front, so that a flip only has to show it.
+  const isBackReady = useDeferredValue(isInHand, false);
+  const shared = { item, exampleTurn, aids };
+  const caption = <CardCaption item={item} mark={mark} misses={misses} />;
 
   return (
     <SwipeCard
@@ -81,7 +70,16 @@ export const StudyCard = memo(function StudyCard(props: Props) {
       showsBack={showsBack}
       onSwipe={swipe}
     >
-      {face}
+      {moment !== 'held' && (
+        <CardFace item={item} caption={caption} isUp={!isBackUp} onFlip={tap}>
+          <CardFront {...shared} moment={moment} onFlip={tap} onAnswer={swipe} />
+        </CardFace>
+      )}
+      {(isBackUp || isBackReady) && (
+        <CardFace item={item} caption={caption} isUp={isBackUp} onFlip={tap}>
+          <CardBack {...shared} mark={mark} />
+        </CardFace>
+      )}
     </SwipeCard>
   );
 });

@@ -16,7 +16,7 @@ export function useReadingAids(): ReadingAids {
   const settings = useSettingsEditor();
   const romajiDefault = useLearner(({ profile }) => profile.settings.romajiDefault);
   const showsFurigana = useLearner(({ profile }) => profile.showsFurigana);
-  const [showsRomaji, setShowsRomaji] = useState(romajiDefault);
+  const [showsRomaji = romajiDefault, setShowsRomaji] = useState<boolean>();
   return useMemo(
     () => ({
       showsFurigana,

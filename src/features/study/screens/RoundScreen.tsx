@@ -37,26 +37,32 @@ export function RoundScreen() {
     async (level?: Level) => (await rounds.start(level)) || goBack(),
     [rounds],
   );
-  useEffect(() => {
-    // Home starts the round before it navigates. A link straight here has not.
-    if (!rounds.store.getState().round) start();
-    return () => void rounds.leave();
-  }, [rounds, start]);
+  useEffect(() => () => void (rounds.isInPlay && rounds.leave()), [rounds]);
 
   const answer = (known: boolean): void => {
     if (rounds.turn) answerWithHaptic(rounds, rounds.turn.id, known);
   };
 
+  const focus = (
+    <RoundFocus
+      hasSheet={sheet !== null}
+      onStart={start}
+      onAnswer={finished ? undefined : answer}
+    />
+  );
   if (!serial)
     return (
-      <Screen>
-        <Waiting />
-      </Screen>
+      <>
+        {focus}
+        <Screen>
+          <Waiting />
+        </Screen>
+      </>
     );
 
   return (
     <>
-      <RoundFocus hasSheet={sheet !== null} onAnswer={finished ? undefined : answer} />
+      {focus}
       {finished ? (
         <RoundEnd aids={aids} onExpand={setSheet} onStart={start} />
       ) : (

@@ -58,33 +58,23 @@ export class RoundSession {
 
   constructor(private readonly services: RoundServices) {}
 
-  /** The cards that a round would hold now. Their decks stay open, so a later start is quick. */
-  async prepare(): Promise<Item[]> {
-    const { learner, library, clock } = this.services;
-    return hasArrived(learner.data)
-      ? library.find(pickRound(poolOf(learner.data), clock.now()))
-      : [];
+  /** False for a round that is only dealt. */
+  get isInPlay(): boolean {
+    return this.round?.serial === this.roundsBegun;
+  }
+
+  /** Deals a round ahead of its start, so that its screen can be drawn early. True if it did. */
+  prepare(): Promise<boolean> {
+    return this.inOrder(async () => !this.round && this.deal());
   }
 
   /** A round of what is due, or of a level's check. Resolves false when it would have no cards. */
   start(checkOf?: Level): Promise<boolean> {
-    const { learner, library } = this.services;
     return this.inOrder(async () => {
       await this.end();
-      const items = await (checkOf
-        ? library.find(pickCheck(learner.data, checkOf))
-        : this.prepare());
-      const itemIds = items.map(({ id }) => id);
-      const cards = new Map(itemIds.map((id) => [id, cardOf(learner.data, id)]));
-      const round = items.length
-        ? beginRound(++this.roundsBegun, { itemIds, cards, checkOf })
-        : null;
-      this.store.setState({
-        round,
-        items: new Map(items.map((item) => [item.id, item])),
-        saveFailed: false,
-      });
-      return round !== null;
+      const hasCards = await this.deal(checkOf);
+      this.roundsBegun++;
+      return hasCards;
     });
   }
 
@@ -194,6 +184,25 @@ export class RoundSession {
 
   private get round(): Round | null {
     return this.store.getState().round;
+  }
+
+  /** Dealing again before the start keeps the serial, so the same cards are not drawn twice. */
+  private async deal(checkOf?: Level): Promise<boolean> {
+    const { learner, library, clock } = this.services;
+    const pick = (): string[] =>
+      checkOf ? pickCheck(learner.data, checkOf) : pickRound(poolOf(learner.data), clock.now());
+    const items = await library.find(hasArrived(learner.data) ? pick() : []);
+    const itemIds = items.map(({ id }) => id);
+    const cards = new Map(itemIds.map((id) => [id, cardOf(learner.data, id)]));
+    const round = items.length
+      ? beginRound(this.roundsBegun + 1, { itemIds, cards, checkOf })
+      : null;
+    this.store.setState({
+      round,
+      items: new Map(items.map((item) => [item.id, item])),
+      saveFailed: false,
+    });
+    return round !== null;
   }
 
   private answerOf(log: ReviewLog): RoundAnswer {
