@@ -134,6 +134,7 @@ export function labelInPlace(
   const fitting: (WordLabel | false | undefined)[] = [
     'helper',
     'copula',
+    'pattern',
     inflectedAs,
     role,
     next === 'な' && 'na-adjective',

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { View } from '@/components/primitives';
 import type { Item } from '@/domain/content/items';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
@@ -16,7 +14,7 @@ interface Props {
 }
 
 /** A new card is taught whole. So is a tricky one, unless it has rivals to be set beside. */
-export const CardBack = memo(function CardBack({ item, mark, exampleTurn, aids }: Props) {
+export function CardBack({ item, mark, exampleTurn, aids }: Props) {
   const showsRivals = mark === 'tricky' && item.kind !== 'kana' && item.compare !== undefined;
   const isShort = useIsShortScreen();
   // Not centred, or opening one of its parts would move the rest from under the finger.
@@ -32,4 +30,4 @@ export const CardBack = memo(function CardBack({ item, mark, exampleTurn, aids }
       />
     </View>
   );
-});
+}

@@ -20,13 +20,12 @@ interface Props {
   item: Item;
   /** What kind of card it is. The word takes its place once it is scrolled away. */
   caption: ReactNode;
-  isUp: boolean;
   onFlip(): void;
   children: ReactNode;
 }
 
 /** The one part of a round that scrolls. It keeps the word in view, and says when there is more. */
-export function CardFace({ item, caption, isUp, onFlip, children }: Props) {
+export function CardFace({ item, caption, onFlip, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const extent = useRef({ view: Infinity, content: 0, offset: 0 });
   const [hasMore, setHasMore] = useState(false);
@@ -41,11 +40,7 @@ export function CardFace({ item, caption, isUp, onFlip, children }: Props) {
     scroller.current?.scrollTo({ y: extent.current.offset + extent.current.view * PAGE_SHARE });
 
   return (
-    <View
-      aria-hidden={!isUp}
-      pointerEvents={isUp ? 'auto' : 'none'}
-      className={`absolute inset-0 ${isUp ? 'visible' : 'invisible'}`}
-    >
+    <>
       <FlipSurface onFlip={onFlip} className="flex-row items-center gap-2 pl-4 pr-1 pt-0.5">
         <View className="flex-1 flex-row items-center gap-2">
           {hasLeftWord ? (
@@ -85,6 +80,6 @@ export function CardFace({ item, caption, isUp, onFlip, children }: Props) {
           </View>
         </Pressable>
       )}
-    </View>
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 
 import { Chip } from '@/components/Choice';
@@ -62,14 +61,7 @@ function AidToggles({
 }
 
 /** A kana card has no romaji and no audio, since they are its answer. */
-export const CardFront = memo(function CardFront({
-  item,
-  moment,
-  exampleTurn,
-  aids,
-  onFlip,
-  onAnswer,
-}: Props) {
+export function CardFront({ item, moment, exampleTurn, aids, onFlip, onAnswer }: Props) {
   const isShort = useIsShortScreen();
   const { showsFurigana, showsRomaji } = aids;
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void =>
@@ -141,4 +133,4 @@ export const CardFront = memo(function CardFront({
       {moment === 'meeting' && isShort && question}
     </View>
   );
-});
+}

@@ -48,7 +48,7 @@ export function CardStack({ aids }: { aids: ReadingAids }) {
           moment={momentOf(round, turn)}
           {...standingOf(round, turn)}
           exit={turn.answer && !isInHand ? (isMiss(turn.answer) ? -1 : 1) : 0}
-          isInHand={isInHand}
+          preparesBack={index === settled}
           showsBack={isInHand && round.showsBack}
           wasFlipped={round.attempts[turn.id]?.flipped === true}
         />

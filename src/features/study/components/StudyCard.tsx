@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 
 import type { Item } from '@/domain/content/items';
 import type { Moment } from '@/domain/round/turns';
@@ -26,7 +26,8 @@ interface Props extends Look {
   exampleTurn: number;
   aids: ReadingAids;
   exit: number;
-  isInHand: boolean;
+  /** Has the back drawn while the learner reads the front, so that a flip only has to show it. */
+  preparesBack: boolean;
   /** Its back has been seen. */
   wasFlipped: boolean;
 }
@@ -40,7 +41,7 @@ function useLookInHand(look: Look, hasGone: boolean): Look {
 }
 
 export const StudyCard = memo(function StudyCard(props: Props) {
-  const { turnId, item, exampleTurn, aids, exit, isInHand, wasFlipped, ...look } = props;
+  const { turnId, item, exampleTurn, aids, exit, preparesBack, wasFlipped, ...look } = props;
   const { moment, showsBack, mark, misses } = useLookInHand(look, exit !== 0);
   const rounds = useRounds();
   const isHeld = moment === 'held';
@@ -55,11 +56,30 @@ export const StudyCard = memo(function StudyCard(props: Props) {
     [rounds, turnId, isHeld],
   );
   const tap = useCallback(() => (isHeld ? rounds.goOn() : rounds.flip()), [rounds, isHeld]);
-  const isBackUp = showsBack || isHeld;
-  // The back is drawn while the learner reads the front, so that a flip only has to show it.
-  const isBackReady = useDeferredValue(isInHand, false);
-  const shared = { item, exampleTurn, aids };
-  const caption = <CardCaption item={item} mark={mark} misses={misses} />;
+
+  // Each face keeps its element, so that turning or answering the card does not redraw it.
+  const face = useMemo(
+    () => ({ item, caption: <CardCaption item={item} mark={mark} misses={misses} />, onFlip: tap }),
+    [item, mark, misses, tap],
+  );
+  const lesson = useMemo(() => ({ item, exampleTurn, aids }), [item, exampleTurn, aids]);
+  const front = useMemo(
+    () =>
+      moment !== 'held' && (
+        <CardFace {...face}>
+          <CardFront {...lesson} moment={moment} onFlip={tap} onAnswer={swipe} />
+        </CardFace>
+      ),
+    [face, lesson, moment, tap, swipe],
+  );
+  const back = useMemo(
+    () => (
+      <CardFace {...face}>
+        <CardBack {...lesson} mark={mark} />
+      </CardFace>
+    ),
+    [face, lesson, mark],
+  );
 
   return (
     <SwipeCard
@@ -68,18 +88,9 @@ export const StudyCard = memo(function StudyCard(props: Props) {
       staysOnMiss={!wasFlipped && !isHeld && moment !== 'check'}
       stamps={isHeld ? undefined : strings.round.answers[moment]}
       showsBack={showsBack}
+      front={front}
+      back={(showsBack || preparesBack) && back}
       onSwipe={swipe}
-    >
-      {moment !== 'held' && (
-        <CardFace item={item} caption={caption} isUp={!isBackUp} onFlip={tap}>
-          <CardFront {...shared} moment={moment} onFlip={tap} onAnswer={swipe} />
-        </CardFace>
-      )}
-      {(isBackUp || isBackReady) && (
-        <CardFace item={item} caption={caption} isUp={isBackUp} onFlip={tap}>
-          <CardBack {...shared} mark={mark} />
-        </CardFace>
-      )}
-    </SwipeCard>
+    />
   );
 });

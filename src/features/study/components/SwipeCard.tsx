@@ -52,11 +52,24 @@ function Stamp({
   );
 }
 
+function Side({ isUp, children }: { isUp: boolean; children: ReactNode }) {
+  return (
+    <View
+      aria-hidden={!isUp}
+      pointerEvents={isUp ? 'auto' : 'none'}
+      className={`absolute inset-0 ${isUp ? 'visible' : 'invisible'}`}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface Face {
   showsBack: boolean;
   /** What each swipe says. Absent when a swipe answers nothing. */
   stamps?: { known: string; missed: string };
-  children: ReactNode;
+  front: ReactNode;
+  back: ReactNode;
 }
 
 const MovingCard = memo(function MovingCard({
@@ -65,7 +78,8 @@ const MovingCard = memo(function MovingCard({
   cardWidth,
   showsBack,
   stamps,
-  children,
+  front,
+  back,
 }: Swipe & Face) {
   const tilt = useReducedMotion() ? 0 : TILT_DEGREES;
 
@@ -97,7 +111,8 @@ const MovingCard = memo(function MovingCard({
             className="flex-1 overflow-hidden rounded-2xl border border-border bg-surface"
             style={shadows.raised}
           >
-            {children}
+            <Side isUp={!showsBack}>{front}</Side>
+            <Side isUp={showsBack}>{back}</Side>
           </View>
           {stamps && (
             <DrawnLater>
