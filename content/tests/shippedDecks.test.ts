@@ -21,6 +21,7 @@ import { spokenReading, spokenWord } from '@/domain/japanese/speech';
 import { checkDecks } from '../tool/check';
 import { compile } from '../tool/compile';
 import { readingFits } from '../tool/exampleRules';
+import { coverageOf } from '../tool/wordByWord/report';
 
 const CONTENT = join(__dirname, '..');
 const compilation = compile(CONTENT);
@@ -36,6 +37,11 @@ const breaking = <Kind extends Item>(among: Kind[], holds: (item: Kind) => boole
 
 it('passes decks:check', () => {
   expect(() => checkDecks(compilation)).not.toThrow();
+});
+
+it("glosses 98% of the examples' words that are not particles", () => {
+  const { glossed, words } = coverageOf(compilation.examples);
+  expect(glossed / words).toBeGreaterThan(0.98);
 });
 
 /** The forms that tell a godan verb from an ichidan one. */

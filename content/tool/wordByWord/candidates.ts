@@ -138,6 +138,7 @@ export function labelInPlace(
     inflectedAs,
     role,
     next === 'な' && 'na-adjective',
+    next === 'の' && labels[0] === 'na-adjective' && 'no-adjective',
     /^(が|を)$/.test(next) && labels[0] !== 'pronoun' && labels[0] !== 'number' && 'noun',
     labels.find((label) => !/^(suru-verb|(in)?transitive)$/.test(label)),
   ];

@@ -28,8 +28,8 @@ const { browse } = strings;
 const KANA_LEVELS = ['KANA'] as const;
 
 const OPENING_ROWS = 20;
-/** The list lays out every row that it is given, and one letter matches thousands. */
-const RESULTS_AT_A_TIME = 100;
+/** The list lays out every row that it is given, and there are thousands. */
+const ROWS_AT_A_TIME = 100;
 
 /** The first words of the list, which can show while the other decks are still being read. */
 function openingIds(shelf: Shelf): string[] {
@@ -87,7 +87,7 @@ export function BrowseScreen() {
       ),
     [found, kind, filter],
   );
-  const { rows, showMore } = usePages(listed, isSearching ? RESULTS_AT_A_TIME : Infinity);
+  const { rows, showMore } = usePages(listed, ROWS_AT_A_TIME);
 
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(

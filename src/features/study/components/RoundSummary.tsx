@@ -30,10 +30,10 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
   const result = resultOf(answers);
   const { accuracy, recalled, reviews, met } = result;
   const kindsMet = met.map(({ log }) => (items.get(log.itemId) as Item).kind);
-  const isMixed = met.length > 0 && reviews.length > 0;
+  const differsFromReviews = reviews.length > 0 && recalled / reviews.length !== accuracy;
   const accuracyNote = [
-    (isMixed || met.some(isMiss)) && summary.countsNew,
-    isMixed && summary.reviewsAlone(common.percent(recalled / reviews.length)),
+    (differsFromReviews || met.some(isMiss)) && summary.countsNew,
+    differsFromReviews && summary.reviewsAlone(common.percent(recalled / reviews.length)),
   ]
     .filter(Boolean)
     .join(' ');
@@ -51,7 +51,7 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
           glyph="done"
           title={met.length ? summary.newMet(kindsMet) : summary.recalled(recalled, reviews.length)}
           detail={[
-            isMixed && summary.reviewsRecalled(recalled, reviews.length),
+            differsFromReviews && summary.reviewsRecalled(recalled, reviews.length),
             summary.answered(answers.length),
           ]
             .filter(Boolean)

@@ -1,7 +1,7 @@
 import { launch, newPhone, openApp, openAsSubscriber, openTab, press, wait } from './phone';
 
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, isHiddenFromAccessibility, screen } from 'expo-router/testing-library';
 import { colorScheme } from 'nativewind';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
@@ -101,7 +101,7 @@ it.each([
   await goTo(path);
   const frame = screen
     .UNSAFE_getAllByType(KeyboardAvoidingView)
-    .at(-1)
+    .findLast((each) => !isHiddenFromAccessibility(each))
     .find(({ type }) => type === 'View');
   fireEvent(frame, 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 800 } } });
   const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
