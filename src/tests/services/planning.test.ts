@@ -161,6 +161,21 @@ describe("Home's suggestion", () => {
     await wait(MINUTE);
     expect(phone.data.profile.lastSyncAt).toBe(lastSyncAt);
   });
+
+  it('neither promises nor waits for a tuning that the server has given up', async () => {
+    await haveAnswered(100, 11, 0);
+    await change({ tuneToMemory: true });
+    const { api } = phone.account;
+    const { getChanges } = api;
+    api.getChanges = async (...args) => {
+      const page = await getChanges(...args);
+      return { ...page, tuning: { ...page.tuning, failedAt: phone.clock.now() } };
+    };
+    await wait(2 * SECOND);
+    const { lastSyncAt } = phone.data.profile;
+    await wait(MINUTE);
+    expect([suggested(), phone.data.profile.lastSyncAt]).toEqual([undefined, lastSyncAt]);
+  });
 });
 
 describe('when nothing is due', () => {

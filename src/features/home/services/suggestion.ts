@@ -56,10 +56,11 @@ const examPassed: Rule = ({ profile }, now) => {
 const tuning: Rule = (data) => {
   const {
     settings,
-    tuning: { weights },
+    tuning: { weights, failedAt },
     seenHints,
   } = data.profile;
-  if (weights || allRecallTests(scheduleOf(data).days) < TESTS_NEEDED_TO_TUNE) return undefined;
+  if (weights || failedAt) return undefined;
+  if (allRecallTests(scheduleOf(data).days) < TESTS_NEEDED_TO_TUNE) return undefined;
   if (settings.tuneToMemory) return { kind: 'tuning' };
   if (!seenHints.includes('tuning')) return { kind: 'offerTuning' };
 };

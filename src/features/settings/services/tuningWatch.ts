@@ -7,7 +7,7 @@ import type { LearnerReader } from '@/state/learner';
 /** The server has the switch and enough answers, so it has queued a fit. */
 function isFitOnItsWay({ profile, days }: LearnerData): boolean {
   const { settings, settingsUnsent, tuning } = profile;
-  if (!settings.tuneToMemory || settingsUnsent) return false;
+  if (!settings.tuneToMemory || settingsUnsent || tuning.failedAt) return false;
   return allRecallTests(days) >= testsForNextFit(tuning.testsFitted ?? 0);
 }
 
