@@ -32,6 +32,14 @@ describe('a deleted account', () => {
     expect([stateOf(other), keysOf(other)]).toEqual([DELETED, []]);
   });
 
+  it('is left even when the wipe fails, and wiped at the next start', async () => {
+    jest.spyOn(phone.platform.deckFiles, 'remove').mockRejectedValueOnce(new Error('In use'));
+    await phone.session.deleteAccount();
+    expect(stateOf(phone)).toEqual(DELETED);
+    await phone.restart();
+    expect(keysOf(phone)).toEqual([]);
+  });
+
   it.each([false, true])(
     'is wiped when the reply was lost (and the network too: %s)',
     async (staysOffline) => {

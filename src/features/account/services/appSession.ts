@@ -179,7 +179,9 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
         // A token that the server has turned away does no harm where it is.
         if (!notice) throw error;
       });
-      if (notice === 'deleted') await wipeAccount(this.platform, account.user.id);
+      // The account is closed by now, so it cannot stay on screen. A failed wipe is taken up later.
+      if (notice === 'deleted')
+        await wipeAccount(this.platform, account.user.id).catch(() => undefined);
       this.show({ phase: 'signedOut', notice });
     });
   }
