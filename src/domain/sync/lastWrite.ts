@@ -22,6 +22,6 @@ export function lastWrite<Value extends Stamped>(
 }
 
 /** An edit always beats the value that it replaces, whatever the device's clock says. */
-export function editStamp(replaced: Stamped | undefined, now: number): number {
-  return Math.max(now, (replaced?.updatedAt ?? 0) + 1);
+export function editStamp(replacedAt: number | undefined, now: number): number {
+  return Math.max(now, (replacedAt ?? 0) + 1);
 }

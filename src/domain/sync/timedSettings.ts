@@ -6,7 +6,7 @@ import {
 } from '@/domain/account/settings';
 
 import type { SettingsReply, SettingsUpload } from './api';
-import { believableTime } from './lastWrite';
+import { believableTime, editStamp } from './lastWrite';
 
 /** When each setting was last changed. One that is not here has never been. */
 export type SettingTimes = Partial<Record<SettingName, number>>;
@@ -47,13 +47,12 @@ export function storedSettings(
   return { settings, settingsChangedAt };
 }
 
-/** An edit always beats the value that it replaces, whatever the device's clock says. */
 export function editSettings(
   local: TimedSettings,
   change: Partial<Settings>,
   now: number,
 ): TimedSettings {
-  const timeOf = (name: SettingName) => Math.max(now, (local.settingsChangedAt[name] ?? 0) + 1);
+  const timeOf = (name: SettingName) => editStamp(local.settingsChangedAt[name], now);
   return withChanges(local, change, byName(namesIn(change), timeOf));
 }
 

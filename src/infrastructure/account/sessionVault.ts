@@ -1,16 +1,13 @@
 import type { SessionVault } from '@/domain/ports/platform';
 import type { SessionReply } from '@/domain/sync/api';
+import { parseJson } from '@/infrastructure/parseJson';
 
 import { readSecret, writeSecret } from './secrets';
 
 /** Checks what opening an account needs, without the schema, which start-up does not load. */
 function parseSession(text: string | null): SessionReply | null {
-  try {
-    const session = JSON.parse(text ?? 'null') as Partial<SessionReply> | null;
-    return session?.token && session.user?.id ? { token: session.token, user: session.user } : null;
-  } catch {
-    return null;
-  }
+  const session = parseJson(text) as Partial<SessionReply> | undefined;
+  return session?.token && session.user?.id ? { token: session.token, user: session.user } : null;
 }
 
 export const sessionVault: SessionVault = {

@@ -26,6 +26,7 @@ import {
   timeReplySchema,
 } from '@/domain/sync/api';
 import { SECOND } from '@/domain/time';
+import { parseJson } from '@/infrastructure/parseJson';
 
 import { downloadText } from './downloadText';
 
@@ -43,14 +44,6 @@ function failureOf(status: number): BackendFailure {
   if (status === 401) return 'unauthorized';
   if (status === 412) return 'restored';
   return status >= 500 || status === 408 || status === 429 ? 'unreachable' : 'refused';
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 async function send(http: Client, request: AxiosRequestConfig): Promise<string> {

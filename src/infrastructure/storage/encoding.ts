@@ -5,15 +5,7 @@ import {
   RATINGS,
   type ReviewLog,
 } from '@/domain/scheduling/records';
-
-/** Undefined when the text is missing or damaged. */
-export function parseJson(text: string | null | undefined): unknown {
-  try {
-    return JSON.parse(text ?? '');
-  } catch {
-    return undefined;
-  }
-}
+import { parseJson } from '@/infrastructure/parseJson';
 
 /** Null when the text is missing, damaged, or not a list. */
 export function parseList<Row>(text: string | null | undefined): Row[] | null {

@@ -1,7 +1,7 @@
 import { NEW_PROFILE, type Profile } from '@/domain/study/learnerData';
 import { storedSettings } from '@/domain/sync/timedSettings';
+import { parseJson } from '@/infrastructure/parseJson';
 
-import { parseJson } from './encoding';
 import { isObject, PROFILE_CHECKS, SETTING_CHECKS, soundFields } from './shapes';
 
 /** A field or a setting that is missing or damaged takes its default, until a sync brings it. */

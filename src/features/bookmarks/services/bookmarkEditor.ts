@@ -18,7 +18,7 @@ export class BookmarkEditor {
       const bookmark = {
         itemId,
         createdAt,
-        updatedAt: editStamp(replaced, now),
+        updatedAt: editStamp(replaced?.updatedAt, now),
         deleted: !isBookmarked,
         unsent: true as const,
       };
