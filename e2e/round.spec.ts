@@ -1,8 +1,29 @@
 import { DAY, MINUTE } from '@/domain/time';
 
 import { FIRST_WORD } from './support/decks';
-import { allCards, expect, test } from './support/fixtures';
+import { allLogs, allCards, expect, test } from './support/fixtures';
 import { drag, swipeLeft, swipeRight, touchDrag } from './support/gestures';
+
+test('a round that was drawn ahead shows nothing, takes no keys and follows the settings', async ({
+  app,
+  learner,
+}) => {
+  await expect(app.card).toBeAttached();
+  await expect(app.card).toBeHidden();
+  await app.page.keyboard.press('ArrowRight');
+  await app.openTab('Settings');
+  await app.page.getByRole('switch', { name: /romaji/i }).click();
+  await app.page.getByRole('textbox', { name: /^New/ }).fill('4');
+  await app.openTab('Study');
+  await app.passTime(20_000);
+
+  await app.startRound(4);
+  await expect(app.card).toContainText(FIRST_WORD.romaji);
+  await app.answerByKey('ArrowRight');
+  await app.button('End round').click();
+  await expect.poll(() => allLogs(learner.api)).toHaveLength(1);
+  expect((await allLogs(learner.api))[0].responseMs).toBeLessThan(20_000);
+});
 
 test('short and mostly vertical drags answer nothing', async ({ app }) => {
   await app.startRound();

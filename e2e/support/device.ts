@@ -6,6 +6,7 @@ const DOUBLE_TAP_MS = 350;
 
 /** One install of the app, driven as a learner would. */
 export class Device {
+  /** The face that is up, of the card in hand. */
   readonly card: Locator;
   readonly strip: Locator;
   readonly start: Locator;
@@ -14,7 +15,7 @@ export class Device {
     readonly page: Page,
     private readonly server: AppServer,
   ) {
-    this.card = page.getByTestId('card');
+    this.card = page.getByTestId('card').getByTestId('face');
     this.strip = page.getByRole('group', { name: 'Last answer' });
     this.start = page.getByRole('button', { name: /Start/ });
   }

@@ -6,8 +6,8 @@ const STEPS = 6;
 const FAR = 170;
 
 /** High on the card, clear of its buttons. */
-async function grip({ card }: Device): Promise<{ x: number; y: number }> {
-  const box = (await card.boundingBox())!;
+async function grip({ page }: Device): Promise<{ x: number; y: number }> {
+  const box = (await page.getByTestId('card').boundingBox())!;
   return { x: box.x + box.width / 2, y: box.y + 24 };
 }
 

@@ -1,3 +1,5 @@
+import { DAY } from '@/domain/time';
+
 import { CLOCK_TOLERANCE } from './lastWrite';
 
 /** What the device learnt when it last compared its clock with the server's. */
@@ -17,15 +19,18 @@ export function checkClock(deviceTime: number, serverTime: number): ClockCheck {
     : { at: deviceTime, offset: 0 };
 }
 
+/** Added to a clock that has been put right, a larger offset would pass cards as long remembered. */
+const LARGEST_OFFSET_IN_DOUBT = 2 * DAY;
+
 /**
- * The device's clock may have been put right, or wrong, since the check. Of its readings with and
- * without the offset, this takes the earlier that is possible, since a time that is too late would
- * pass cards as long remembered. `elapsed` is known to have passed since the check.
+ * The device's clock may have been put right, or wrong, since the check. The offset holds unless
+ * it gives an impossible time, or the clock looks right. `elapsed` is known to have passed since.
  */
 export function trueTime(deviceTime: number, { at, offset }: ClockCheck, elapsed: number): number {
   const earliest = at + elapsed;
-  const possible = [deviceTime, deviceTime + offset].filter(
-    (time) => time >= earliest - CLOCK_TOLERANCE,
-  );
-  return possible.length ? Math.max(at, Math.min(...possible)) : earliest;
+  const isPossible = (time: number): boolean => time >= earliest - CLOCK_TOLERANCE;
+  const looksRight = offset > LARGEST_OFFSET_IN_DOUBT || !areApart(deviceTime, earliest);
+  const readings = [deviceTime + offset, deviceTime];
+  const time = (looksRight ? readings.reverse() : readings).find(isPossible);
+  return time === undefined ? earliest : Math.max(at, time);
 }

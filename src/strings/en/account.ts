@@ -11,6 +11,7 @@ export const welcome = {
   notices: {
     expired: 'You have been signed out. Sign in again: your answers are safe on this device.',
     deleted: 'Your account has been deleted.',
+    late: 'That sign-in has expired. Sign in again.',
     failed: 'Signing in did not work. Check your connection and try again.',
   },
   elsewhere: 'The app is open in another tab',

@@ -5,9 +5,9 @@ export const check = {
   beginLevel: (level: string): string => `Check what you know of ${level}`,
   offer: (level: string): string => `Know more of ${level} already?`,
   offerDetail: (known: number, met: number): string =>
-    `You knew ${known} of today’s ${met} at once. Checked words skip the daily limit, and return once in a few days.`,
+    `You knew ${known} of today’s ${met} at once. Checked words skip the daily limit, and return once within a few days.`,
   guide: {
-    right: 'Swipe right if you know it. It returns once in a few days.',
+    right: 'Swipe right if you know it. It returns once within a few days.',
     left: 'Swipe left, or flip it, and it stays new.',
   },
   staysNew: 'Stays new',
@@ -17,7 +17,7 @@ export const check = {
   outcome: (known: number, others: number): string =>
     [
       known &&
-        'What you knew uses none of your daily limit, and returns once in a few days to be sure.',
+        'What you knew uses none of your daily limit, and returns once within a few days to be sure.',
       others && 'What you didn’t know stays new, and will be taught in its turn.',
     ]
       .filter(Boolean)

@@ -82,6 +82,17 @@ it('revokes a session that was left offline once the network is back', async () 
   expect(await phone.platform.vault.readUnrevoked()).toEqual([]);
 });
 
+it('tells an expired sign-in from a bad connection', async () => {
+  await phone.session.signOut();
+  await phone.platform.signInPage.open();
+  await phone.session.redeem('a-code-that-has-expired');
+  expect(stateOf(phone).notice).toBe('late');
+
+  phone.backend.offline = true;
+  await phone.session.signIn();
+  expect(stateOf(phone).notice).toBe('failed');
+});
+
 it('learns of the end of a subscription while it is left open', async () => {
   phone.backend.cancelSubscription(TEST_EMAIL);
   for (let day = 1; day <= 30; day++) {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { User } from '@/domain/account/user';
-import type { AccountApi } from '@/domain/ports/backend';
+import { type AccountApi, failedAs } from '@/domain/ports/backend';
 import type { AppPlatform, DeviceEvent } from '@/domain/ports/platform';
 import { NewerFormatError } from '@/domain/ports/storage';
 import { serialQueue } from '@/domain/serialQueue';
@@ -32,7 +32,7 @@ export type SessionState<Account> =
   | { phase: 'unreadable'; isNewerFormat: boolean }
   /** Another tab of the browser has taken over. */
   | { phase: 'elsewhere' }
-  | { phase: 'signedOut'; notice?: SignOutCause | 'failed' }
+  | { phase: 'signedOut'; notice?: SignOutCause | 'late' | 'failed' }
   | { phase: 'signedIn'; account: Account };
 
 /** Who is signed in on this device. */
@@ -86,16 +86,16 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
       if (!verifier || this.account) return;
       try {
         const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-        const session = await backend.createSession({ code, verifier, timezone });
-        await vault.write(session);
-        const account = await this.open(session);
-        // Read before any screen shows, so that a subscriber never sees the Paywall. That says if this fails.
-        await account.membership.check().catch(() => undefined);
-        this.show({ phase: 'signedIn', account });
-        this.wake();
-      } catch {
-        this.show({ phase: 'signedOut', notice: 'failed' });
+        await vault.write(await backend.createSession({ code, verifier, timezone }));
+      } catch (error) {
+        return this.show({
+          phase: 'signedOut',
+          notice: failedAs(error, 'refused') ? 'late' : 'failed',
+        });
       }
+      // Read before any screen shows, so that a subscriber never sees the Paywall. That says if this fails.
+      await this.openStored((account) => account.membership.check().catch(() => undefined));
+      this.wake();
     });
   }
 
@@ -137,10 +137,14 @@ export class AppSession<Account extends OpenAccount = OpenAccount> {
     });
   }
 
-  private async openStored(): Promise<void> {
+  private async openStored(beforeShowing?: (account: Account) => Promise<void>): Promise<void> {
     try {
       const session = await this.platform.vault.read();
-      if (session) return this.show({ phase: 'signedIn', account: await this.open(session) });
+      if (session) {
+        const account = await this.open(session);
+        await beforeShowing?.(account);
+        return this.show({ phase: 'signedIn', account });
+      }
       this.show({ phase: 'signedOut' });
       // A widget has nothing to draw until the app has published once.
       await this.platform.widgets?.publish(null).catch(() => undefined);

@@ -55,6 +55,7 @@ function Stamp({
 function Side({ isUp, children }: { isUp: boolean; children: ReactNode }) {
   return (
     <View
+      testID={isUp ? 'face' : undefined}
       aria-hidden={!isUp}
       pointerEvents={isUp ? 'auto' : 'none'}
       className={`absolute inset-0 ${isUp ? 'visible' : 'invisible'}`}
