@@ -73,7 +73,11 @@ export function BrowseScreen() {
   const isSearching = query.trim() !== '';
   const opening = useItems(openingIds(shelf));
   const isOpening = !isSearching && kind === 'vocab' && filter === 'all';
-  const found = useSearch(useItems(), query) ?? (isOpening ? opening : undefined);
+  // Reading every deck would hold up the first rows.
+  const [hasRows, setHasRows] = useState(false);
+  const found =
+    useSearch(useItems(undefined, hasRows || !isOpening), query) ??
+    (isOpening ? opening : undefined);
 
   const levels = useMemo<readonly Level[]>(
     () => (kind === 'kana' ? KANA_LEVELS : filter === 'all' ? JLPT_LEVELS : [filter]),
@@ -115,6 +119,7 @@ export function BrowseScreen() {
       <ItemList
         ref={list}
         data={rows}
+        onLoad={() => setHasRows(true)}
         onEndReached={showMore}
         renderItem={renderRow}
         ListHeaderComponent={isSearching ? null : downloads}

@@ -5,12 +5,13 @@ import { useLibrary } from '@/features/decks/hooks/useLibrary';
 import { useLearner } from '@/hooks/useLearner';
 
 /** The named items that are on the device, or all of them. Undefined while files are being read. */
-export function useItems(itemIds?: readonly string[]): Item[] | undefined {
+export function useItems(itemIds?: readonly string[], isWanted = true): Item[] | undefined {
   const library = useLibrary();
   const files = useLearner(({ shelf }) =>
     shelf.map(({ installed }) => installed?.localPath).join(),
   );
-  return useQuery({
+  const { data } = useQuery({
+    enabled: isWanted,
     queryKey: ['items', files, itemIds],
     queryFn: () => library.find(itemIds),
     initialData: () => library.atHand(itemIds),
@@ -19,5 +20,6 @@ export function useItems(itemIds?: readonly string[]): Item[] | undefined {
     placeholderData: keepPreviousData,
     // Comparing thousands of items would cost more than rendering the few in view.
     structuralSharing: false,
-  }).data;
+  });
+  return isWanted ? data : undefined;
 }
