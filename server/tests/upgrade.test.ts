@@ -8,8 +8,10 @@ import { DEFAULT_SETTINGS } from '@/domain/account/settings';
 import { replay } from '@/domain/scheduling';
 import { createHttpBackend } from '@/infrastructure/http/httpBackend';
 import { createApp } from '@/shell/createApp';
-import device from '@/tests/releases/1.0.1/device.json';
-import tables from '@/tests/releases/1.0.1/server.json';
+import device101 from '@/tests/releases/1.0.1/device.json';
+import tables101 from '@/tests/releases/1.0.1/server.json';
+import device110 from '@/tests/releases/1.1.0/device.json';
+import tables110 from '@/tests/releases/1.1.0/server.json';
 import { MemoryStore } from '@/tests/support/memoryStore';
 import { TestClock } from '@/tests/support/testClock';
 import { testPlatform } from '@/tests/support/testPlatform';
@@ -18,22 +20,39 @@ import { resolveConfig } from '../config/config';
 import { openDatabase } from '../database/connection';
 import { users } from '../database/schema';
 import { aLog } from './support/fixtures';
-import { allLogs } from './support/requests';
-import { createStorage, DATABASES, type Storage } from './support/storage';
+import { allLogs, call } from './support/requests';
+import { SignInFlow } from './support/signInFlow';
+import { createStorage, type DatabaseKind, DATABASES, type Storage } from './support/storage';
 import { TestServer } from './support/testServer';
 
 const MIGRATIONS = 'server/database/migrations';
 const FROZEN_AT = Date.UTC(2027, 2, 2, 14);
-const { token, user } = JSON.parse(device.session);
 
-/** The release's two migrations, and then its rows. */
-async function storeAsReleased({ dataDir, databaseUrl }: Storage): Promise<void> {
+const RELEASE_101 = {
+  migrations: 2,
+  tables: tables101,
+  device: device101,
+  unsent: { taken: 1, refused: [{ count: 1 }] },
+};
+const RELEASE_110 = {
+  migrations: 7,
+  tables: tables110,
+  device: device110,
+  unsent: { taken: 2, refused: [] },
+};
+type Release = typeof RELEASE_101 | typeof RELEASE_110;
+
+/** The release's migrations, and then its rows. */
+async function storeAsReleased(
+  { dataDir, databaseUrl }: Storage,
+  { migrations, tables }: Release,
+): Promise<void> {
   await cp(MIGRATIONS, path.join(dataDir, MIGRATIONS), { recursive: true });
   const journalFile = path.join(dataDir, MIGRATIONS, 'meta/_journal.json');
   const journal = JSON.parse(await readFile(journalFile, 'utf8'));
   await writeFile(
     journalFile,
-    JSON.stringify({ ...journal, entries: journal.entries.slice(0, 2) }),
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, migrations) }),
   );
 
   const config = resolveConfig({
@@ -51,20 +70,25 @@ async function storeAsReleased({ dataDir, databaseUrl }: Storage): Promise<void>
   await close();
 }
 
-describe.each(DATABASES)('what release 1.0.1 stored in %s', (kind) => {
+function useUpgradedServer(kind: DatabaseKind, release: Release): TestServer {
   const server = new TestServer();
-  const connect = () => createHttpBackend(server.url);
   beforeAll(async () => {
     server.now = FROZEN_AT;
     server.storage = await createStorage(kind);
-    await storeAsReleased(server.storage);
-    // The upgrade queues a new fit, which would replace the stored weights.
+    await storeAsReleased(server.storage, release);
+    // An upgrade may queue a new fit, which would replace the stored weights.
     await server.start({ fitWorkerFile: 'none' });
   });
   afterAll(async () => {
     await server.stop();
     await server.storage.remove();
   });
+  return server;
+}
+
+function itOpensWhole(server: TestServer, { tables, device, unsent }: Release): void {
+  const { token, user } = JSON.parse(device.session);
+  const connect = () => createHttpBackend(server.url);
 
   it('is served whole, to its session and from its cursors', async () => {
     const api = connect().as(token);
@@ -80,11 +104,17 @@ describe.each(DATABASES)('what release 1.0.1 stored in %s', (kind) => {
         ),
       ),
     );
-    expect([logs, cards, days, bookmarks].map(({ length }) => length)).toEqual([5, 3, 2, 2]);
+    expect([logs, cards, days, bookmarks].map(({ length }) => length)).toEqual(
+      [tables.review_logs, tables.card_states, tables.study_days, tables.bookmarks].map(
+        ({ length }) => length,
+      ),
+    );
     expect((await api.getChanges(String(tables.users[0].revision))).cards).toEqual([]);
     expect(await api.getEntitlement()).toMatchObject({ active: true, productId: 'yearly' });
     const [deck] = await api.listDecks();
-    expect(JSON.parse(await api.getDeckFile(deck, () => {})).items).toHaveLength(6);
+    expect(JSON.parse(await api.getDeckFile(deck, () => {})).items).toHaveLength(
+      tables.deck_versions[1].item_count,
+    );
     expect(await server.db.$count(users, eq(users.logCount, logs.length))).toBe(1);
   });
 
@@ -98,10 +128,13 @@ describe.each(DATABASES)('what release 1.0.1 stored in %s', (kind) => {
     await session.suspend();
 
     const { settings, cards } = await api.getChanges(null);
-    expect(sync.status.getState()).toMatchObject({ failed: [], refused: [{ count: 1 }] });
-    expect(await allLogs(api)).toHaveLength(6);
+    expect(sync.status.getState()).toMatchObject({ failed: [], refused: unsent.refused });
+    expect(await allLogs(api)).toHaveLength(tables.review_logs.length + unsent.taken);
     expect(new Set(learner.data.cards.values())).toEqual(new Set(cards));
-    expect(settings).toMatchObject({ dailyNewLimit: 2, romajiDefault: true });
+    expect(settings).toMatchObject({
+      dailyNewLimit: tables.users[0].settings.dailyNewLimit,
+      romajiDefault: true,
+    });
     expect(learner.data.profile).toMatchObject({ settings, hasHistory: true, email: user.email });
     expect(bookmarkedIds(learner.data.bookmarks)).toEqual(['n5-word-3', 'n5-word-1']);
   });
@@ -110,4 +143,34 @@ describe.each(DATABASES)('what release 1.0.1 stored in %s', (kind) => {
     const log = aLog({ itemId: 'n5-word-7' });
     expect((await connect().as(token).uploadReviews([log])).logs).toEqual([log]);
   });
+}
+
+describe.each(DATABASES)('what release 1.0.1 stored in %s', (kind) => {
+  itOpensWhole(useUpgradedServer(kind, RELEASE_101), RELEASE_101);
+});
+
+describe.each(DATABASES)('what release 1.1.0 stored in %s', (kind) => {
+  const server = useUpgradedServer(kind, RELEASE_110);
+  const { token } = JSON.parse(device110.session);
+  const [account] = tables110.users;
+
+  it("keeps its marks, its checked answers and each setting's time", async () => {
+    for (const { mark } of [account, ...tables110.past_marks]) {
+      const { status, body } = await call(server, `GET /sync?mark=${mark}`, { token });
+      expect([status, body.settingsChangedAt]).toEqual([200, account.settings_changed_at]);
+      expect(body.cards.map(({ checked }) => checked)).toEqual([true, undefined]);
+    }
+  });
+
+  it('still proves a deletion, and takes a long code that was mailed', async () => {
+    // The tables hold only the hashes of these.
+    const body = { userId: 'b6c41cda-096c-4202-807e-758db023e07d' };
+    const longCode = '1148 9684 2774 1932';
+    const flow = new SignInFlow(server);
+    await flow.sendCode(tables110.long_codes[0].email);
+    expect((await flow.typeCode(longCode)).status).toBe(303);
+    expect((await call(server, 'POST /auth/deletion-check', { body })).body.deleted).toBe(true);
+  });
+
+  itOpensWhole(server, RELEASE_110);
 });

@@ -7,6 +7,7 @@ import { upgradeFormat } from '@/infrastructure/storage/migrations';
 import { aLog } from '../../../server/tests/support/fixtures';
 import release100 from '../releases/1.0.0/device.json';
 import release101 from '../releases/1.0.1/device.json';
+import release110 from '../releases/1.1.0/device.json';
 import { MemoryStore } from '../support/memoryStore';
 import { Phone, withStillTimers } from '../support/phoneUnderTest';
 import { TestClock } from '../support/testClock';
@@ -58,16 +59,22 @@ it('opens whole what release 1.0.0 stored', async () => {
   expect(data.bookmarks.get('n5-word-1').deleted).toBe(false);
 });
 
-it('opens whole what release 1.0.1 stored, offline, with defaults for newer settings', async () => {
+/** Opened twice, so that what the first start writes back is read too. */
+async function openedOffline(release: Record<string, string>) {
   const clock = new TestClock(Date.UTC(2027, 2, 3, 12));
   const phone = new Phone(
-    testPlatform({ clock, store: new MemoryStore(new Map(Object.entries(release101))) }),
+    testPlatform({ clock, store: new MemoryStore(new Map(Object.entries(release))) }),
     clock,
   );
   phone.backend.offline = true;
   await phone.restart();
   await phone.restart();
-  const stored = (key) => JSON.parse(release101[`learner/${phone.account.user.id}/${key}`]);
+  const stored = (key) => JSON.parse(release[`learner/${phone.account.user.id}/${key}`]);
+  return { phone, stored };
+}
+
+it('opens whole what release 1.0.1 stored, offline, with defaults for newer settings', async () => {
+  const { phone, stored } = await openedOffline(release101);
   const { profile, days, bookmarks, shelf, unsynced } = phone.data;
   const { settings, tuning, entitlement } = stored('profile');
   expect(profile).toMatchObject({ tuning, entitlement, settingsUnsent: true });
@@ -77,6 +84,22 @@ it('opens whole what release 1.0.1 stored, offline, with defaults for newer sett
   expect(unsynced.map(({ itemId }) => itemId)).toEqual(['n5-word-2', 'n5-word-6']);
   expect([...phone.cards.values()].map(({ reps }) => reps)).toEqual([2, 3, 1]);
   expect(await phone.start()).toContain('n5-word-3');
+});
+
+it('opens whole what release 1.1.0 stored, offline', async () => {
+  const { phone, stored } = await openedOffline(release110);
+  const { profile, cards, days, bookmarks, shelf, unsynced } = phone.data;
+  const historyOf = (itemId) => phone.account.learner.syncedHistoryOf(itemId);
+  expect(profile).toMatchObject(stored('profile'));
+  expect([[...days.values()], shelf]).toEqual([stored('days'), stored('shelf')]);
+  expect([...bookmarks.values()]).toMatchObject(stored('bookmarks'));
+  expect([...cards.values()]).toEqual([
+    replay(await historyOf('n5-word-1'), profile.tuning.weights),
+    replay(await historyOf('n5-word-2'), profile.tuning.weights),
+  ]);
+  expect(unsynced.map(({ itemId }) => itemId)).toEqual(['n5-word-2', 'n5-word-3']);
+  expect([...phone.cards.values()].map(({ checked }) => checked)).toEqual([true, undefined, true]);
+  expect(await phone.start('N5')).toEqual(['n5-word-4', 'n5-word-5']);
 });
 
 /** Each copy of `value` that has one part, at any depth, replaced by `wrong`. */
