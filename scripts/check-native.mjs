@@ -17,12 +17,25 @@ const IOS_APP = 'ios/JLPTFlashcard';
 const IOS_WIDGET = 'ios/ExpoWidgetsTarget';
 const ANDROID_MAIN = 'android/app/src/main';
 const ANDROID_CODE = `${ANDROID_MAIN}/java/app/jlptflashcard`;
+const NOTIFICATIONS = join(ROOT, 'node_modules/expo-notifications/android/src/main');
 const { version, devDependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 
 function askExpo([tool, ...args]) {
   const script = join(ROOT, 'node_modules/expo/bin', tool);
   const options = { cwd: ROOT, env: { ...process.env, ...EXPO_ENV }, encoding: 'utf8' };
   return JSON.parse(execFileSync(process.execPath, [script, ...args, '--json'], options));
+}
+
+const nameOf = (element) => element.$['android:name'];
+const namesIn = (component, tag) =>
+  (component['intent-filter'] ?? []).flatMap((filter) => filter[tag] ?? []).map(nameOf);
+
+/** The activities and receivers of the manifest in `folder`, by name. */
+async function componentsIn(folder) {
+  const { Manifest } = configPlugins.AndroidConfig;
+  const { manifest } = await Manifest.readAndroidManifestAsync(join(folder, 'AndroidManifest.xml'));
+  const [{ activity, receiver }] = manifest.application;
+  return Object.fromEntries([...activity, ...receiver].map((each) => [nameOf(each), each]));
 }
 
 /** Prebuilds before the enclosing suite, and returns the folder and a reader of its files. */
@@ -117,6 +130,51 @@ describe('a build for an https server', () => {
       read(`${ANDROID_MAIN}/res/xml/widgetprovider_wordwidget.xml`),
       /updatePeriodMillis="1800000"/,
     );
+  });
+
+  it("puts a receiver that clears the tray in the place of expo-notifications' own", async () => {
+    const ours = await componentsIn(join(folder, ANDROID_MAIN));
+    const theirs = (await componentsIn(NOTIFICATIONS))['.service.NotificationsService'];
+    assert.deepEqual(namesIn(ours['.ReminderReceiver'], 'action'), namesIn(theirs, 'action'));
+    assert.equal(ours[`expo.modules.notifications${nameOf(theirs)}`].$['tools:node'], 'remove');
+    assert.match(
+      read(`${ANDROID_CODE}/ReminderReceiver.kt`),
+      /^package app\.jlptflashcard$[^]*dismissAllNotifications\(\)\s+super\.onPresentNotification/m,
+    );
+  });
+
+  it('finds in expo-notifications what that receiver overrides and calls', () => {
+    const source = (name) =>
+      readFileSync(join(NOTIFICATIONS, 'java/expo/modules/notifications/service', name), 'utf8');
+    const service = source('NotificationsService.kt');
+    assert.match(service, /^open class NotificationsService :/m);
+    assert.match(service, /open fun onPresentNotification\(context: Context, intent: Intent\)/);
+    assert.match(service, /protected open fun getPresentationDelegate\(context: Context\)/);
+    assert.match(source('interfaces/PresentationDelegate.kt'), /fun dismissAllNotifications\(\)/);
+  });
+
+  it("opens Android's icon in an activity that leaves the sign-in page on top", async () => {
+    const { '.LauncherActivity': launcher, '.MainActivity': main } = await componentsIn(
+      join(folder, ANDROID_MAIN),
+    );
+    assert.deepEqual(namesIn(launcher, 'category'), ['android.intent.category.LAUNCHER']);
+    assert.equal(launcher.$['android:launchMode'], undefined);
+    for (const look of ['android:theme', 'android:screenOrientation'])
+      assert.equal(launcher.$[look], main.$[look]);
+    assert.match(
+      read(`${ANDROID_CODE}/LauncherActivity.kt`),
+      /^package app\.jlptflashcard$[^]*if \(isTaskRoot\) startActivity.*MainActivity/m,
+    );
+  });
+
+  it('sends links to the one MainActivity, which keeps them for a late JavaScript', async () => {
+    const main = (await componentsIn(join(folder, ANDROID_MAIN)))['.MainActivity'];
+    assert.equal(main.$['android:launchMode'], 'singleTask');
+    assert.deepEqual(namesIn(main, 'action'), ['android.intent.action.VIEW']);
+    assert.equal(main['intent-filter'][0].data[0].$['android:scheme'], 'jlptflashcard');
+    const code = read(`${ANDROID_CODE}/MainActivity.kt`);
+    assert.equal(code.match(/fun onNewIntent/g).length, 1);
+    assert.match(code, /super\.onNewIntent\(intent\)\s+setIntent\(intent\)/);
   });
 
   it('adds no Android permission but network and vibration', () => {

@@ -17,12 +17,15 @@ async function challengeFor(verifier: string): Promise<string> {
 export function hostedSignInPage(origin: string): SignInPage {
   return {
     async open() {
-      // On Android the page outlives a return by the app's icon, and a second try brings it back.
+      // An Android browser without Custom Tabs keeps the first page open through a second try.
       const verifier = (await readSecret('verifier')) ?? randomUUID() + randomUUID();
       await writeSecret('verifier', verifier);
       const returnTo = createURL(SIGN_IN_RETURN_PATH);
       const query = new URLSearchParams({ challenge: await challengeFor(verifier), returnTo });
-      const result = await openAuthSessionAsync(`${origin}/auth/sign-in?${query}`, returnTo);
+      const result = await openAuthSessionAsync(`${origin}/auth/sign-in?${query}`, returnTo, {
+        // In the app's own task on Android, so that its icon leads back to the page.
+        createTask: false,
+      });
       const code = result.type === 'success' && parse(result.url).queryParams?.code;
       return typeof code === 'string' ? code : null;
     },

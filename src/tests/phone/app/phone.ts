@@ -76,7 +76,7 @@ export async function newPhone(store: Partial<BillingService> = {}): Promise<Tes
   return (mockPlatform = await signedInPhone(backend, store));
 }
 
-export const launch = () => renderRouter('src/app');
+export const launch = (initialUrl?: string) => renderRouter('src/app', { initialUrl });
 
 /** Opens the app signed in, on the Paywall. `store` replaces parts of the local store. */
 export async function openApp(store: Partial<BillingService> = {}): Promise<FakeBackend> {

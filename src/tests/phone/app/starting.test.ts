@@ -30,3 +30,21 @@ it('stays signed in when started with the keychain locked, and opens once it is 
   await act(() => phone.emit('foreground'));
   expect(await screen.findByRole('button', { name: /^Start/ })).toBeOnTheScreen();
 });
+
+describe('started by the sign-in return link', () => {
+  it('finishes a sign-in that an ended process began', async () => {
+    const phone = await newPhone();
+    await phone.vault.write(null);
+    launch(`/signed-in?code=${await phone.signInPage.open()}`);
+    await wait(SECOND);
+    expect(screen).toHavePathname('/paywall');
+  });
+
+  // Android starts a recreated Activity with the last link that it was given.
+  it('opens Home when that link has been used', async () => {
+    await subscribe((await newPhone()).backend);
+    launch('/signed-in?code=used');
+    await wait(SECOND);
+    expect(await screen.findByRole('button', { name: /^Start/ })).toBeOnTheScreen();
+  });
+});

@@ -58,3 +58,8 @@ it("keeps the first page's code valid through a second Sign in, and then starts 
   expect(second).toBe(first);
   expect(later).not.toContain(verifier);
 });
+
+it("opens the page in the app's own task, where the icon finds it", async () => {
+  await hostedSignInPage('https://study.example').open();
+  expect(jest.mocked(openAuthSessionAsync).mock.lastCall?.[2]).toEqual({ createTask: false });
+});
