@@ -26,7 +26,7 @@ test('a first round teaches, and its second try changes nothing, even when cut o
     await app.answer(() => app.button(answer).click());
   }
   await app.answerByKey('ArrowRight', 7);
-  await expect(app.text('10 new words met')).toBeVisible();
+  await expect(app.text('10 new cards met')).toBeVisible();
   await app.expectFigures({ Accuracy: '90%', 'Just met': 3, 'Knew it': 7 });
 
   await press(app, 'Try them again');

@@ -5,7 +5,7 @@ export const check = {
   beginLevel: (level: string): string => `Check what you know of ${level}`,
   offer: (level: string): string => `Know more of ${level} already?`,
   offerDetail: (known: number, met: number): string =>
-    `You knew ${known} of today’s ${met} at once. Checked words skip the daily limit, and return once within a few days.`,
+    `You knew ${known} of today’s ${met} at once. Checked cards skip the daily limit, and return once within a few days.`,
   guide: {
     right: 'Swipe right if you know it. It returns once within a few days.',
     left: 'Swipe left, or flip it, and it stays new.',

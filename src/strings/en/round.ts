@@ -54,9 +54,10 @@ export const round = {
 };
 
 function newCards(kinds: readonly Kind[]): string {
-  const kana = kinds.filter((kind) => kind === 'kana').length;
-  if (kana) return kana === kinds.length ? `${kana} new kana` : count(kinds.length, 'new card');
-  return count(kinds.length, kinds.includes('vocab') ? 'new word' : 'new pattern');
+  const areAll = (kind: Kind): boolean => kinds.every((other) => other === kind);
+  if (areAll('kana')) return `${kinds.length} new kana`;
+  if (areAll('vocab')) return count(kinds.length, 'new word');
+  return count(kinds.length, areAll('grammar') ? 'new pattern' : 'new card');
 }
 
 export const summary = {
