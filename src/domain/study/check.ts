@@ -9,7 +9,7 @@ import type { LearnerData } from './learnerData';
 import { reviewsToday } from './progress';
 import { scheduleOf } from './schedule';
 import { poolOf, ROUND_SIZE } from './selection';
-import { placeInLevel, unseenIn } from './teachingOrder';
+import { isLater, placeInLevel, unseenIn } from './teachingOrder';
 
 const LEAST_NEW_CARDS_TO_JUDGE = 5;
 
@@ -28,11 +28,12 @@ export function pickCheck(
   const { cards, shelf } = poolOf(data);
   if (!isLevelInstalled(shelf, level)) return [];
   const decks = decksOfLevel(shelf, level);
-  const reached = decks.map(({ itemIds }) => {
+  const reached = decks.map(({ itemIds }, deck) => {
     const index = itemIds.findLastIndex((id) => id === lastAsked || cards.get(id)?.checked);
-    return placeInLevel(index, itemIds.length);
+    return { place: placeInLevel(index, itemIds.length), deck };
   });
-  return unseenIn(decks, cards, ROUND_SIZE, Math.max(0, ...reached));
+  const furthest = reached.reduce((one, other) => (isLater(other, one) ? other : one));
+  return unseenIn(decks, cards, ROUND_SIZE, furthest);
 }
 
 export interface KnownAtOnce {

@@ -10,22 +10,32 @@ export const BASIC_HIRAGANA = 46;
 /** Decks are merged by how far through each an item is. That spreads grammar among the words. */
 export const placeInLevel = (index: number, deckSize: number): number => (index + 0.5) / deckSize;
 
-/** The first `limit` unseen items of one level's decks that come after a place. */
+/** Where an item stands in its level. Of two with the same place, the earlier deck's comes first. */
+export interface Position {
+  place: number;
+  deck: number;
+}
+
+export const isLater = (one: Position, other: Position): boolean =>
+  one.place > other.place || (one.place === other.place && one.deck > other.deck);
+
+/** The first `limit` unseen items of one level's decks that come after a position. */
 export function unseenIn(
   decks: Shelf,
   cards: StudyPool['cards'],
   limit: number,
-  after = 0,
+  after?: Position,
 ): string[] {
   const unseen: { itemId: string; place: number }[] = [];
-  for (const { itemIds } of decks) {
+  decks.forEach(({ itemIds }, deck) => {
     const enough = unseen.length + limit;
     itemIds.some((itemId, index) => {
-      const place = cards.has(itemId) ? 0 : placeInLevel(index, itemIds.length);
-      if (place > after) unseen.push({ itemId, place });
+      if (cards.has(itemId)) return false;
+      const place = placeInLevel(index, itemIds.length);
+      if (!after || isLater({ place, deck }, after)) unseen.push({ itemId, place });
       return unseen.length >= enough;
     });
-  }
+  });
   return unseen
     .sort((a, b) => a.place - b.place)
     .slice(0, limit)

@@ -5,6 +5,8 @@ import type { ShelfEntry } from '@/domain/content/shelf';
 import { replay, retrievability } from '@/domain/scheduling';
 import { RATINGS } from '@/domain/scheduling/records';
 import { dateOfDayNumber, emptyDay } from '@/domain/scheduling/studyDays';
+import { pickCheck } from '@/domain/study/check';
+import { NEW_PROFILE } from '@/domain/study/learnerData';
 import { dayNumberAt, streakAt } from '@/domain/study/progress';
 import { pickRound, ROUND_SIZE, workloadAt } from '@/domain/study/selection';
 import { BASIC_HIRAGANA, levelQueue, nextNewItems } from '@/domain/study/teachingOrder';
@@ -106,6 +108,24 @@ it('offers new cards in one teaching order, whatever has been studied', () => {
       expect(workloadAt(pool(cards, limit), START).fresh).toEqual(
         order.filter((itemId) => !cards.has(itemId)).slice(0, limit),
       );
+    }),
+    SEEDED,
+  );
+});
+
+it('asks every card of a level once and in teaching order, wherever a check is left', () => {
+  const sizes = fc.array(fc.integer({ min: 1, max: 30 }), { minLength: 1, maxLength: 3 });
+  fc.assert(
+    fc.property(sizes, fc.integer({ min: 1, max: ROUND_SIZE }), (deckSizes, leftAfter) => {
+      const decks = deckSizes.map((size, index) => installed(`deck${index}`, size));
+      const [cards, days, bookmarks] = [new Map(), new Map(), new Map()];
+      const data = { profile: NEW_PROFILE, shelf: decks, cards, days, bookmarks, unsynced: [] };
+      const order = nextNewItems({ ...pool(cards, 0), shelf: decks }, 99);
+      const asked: string[] = [];
+      for (let rounds = 0; rounds <= order.length; rounds++) {
+        asked.push(...pickCheck(data, 'N5', asked.at(-1)).slice(0, leftAfter));
+      }
+      expect(asked).toEqual(order);
     }),
     SEEDED,
   );
