@@ -121,6 +121,31 @@ describe('after a restore', () => {
     expect(phone.account.sync.status.getState().refused).toEqual([]);
   });
 
+  it('lost answers that are refused as a batch wait, and hold up nothing else', async () => {
+    await studyForDays(1);
+    const { cards } = phone;
+    await restore();
+    const upload = jest
+      .spyOn(phone.account.api, 'uploadReviews')
+      .mockRejectedValue(new BackendError('refused', 'Too large.'));
+    await phone.account.api.putSettings({ reminderHour: 7, updatedAt: phone.clock.now() });
+    await phone.sync();
+    expect(phone.data.profile).toMatchObject({
+      isRecovering: false,
+      settings: { reminderHour: 7 },
+    });
+    expect(phone.cards).toEqual(cards);
+    expect(phone.account.sync.status.getState()).toMatchObject({
+      failures: 0,
+      refused: [{ kind: 'answers', count: 10, reason: 'Too large.' }],
+    });
+
+    upload.mockRestore();
+    phone.clock.advance(HOUR);
+    await phone.sync();
+    expect([onServer().logs.length, phone.cards, phone.data.unsynced]).toEqual([20, cards, []]);
+  });
+
   it('a card whose answers no device holds is dropped, as on the server', async () => {
     await phone.account.api.uploadReviews(manyLogs(1, () => ({ itemId: 'n5-word-30' })));
     const history = jest

@@ -1,4 +1,5 @@
 import { inChunks } from '@/domain/collections';
+import { failedAs } from '@/domain/ports/backend';
 import type { ReviewLog } from '@/domain/scheduling/records';
 import { reviewLogSchema } from '@/domain/scheduling/schemas';
 import { type LearnerData, withUnsynced } from '@/domain/study/learnerData';
@@ -26,6 +27,19 @@ export function inRecovery({ profile, bookmarks }: LearnerData): Partial<Learner
 const isUnvouched = ({ profile, cards, bookmarks }: LearnerData): boolean =>
   !profile.mark && !profile.isRecovering && cards.size + bookmarks.size > 0;
 
+/** Resolves with the answers that the server would not take. */
+async function giveBack(link: Link, batch: ReviewLog[]): Promise<ReviewLog[]> {
+  try {
+    const receipt = await link.api.uploadReviews(batch, markOf(link));
+    await keepMark(link, receipt);
+    return receipt.refused.map(({ index }) => batch[index]!);
+  } catch (error) {
+    if (failedAs(error, 'refused')) return batch;
+    throw error;
+  }
+}
+
+/** What is refused goes back to the outbox, so that it still counts and is offered again. */
 async function returnMissing(link: Link, logs: ReviewLog[]): Promise<void> {
   const { learner, api } = link;
   // One damaged id would have the whole check refused.
@@ -40,9 +54,7 @@ async function returnMissing(link: Link, logs: ReviewLog[]): Promise<void> {
     logs.filter(({ id }) => missing.has(id)),
     MAX_BATCH,
   )) {
-    const receipt = await api.uploadReviews(batch, markOf(link));
-    await keepMark(link, receipt);
-    const refused = receipt.refused.map(({ index }) => batch[index]!);
+    const refused = await giveBack(link, batch);
     if (refused.length) await learner.update((data) => withUnsynced(data, refused));
   }
 }
