@@ -7,7 +7,7 @@ import { takeSettings, type TimedSettings } from '@/domain/sync/timedSettings';
 import { readAccount } from '../account/accountTransaction';
 import type { Context } from '../context';
 import { users } from '../database/schema';
-import { addJob, removeJob } from '../tuning/fitJobs';
+import { addJob, removeJob, reviveJob } from '../tuning/fitJobs';
 import { type Replayed, replaySince, reschedule } from '../tuning/reschedule';
 import { writeAndTune } from '../tuning/writeAndTune';
 
@@ -43,6 +43,9 @@ export async function saveSettings(
 
     const [wasOn, isOn] = [stored, kept].map(({ settings }) => settings.tuneToMemory);
     if (isOn && !wasOn) await addJob(account);
+    // Turned off and on between two syncs, the switch arrives as on, with a later time.
+    const wasSet = kept.settingsChangedAt.tuneToMemory !== stored.settingsChangedAt.tuneToMemory;
+    if (isOn && wasOn && wasSet) await reviveJob(account);
     if (wasOn && !isOn) {
       await removeJob(account);
       await reschedule(account, UNTUNED, replayed);

@@ -21,6 +21,7 @@ import {
 } from '@/domain/scheduling/records';
 import { isMastered } from '@/domain/study/progress';
 import { tuningChange } from '@/domain/study/tuningChange';
+import type { SettingTimes } from '@/domain/sync/timedSettings';
 import { DAY, MINUTE } from '@/domain/time';
 
 import { fitJobs } from '../database/schema';
@@ -269,7 +270,7 @@ describe.each(DATABASES)('tuning on %s', (kind) => {
     expect((await tuningOf(await again(learner))).weights).not.toBeNull();
   });
 
-  it('gives up on a fit that keeps killing its process, until the switch is set again', async () => {
+  async function givenUpOn(): Promise<Learner> {
     const learner = await learnerWith();
     await setSwitch(learner, true);
     await settled(learner);
@@ -290,10 +291,31 @@ describe.each(DATABASES)('tuning on %s', (kind) => {
     await upload(returned, wordsTested(1000, 1500));
     expect(await jobOf(learner)).toBeUndefined();
     expect(await tuningOf(returned)).toMatchObject({ weights, failedAt: server.now });
+    return returned;
+  }
 
-    await setSwitch(returned, false);
-    expect(await turnOn(returned)).toMatchObject({ fittedAt: server.now });
-    expect(await tuningOf(returned)).not.toHaveProperty('failedAt');
+  it('gives up on a fit that keeps killing its process, until the switch is set again', async () => {
+    const learner = await givenUpOn();
+    await setSwitch(learner, false);
+    expect(await turnOn(learner)).toMatchObject({ fittedAt: server.now });
+    expect(await tuningOf(learner)).not.toHaveProperty('failedAt');
+  });
+
+  it('tries a failed fit again when the switch went off and on between two syncs', async () => {
+    const learner = await givenUpOn();
+    const { settingsChangedAt } = await learner.api.getChanges(null);
+    const syncWith = async (times: SettingTimes) => {
+      const changedAt = { ...settingsChangedAt, ...times };
+      const settings = { tuneToMemory: true, romajiDefault: true, updatedAt: server.now };
+      await learner.api.putSettings({ ...settings, changedAt });
+      await settled(learner);
+      return tuningOf(learner);
+    };
+    expect(await syncWith({ romajiDefault: server.now })).toHaveProperty('failedAt');
+
+    const tuning = await syncWith({ tuneToMemory: server.now });
+    expect(tuning).toMatchObject({ fittedAt: server.now });
+    expect(tuning).not.toHaveProperty('failedAt');
   });
 });
 

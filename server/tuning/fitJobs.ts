@@ -96,6 +96,15 @@ export async function abandonJob(account: LockedAccount, claim: Claim): Promise<
   await tx.update(users).set({ tuning: account.tuning }).where(eq(users.id, userId));
 }
 
+/** Gives a fit that was abandoned new tries. The weights in use stay until it ends. */
+export async function reviveJob(account: LockedAccount): Promise<void> {
+  const { failedAt, ...tuning } = account.tuning;
+  if (!failedAt) return;
+  account.tuning = tuning;
+  await account.tx.update(users).set({ tuning }).where(eq(users.id, account.userId));
+  await addJob(account);
+}
+
 /** False if the claim is void: tuning was turned off meanwhile, or another process took over. */
 export async function finishJob(tx: Database, claim: Claim, testsFitted: number): Promise<boolean> {
   const finished = await tx

@@ -10,10 +10,14 @@ const { settings: text, when } = strings;
 export function tuningStatus(data: LearnerData, now: number): string {
   const {
     settings,
+    settingsChangedAt,
     tuning: { weights, fittedAt, change, failedAt },
   } = data.profile;
   if (!settings.tuneToMemory) return weights ? text.tuneRestoring : text.tuneOff;
-  if (failedAt) return text.tuneFailed(when.date(failedAt));
+  if (failedAt) {
+    const isRetried = (settingsChangedAt.tuneToMemory ?? 0) > failedAt;
+    return isRetried ? text.tuneWaiting : text.tuneFailed(when.date(failedAt));
+  }
   if (weights && fittedAt)
     return [text.tuned(when.date(fittedAt)), change && text.tuningChange(change)].join(' ').trim();
   const missing = TESTS_NEEDED_TO_TUNE - recallRecord(scheduleOf(data).days, now).recallTests;
