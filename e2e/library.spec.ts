@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { n5Word } from './support/decks';
 import { aLog, expect, test } from './support/fixtures';
 import { NOON } from './support/server';
@@ -11,6 +13,23 @@ test('a failed download offers Retry', async ({ app }) => {
   await app.pause();
   await app.button('Retry N4').click();
   await expect(app.group('N4 download')).toContainText('On this device');
+});
+
+test('a new device offers Start once its decks have arrived, or one has failed', async ({
+  learner,
+  openDevice,
+}) => {
+  await learner.api.putSettings({ activeLevels: ['KANA', 'N5'], updatedAt: 1 });
+  const app = await openDevice();
+  const kanaRequest = new Promise<Route>((hold) => app.page.route('**/api/decks/kana/file*', hold));
+  await app.signInThroughPopUp(learner.user.email);
+  await expect(app.button('Study what is here')).toBeVisible();
+  await expect(app.text('Waiting for Kana')).toBeVisible();
+  await expect(app.start).toBeHidden();
+
+  await (await kanaRequest).abort();
+  await expect(app.group('Kana download')).toContainText('The download failed');
+  await app.startRound();
 });
 
 test('a server with no decks says so', async ({ learner, openDevice }) => {

@@ -91,8 +91,11 @@ test('coming back brings a target, and a date that has passed asks for the next'
   await learner.api.putSettings({ examDate: '2026-12-06', updatedAt: 1 });
   const app = await openDevice({ as: learner });
   await expect(app.group('Catch up with 100 today')).toContainText(
-    /About \d+ min to go.*caught up tomorrow/,
+    /About \d+ min to go.*caught up tomorrow\. New cards wait/,
   );
+  await expect(app.start).toContainText('130 due');
+  await expect(app.start).not.toContainText('new');
+  await app.expectFigures({ 'New on hold': 10 });
 
   await learner.api.putSettings({ dailyNewLimit: 20, updatedAt: 2 });
   await app.page.reload();

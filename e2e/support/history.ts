@@ -18,7 +18,6 @@ export async function answeredBefore({ api }: Learner, past: PastAnswer[]): Prom
   );
 }
 
-/** A new device offers Start as soon as one deck is there, so this waits for all of them. */
 export async function startWithDue(app: Device, due: number): Promise<void> {
   await expect(app.start).toContainText(`${due} due · 10 new`);
   await app.startRound(Math.min(due + 10, ROUND_SIZE));

@@ -87,8 +87,6 @@ export const catchUp = {
     `${number(done)} of ${number(target)} reviews`,
   timeLeft: (value: number): string =>
     value < 1 ? 'Under a minute to go.' : `About ${minutes(value)} to go.`,
-  caughtUp: (day: string | null): string =>
-    day
-      ? `Meet each day’s target and you are caught up ${day}. New cards wait until then.`
-      : 'New cards wait until you have caught up.',
+  caughtUp: (day: string): string => `Meet each day’s target and you are caught up ${day}.`,
+  freshWait: 'New cards wait until you have caught up.',
 };

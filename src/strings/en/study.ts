@@ -5,6 +5,9 @@ export const home = {
   start: 'Start',
   waiting: (due: number, fresh: number): string =>
     [due && `${number(due)} due`, fresh && `${number(fresh)} new`].filter(Boolean).join(' · '),
+  arriving: 'Getting ready',
+  waitingFor: (levels: string): string => `Waiting for ${levels}`,
+  studyMeanwhile: 'Study what is here',
   nothingDue: (countdown: string): string => `Nothing due — next review ${countdown}`,
   nothingScheduled: 'Nothing to study',
   nothingScheduledDetail:
@@ -22,6 +25,7 @@ export const home = {
   dueElsewhere: (cards: number): string => `${count(cards, 'review')} due in this level`,
   due: 'Due now',
   fresh: 'New available',
+  freshHeld: 'New on hold',
   done: 'Done today',
   streak: 'Day streak',
   levels: 'Your levels',

@@ -2,6 +2,7 @@ import { DEFAULT_WEIGHTS } from '@/domain/scheduling';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 import { suggestionFor } from '@/features/home/services/suggestion';
 import { finishWordsOf, verdictOf } from '@/features/plan/services/planWords';
+import { tuningStatus } from '@/features/settings/services/tuningStatus';
 import { strings } from '@/strings';
 
 import { manyLogs } from '../../../server/tests/support/fixtures';
@@ -175,6 +176,45 @@ describe("Home's suggestion", () => {
     const { lastSyncAt } = phone.data.profile;
     await wait(MINUTE);
     expect([suggested(), phone.data.profile.lastSyncAt]).toEqual([undefined, lastSyncAt]);
+
+    const status = () => tuningStatus(phone.data, phone.clock.now());
+    expect(status()).toMatch(/^Tuning failed/);
+    phone.backend.offline = true;
+    await change({ tuneToMemory: false });
+    await change({ tuneToMemory: true });
+    expect(status()).toBe(strings.settings.tuneWaiting);
+  });
+});
+
+describe('Home', () => {
+  it('holds new cards back in a backlog, until a round has room for them', async () => {
+    await haveAnswered(130, 1, 14);
+    expect([suggested()?.kind, phone.home.holdsFresh]).toEqual(['catchUp', true]);
+    for (let round = 0; round < 6; round++) await phone.study(20);
+    expect([suggested()?.kind, phone.home.holdsFresh]).toEqual(['catchUp', false]);
+  });
+
+  it('holds none back on an ordinary day of several rounds', async () => {
+    await haveAnswered(60, 1, 14);
+    expect(phone.home.holdsFresh).toBe(false);
+  });
+
+  it.each([
+    [{ activeLevels: ['KANA', 'N5'] }, ['KANA']],
+    [{ activeLevels: ['N4'] }, ['N4']],
+    [{ activeLevels: ['N5', 'N4'] }, []],
+    [{ activeLevels: ['N4'], dailyNewLimit: 0 }, []],
+  ])('with %j and only N5 on the device, lacks %j for today', async (settings, lacking) => {
+    phone.backend.offline = true;
+    await change(settings);
+    expect(phone.home.lackingLevels).toEqual(lacking);
+  });
+
+  it('lacks a level that is switched off while it has reviews due', async () => {
+    await haveAnswered(1, 1, 14);
+    await change({ activeLevels: [] });
+    await phone.account.downloads.removeLevel('N5');
+    expect(phone.home.lackingLevels).toEqual(['N5']);
   });
 });
 

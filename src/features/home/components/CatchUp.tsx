@@ -10,13 +10,14 @@ import { SuggestionPanel } from './SuggestionPanel';
 
 const text = strings.catchUp;
 
-export function CatchUp({ target, done }: DailyTarget) {
+export function CatchUp({ target, done, holdsFresh }: DailyTarget & { holdsFresh: boolean }) {
   const plan = usePlan();
   const isMet = done >= target;
   const lastDay = plan?.catchUp?.lastDay;
   const detail = [
     plan?.catchUp && !isMet && text.timeLeft(plan.catchUp.minutesToday),
-    text.caughtUp(plan && lastDay ? dayWordsOf(plan, lastDay) : null),
+    plan && lastDay && text.caughtUp(dayWordsOf(plan, lastDay)),
+    holdsFresh && text.freshWait,
   ];
   return (
     <SuggestionPanel

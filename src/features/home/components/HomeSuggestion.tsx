@@ -13,7 +13,7 @@ import { SuggestionPanel } from './SuggestionPanel';
 
 const { home, check, plan, common, when } = strings;
 
-export function HomeSuggestion() {
+export function HomeSuggestion({ holdsFresh }: { holdsFresh: boolean }) {
   const suggestion = useLiveView(suggestionFor);
   const settings = useSettingsEditor();
   const start = useStartRound();
@@ -22,7 +22,7 @@ export function HomeSuggestion() {
     case 'startingPoint':
       return <StartingPoint />;
     case 'catchUp':
-      return <CatchUp {...suggestion} />;
+      return <CatchUp {...suggestion} holdsFresh={holdsFresh} />;
     case 'examPassed':
       return (
         <SuggestionPanel

@@ -32,9 +32,11 @@ export function SuggestionPanel({ title, detail, onDismiss, children }: Props) {
             </View>
           )}
         </View>
-        <Copy variant="secondary" tone="muted">
-          {detail}
-        </Copy>
+        {detail !== '' && (
+          <Copy variant="secondary" tone="muted">
+            {detail}
+          </Copy>
+        )}
       </View>
       {children}
     </Panel>

@@ -24,6 +24,7 @@ const { home, common } = strings;
 function Overview({ overview }: { overview: HomeOverview }) {
   const { due, dueElsewhere, fresh, doneToday, streak, neededLevels } = overview;
   const dueCount = [...dueElsewhere.values()].reduce((sum, count) => sum + count, due.length);
+  const freshLabel = overview.holdsFresh ? home.freshHeld : home.fresh;
   const reasonFor = (level: Level): string | undefined => {
     const count = dueElsewhere.get(level);
     return count ? home.dueElsewhere(count) : undefined;
@@ -34,12 +35,12 @@ function Overview({ overview }: { overview: HomeOverview }) {
         <StartHero overview={overview} />
         <MissingLevels levels={neededLevels} reasonFor={reasonFor} />
         <DrawnLater>
-          <HomeSuggestion />
+          <HomeSuggestion holdsFresh={overview.holdsFresh} />
         </DrawnLater>
         <Figures
           figures={[
             { glyph: 'due', accent: 'primary', label: home.due, value: common.number(dueCount) },
-            { glyph: 'fresh', accent: 'teal', label: home.fresh, value: fresh.length },
+            { glyph: 'fresh', accent: 'teal', label: freshLabel, value: fresh.length },
             { glyph: 'done', accent: 'green', label: home.done, value: common.number(doneToday) },
             { glyph: 'streak', accent: 'amber', label: home.streak, value: common.number(streak) },
           ]}
