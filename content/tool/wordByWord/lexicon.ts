@@ -7,6 +7,7 @@ import {
   withEnding,
 } from '@/domain/japanese/paradigms';
 import { inHiragana } from '@/domain/japanese/script';
+import { sequelsOf } from '@/domain/japanese/sequels';
 
 import { type Endings, endingsOf } from './endings';
 import { type Gloss, withoutGaps } from './glosses';
@@ -50,7 +51,7 @@ function stemsOf(gloss: Gloss): Stem[] {
     if (!paradigm) return [];
     const { drops } = paradigm;
     const sound = inHiragana(word.reading.slice(0, word.reading.length - drops.length));
-    return [{ gloss, sound, drops, label, endings: endingsOf(paradigm, label) }];
+    return [{ gloss, sound, drops, label, endings: endingsOf(sequelsOf(paradigm, label)) }];
   });
   if (inflected.some(({ drops }) => drops)) return inflected;
   return [{ gloss, sound: soundOf(word.reading), drops: '', endings: NO_ENDING }, ...inflected];

@@ -8,8 +8,8 @@ export interface Spelt {
   reading: string;
 }
 
-/** A table's forms, and the two that grammar builds on but no table lists. */
-export type Ending = Form | 'stem' | 'imperative';
+/** A table's forms, and those that grammar builds on but no table lists. */
+export type Ending = Form | 'stem' | 'imperative' | 'beforeZu';
 
 /** The kana that a word drops, and what each of its forms puts in their place. */
 export interface Paradigm {
@@ -18,7 +18,7 @@ export interface Paradigm {
 }
 
 type VerbEnding = 'te' | 'stem' | 'potential' | 'passive' | 'causative' | 'volitional' | 'ba';
-type VerbStems = Record<VerbEnding | 'imperative' | 'beforeNai', string>;
+type VerbStems = Record<VerbEnding | 'imperative' | 'beforeNai', string> & { beforeZu?: string };
 
 function verb(drops: string, { beforeNai, ...given }: VerbStems): Paradigm {
   const { te, stem } = given;
@@ -26,6 +26,7 @@ function verb(drops: string, { beforeNai, ...given }: VerbStems): Paradigm {
   return {
     drops,
     endings: {
+      beforeZu: beforeNai,
       ...given,
       plain: drops,
       negative: `${beforeNai}ない`,
@@ -109,10 +110,11 @@ const GODAN = [
 ];
 const WILLED = ['tai', 'potential', 'passive', 'causative', 'volitional'] as const;
 const HONORIFIC = without(godanVerb(RA, 'って', { stem: 'い', imperative: 'い' }), ...WILLED);
+const ARU_STEMS = { te: 'あって', imperative: 'あれ', beforeZu: 'あら' };
 const aru = (beforeNai: string): Paradigm =>
-  without(ichidanVerb('ある', 'あり', { beforeNai, te: 'あって', imperative: 'あれ' }), ...WILLED);
+  without(ichidanVerb('ある', 'あり', { ...ARU_STEMS, beforeNai }), ...WILLED);
 const SURU_STEMS = { potential: 'できる', passive: 'される', causative: 'させる' };
-const SURU = ichidanVerb('する', 'し', SURU_STEMS);
+const SURU = ichidanVerb('する', 'し', { ...SURU_STEMS, beforeZu: 'せ' });
 const KURU = ichidanVerb('くる', 'こ', { te: 'きて', stem: 'き', imperative: 'こい' });
 const COPULA: Paradigm = {
   drops: '',
@@ -202,7 +204,7 @@ export function paradigmOf(word: Spelt, label: InflectingLabel): Paradigm | unde
   return fits ? paradigm : undefined;
 }
 
-function respell(text: string, drops: string, ending: string): string {
+export function respell(text: string, drops: string, ending: string): string {
   if (text.endsWith(drops)) return text.slice(0, text.length - drops.length) + ending;
   // The first dropped kana is a kanji's reading. 来る, 得る and 良い keep the kanji and change its
   // sound, but 有る has none in ない.

@@ -1,49 +1,11 @@
-import type { Item, VocabItem } from '@/domain/content/items';
+import { type Item, type VocabItem, writtenForm } from '@/domain/content/items';
 import { once } from '@/domain/memoize';
 
-import {
-  type Ending,
-  type InflectingLabel,
-  isInflecting,
-  paradigmOf,
-  type Spelt,
-  withEnding,
-} from './paradigms';
+import { isInflecting, paradigmOf, respell } from './paradigms';
 import { GAP, inHiragana } from './script';
-import { Match, type Matcher } from './searchPatterns';
+import { Match, type Matcher, NO_MATCH } from './searchPatterns';
+import { type Sequel, sequelsOf } from './sequels';
 
-/** What is typed after a form. With a label, the two together inflect again. */
-type Sequels = Partial<Record<Ending, [tail: string, label?: InflectingLabel][]>>;
-
-const VERB_SEQUELS: Sequels = {
-  stem: [
-    ['ませんでした'],
-    ['ましょう'],
-    ['なさい'],
-    ['ながら'],
-    ['そう'],
-    ['すぎる', 'ichidan-verb'],
-  ],
-  te: [['ください'], ['いる', 'ichidan-verb'], ['る', 'ichidan-verb'], ['しまう', 'godan-verb']],
-  past: [['り']],
-  negative: [['', 'i-adjective'], ['で'], ['でください']],
-  tai: [['', 'i-adjective']],
-  potential: [['', 'ichidan-verb']],
-  passive: [['', 'ichidan-verb']],
-  causative: [['', 'ichidan-verb']],
-};
-const ADJECTIVE_SEQUELS: Partial<Record<InflectingLabel, Sequels>> = {
-  'i-adjective': {
-    stem: [['く'], ['さ'], ['そう'], ['くありません'], ['くありませんでした'], ['すぎる']],
-    negative: [['', 'i-adjective']],
-    past: [['です']],
-  },
-  'na-adjective': {
-    stem: [['な'], ['に'], ['さ'], ['そう'], ['ではない'], ['ではありません'], ['すぎる']],
-    negative: [['', 'i-adjective']],
-    politeNegative: [['でした']],
-  },
-};
 /** Enough for 食べさせられたくない. */
 const MAX_STEPS = 4;
 
@@ -58,40 +20,20 @@ const outline = (text: string): string =>
 const stemOf = (text: string): string =>
   outline(text.replace(/(?:[すくあうず]る|いい|[うくぐすつぬぶむるい])$/, ''));
 
-/** The word's forms, following further steps only where they may lead to what was typed. */
-function formsTowards(typed: string, word: Spelt, label: InflectingLabel, steps = 1): Spelt[] {
-  const { drops = '', endings = {} } = paradigmOf(word, label) ?? {};
-  const sequels = ADJECTIVE_SEQUELS[label] ?? VERB_SEQUELS;
-  return Object.entries(endings).flatMap(([name, ending]) => {
-    const form = withEnding(word, drops, ending);
-    const next = sequels[name as Ending];
-    const leadsOn = (text: string): boolean => typed.startsWith(stemOf(text));
-    if (!next || steps === MAX_STEPS || !(leadsOn(form.reading) || leadsOn(form.written)))
-      return form;
-    return next
-      .flatMap(([tail, inflectsAs]) => {
-        const longer = withEnding(form, '', tail);
-        return inflectsAs ? formsTowards(typed, longer, inflectsAs, steps + 1) : longer;
-      })
-      .concat(form);
-  });
-}
-
 interface Stem {
   stem: string;
   index: number;
   word: VocabItem;
-  written: string;
+  /** The reading or spelling that the stem is of. */
+  text: string;
 }
 
 function stemsOf(items: readonly Item[]): Stem[] {
   const stems: Stem[] = [];
   items.forEach((word, index) => {
     if (word.kind !== 'vocab' || !word.partOfSpeech.some(isInflecting)) return;
-    const { kana, kanji, spellings = [] } = word;
-    stems.push({ stem: stemOf(kana), index, word, written: kanji ?? kana });
-    for (const written of kanji ? [kanji, ...spellings] : spellings) {
-      stems.push({ stem: stemOf(written), index, word, written });
+    for (const text of [word.kana, word.kanji, ...(word.spellings ?? [])]) {
+      if (text) stems.push({ stem: stemOf(text), index, word, text });
     }
   });
   return stems;
@@ -107,16 +49,29 @@ export function searchForms(
   const stems = once(() => stemsOf(items()));
   return (japanese, { finder, rank }, ranks) => {
     const typed = outline(japanese);
-    for (const { stem, index, word, written } of stems()) {
+    /** Follows further steps only where they may lead to what was typed. */
+    function bestRank(text: string, drops: string, sequels: Sequel[], steps = 1): number {
+      return sequels.reduce((best, { ending, next, isUnlikely = false }) => {
+        const form = respell(text, drops, ending);
+        if (next && steps < MAX_STEPS && typed.startsWith(stemOf(form))) {
+          return Math.min(
+            best,
+            bestRank(form, form.slice(-1), next(), steps + 1) + Number(isUnlikely),
+          );
+        }
+        // One step down, so that 北 comes before 来た.
+        return form.search(finder) ? best : Math.min(best, rank(form) + 1, Match.inside);
+      }, NO_MATCH);
+    }
+    for (const { stem, index, word, text } of stems()) {
       if (!typed.startsWith(stem) || ranks[index]! <= Match.close) continue;
-      const found = word.partOfSpeech
-        .filter(isInflecting)
-        .flatMap((label) => formsTowards(typed, { written, reading: word.kana }, label))
-        .flatMap((form) => [form.written, form.reading])
-        .filter((text) => text.replace(GAP, '').search(finder) === 0);
-      // One step down, so that 北 comes before 来た.
-      const steps = found.map((text) => Math.min(rank(text) + 1, Match.inside));
-      ranks[index] = Math.min(ranks[index]!, ...steps);
+      const spelt = { written: text === word.kana ? writtenForm(word) : text, reading: word.kana };
+      for (const label of word.partOfSpeech.filter(isInflecting)) {
+        const paradigm = paradigmOf(spelt, label);
+        if (!paradigm) continue;
+        const found = bestRank(text.replace(GAP, ''), paradigm.drops, sequelsOf(paradigm, label));
+        ranks[index] = Math.min(ranks[index]!, found);
+      }
     }
   };
 }
