@@ -1,6 +1,6 @@
 import type { Item } from '@/domain/content/items';
 
-import { itemRuby, kanaOf, parseWords, type RubySegment } from './ruby';
+import { itemRuby, kanaOf, lineUnits, parseWords, type RubySegment, textOf } from './ruby';
 import { GAP } from './script';
 
 /** The readings of the item's words: as a pattern is spaced, or as a phrase's example spaces it. */
@@ -11,7 +11,7 @@ function spacedReading(item: Item): string[] {
     .filter(Boolean);
 }
 
-/** The item with furigana, in the words between which a line may break. */
+/** The item with furigana, in the units between which a line may break. */
 export function headwordUnits(item: Item): RubySegment[][] {
   const parts = itemRuby(item);
   const reading = kanaOf(parts);
@@ -19,7 +19,7 @@ export function headwordUnits(item: Item): RubySegment[][] {
   let said = '';
   for (const word of spacedReading(item).slice(0, -1)) {
     said += word;
-    if (reading.startsWith(said) && said !== GAP) breaks.add(said.length);
+    if (reading.startsWith(said)) breaks.add(said.length);
   }
 
   const units: RubySegment[][] = [[]];
@@ -35,5 +35,40 @@ export function headwordUnits(item: Item): RubySegment[][] {
       at += (part.reading ?? text).length;
     }
   }
-  return units;
+  return lineUnits(units);
+}
+
+type Lines = RubySegment[][];
+type Measure = (line: readonly RubySegment[]) => number;
+
+/** Every way to join neighbouring units. A headword has only a few. */
+function arrangements([first, ...rest]: Lines): Lines[] {
+  if (!rest.length) return [[first!]];
+  return arrangements(rest).flatMap(([next, ...others]) => [
+    [[...first!, ...next!], ...others],
+    [first!, next!, ...others],
+  ]);
+}
+
+/** A line that starts so is the end of the line before: 過言では／ない, 〜になって／いる. */
+const HELPER = /^(?:ない|ある|いる|いた|する|なる|される|させる)(?![ぁ-ん])/;
+
+/** Best is between the halves of a pattern, and then after a particle that closes a phrase. */
+function costOfBreak(before: string, after: string): number {
+  if (before.endsWith('・') || after.startsWith(GAP)) return 0;
+  if (HELPER.test(after)) return 3;
+  return /[はもを]$/.test(before) ? 1 : 2;
+}
+
+/** The fewest lines that fit the room: those with the best breaks, and then the most even. */
+export function headwordLines(units: Lines, widthOf: Measure, room: number): Lines {
+  const cost = (lines: Lines): number =>
+    lines
+      .slice(1)
+      .reduce((sum, line, at) => sum + costOfBreak(textOf(lines[at]!), textOf(line)), 0);
+  const widest = (lines: Lines): number => Math.max(...lines.map(widthOf));
+  const [best = units] = arrangements(units)
+    .filter((lines) => widest(lines) <= room)
+    .sort((a, b) => a.length - b.length || cost(a) - cost(b) || widest(a) - widest(b));
+  return best;
 }

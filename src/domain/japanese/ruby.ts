@@ -15,9 +15,11 @@ const RUNS = new RegExp(`(${NEEDS_READING})`, 'u');
 const CLINGING_WORDS =
   `は が を に へ で と も の や か ね よ な わ ぞ ぜ さ し ば ん から まで より
   など だけ しか ほど こそ さえ すら ずつ ので のに けど って とか かな よね には では とは にも でも
-  です でした でしょう だ だった だろう じゃ なら`.split(/\s+/);
+  ばかり くらい ぐらい のみ なんて ながら ものの です でした でしょう だ だった だろう じゃ なら`.split(
+    /\s+/,
+  );
 const CLINGING = new RegExp(`^(?:${CLINGING_WORDS.join('|')})[、。！？!?」』）…]*$`);
-const ENDS_CLAUSE = /[、。！？!?]$/;
+const ENDS_CLAUSE = /[、。！？!?・]$/;
 /** A longer unit may not fit a narrow screen at a large text size. */
 const MAX_UNIT_LENGTH = 10;
 
@@ -58,22 +60,26 @@ export const markedIn = (exampleRuby: string): RubySegment[] =>
     .filter(({ marked }) => marked);
 
 function clingsTo(before: string, word: string): boolean {
-  if (/[「『（]$/.test(before) || /^[、。！？!?」』）…]/.test(word)) return true;
+  if (before === GAP || /[「『（]$/.test(before) || /^[、。！？!?」』）…]/.test(word)) return true;
   // After a full stop or a comma, でも and な start something new.
   if (ENDS_CLAUSE.test(before)) return false;
   return CLINGING.test(word) && before.length + word.length <= MAX_UNIT_LENGTH;
 }
 
-/** One array for each unit that a line may break after. */
-export function parseSentence(exampleRuby: string): RubySegment[][] {
+/** Joins each word to the particles and signs that may not start a line. */
+export function lineUnits(words: readonly RubySegment[][]): RubySegment[][] {
   const units: RubySegment[][] = [];
-  for (const word of parseWords(exampleRuby)) {
+  for (const word of words) {
     const unit = units[units.length - 1];
     if (unit && clingsTo(textOf(unit), textOf(word))) word.forEach((part) => append(unit, part));
     else units.push(word);
   }
   return units;
 }
+
+/** One array for each unit that a line may break after. */
+export const parseSentence = (exampleRuby: string): RubySegment[][] =>
+  lineUnits(parseWords(exampleRuby));
 
 export const plainSentence = (exampleRuby: string): string =>
   exampleRuby.replace(/\[[^\]]*\]|[*\s]/g, '');

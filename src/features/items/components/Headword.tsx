@@ -2,11 +2,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { readingSize, Ruby, type RubyPart } from '@/components/Ruby';
 import type { Item } from '@/domain/content/items';
-import { headwordUnits } from '@/domain/japanese/headword';
+import { headwordLines, headwordUnits } from '@/domain/japanese/headword';
 import { COLUMN_WIDTH, GUTTER } from '@/theme/sizes';
 
 /** A phrase that would be smaller than this on one line takes several. */
-const SMALLEST_LINE = 26;
+const SMALLEST_LINE = 24;
 const SMALLEST = 14;
 /** The screen's gutters and a panel's padding, and a little for its border and wide glyphs. */
 const MARGINS = 4 * GUTTER + 8;
@@ -42,5 +42,6 @@ export function Headword({ item, largest, hidesReading, reserved = 0 }: Props) {
     fitted([units.flat()], room, wanted),
     fitted(units, room, Math.min(wanted, Math.floor(SMALLEST_LINE * fontScale))),
   );
-  return <Ruby words={units} size={size} hidesReadings={hidesReading} />;
+  const lines = headwordLines(units, (line) => widthOf(line, size), room);
+  return <Ruby words={lines} size={size} hidesReadings={hidesReading} />;
 }
