@@ -5,6 +5,7 @@ import { itemsOf } from '@/domain/content/readDeck';
 import { type ExplainedWord, wordByWord } from '@/domain/content/wordByWord';
 import { inflect } from '@/domain/japanese/conjugation';
 import { headwordUnits } from '@/domain/japanese/headword';
+import { itemRomaji } from '@/domain/japanese/itemRomaji';
 import { isInflecting } from '@/domain/japanese/paradigms';
 import { sentenceRomaji, wordRomaji } from '@/domain/japanese/romaji';
 import {
@@ -121,6 +122,19 @@ it('can break every headword into lines that spell it and its reading', () => {
   expect(breaking(items, isWhole)).toEqual([]);
 });
 
+it('starts no later line of a headword with a particle, a small kana or closing punctuation', () => {
+  const breaksWell = (item: Item) =>
+    headwordUnits(item)
+      .slice(1)
+      .every(
+        (unit) =>
+          !/^[はがをにへでともかの]$|^[ぁぃぅぇぉっゃゅょァィゥェォッャュョー、。・）」]/.test(
+            textOf(unit),
+          ),
+      );
+  expect(breaking(items, breaksWell)).toEqual([]);
+});
+
 describe('search', () => {
   const words = items.filter((item) => item.kind === 'vocab').filter(({ level }) => level === 'N5');
   const search = createSearch(words);
@@ -138,6 +152,17 @@ describe('search', () => {
       ]);
     expect(words.flatMap(forms).length).toBeGreaterThan(5000);
     expect(missed(forms)).toEqual([]);
+  });
+
+  it('finds every pattern and loanword by its romaji, also with ー and ん as a keyboard has them', () => {
+    const hard = taught.filter((item) => item.kind === 'grammar' || /[ァィゥェォ]/.test(item.kana));
+    const among = createSearch(hard);
+    const isFound = (item: Item) => {
+      const shown = itemRomaji(item);
+      const keyed = shown.replace(/([aeiou])\1/g, '$1-').replace(/n(?:'|(?![aeiouyn]))/g, 'nn');
+      return [shown, keyed].every((query) => among(query).includes(item));
+    };
+    expect(breaking(hard, isFound)).toEqual([]);
   });
 
   it('finds every N5 word by each spelling, count and sense', () => {

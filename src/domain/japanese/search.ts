@@ -14,12 +14,13 @@ import {
   atBest,
   japaneseMatcher,
   keyboardMatcher,
+  keyboardReadings,
   Match,
   type Matcher,
   NO_MATCH,
   romajiMatcher,
-  typedKana,
 } from './searchPatterns';
+import { retriesOf } from './searchRetries';
 
 /** Longer than any word or meaning that is searched for; it bounds the patterns' size. */
 const MAX_QUERY_LENGTH = 60;
@@ -135,18 +136,17 @@ export function createSearch(items: readonly Item[]): (query: string) => Item[] 
     inOtherSenses(atBest(Match.close, matcher), ranks);
   }
 
-  return (typed) => {
-    const query = normalize(typed);
-    if (!query) return typed.trim() ? [] : [...items];
-
+  function find(query: string): Item[] {
     const ranks = new Uint8Array(items.length).fill(NO_MATCH);
     const asWritten = japaneseMatcher(query);
     inWritten(asWritten, ranks);
     if (JAPANESE.test(query)) {
       rankBySound(query, asWritten, ranks);
     } else {
-      const keys = typedKana(query);
-      if (keys) rankBySound(keys.kana, keyboardMatcher(keys.kana, keys.consonants), ranks);
+      keyboardReadings(query).forEach((keys, index) => {
+        const best = index ? Match.close : Match.exact;
+        rankBySound(keys.kana, atBest(best, keyboardMatcher(keys))!, ranks);
+      });
       inSpellings(atBest(Match.close, asWritten), ranks);
       inRomaji(romajiMatcher(query), ranks);
       rankByMeaning(meaningMatcher(query), ranks);
@@ -156,5 +156,13 @@ export function createSearch(items: readonly Item[]): (query: string) => Item[] 
       rankByMeaning(atBest(isEveryday ? Match.close : Match.exact, baseFormMatcher(query)), ranks);
     }
     return sortedByKey(byLevel(), ranks, NO_MATCH);
+  }
+
+  return (typed) => {
+    const query = normalize(typed);
+    if (!query) return typed.trim() ? [] : [...items];
+    const found = find(query);
+    if (found.length) return found;
+    return retriesOf(query).reduce((first, retry) => (first.length ? first : find(retry)), found);
   };
 }

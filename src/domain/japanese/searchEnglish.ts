@@ -65,6 +65,14 @@ const ENDINGS: [RegExp, string][] = [
   [/^(\w)ying$/, '$1ie'],
 ];
 
+/** Meanings are in American English. */
+const inAmerican = (word: string): string =>
+  word
+    .replace(/(\w\w)our/, '$1or')
+    .replace(/tre(?=s?$)/, 'ter')
+    .replace(/(\w{3})is(?=e|ing|ation)/, '$1iz')
+    .replace(/^grey$/, 'gray');
+
 const basesOf = (word: string): string[] => [
   ...ENDINGS.flatMap(([ending, base]) => (ending.test(word) ? word.replace(ending, base) : [])),
   ...[IRREGULAR.get(word) ?? []].flat(),
@@ -73,7 +81,11 @@ const basesOf = (word: string): string[] => [
 /** Matches "dogs", "a dog" and "eating" as a meaning has them. Undefined when that adds nothing. */
 export function baseFormMatcher(query: string): Matcher | undefined {
   const bare = query.replace(new RegExp(`^${OPENER}`), '');
-  const words = bare.split(' ').map((word) => [word, ...basesOf(word)]);
+  const words = bare
+    .split(' ')
+    .map((word) =>
+      [...new Set([word, inAmerican(word)])].flatMap((each) => [each, ...basesOf(each)]),
+    );
   const isInflected = words.some((forms) => forms.length > 1);
   if (!isInflected && bare === query) return undefined;
   const source = words

@@ -43,8 +43,16 @@ const VOWEL_ROWS = [
   ['えけげせぜてでねへべぺめれぇ', 'えい'],
   ['おこごそぞとどのほぼぽもよろぉょ', 'おう'],
 ] as const;
-/** Kana that sound alike, which learners type for each other. */
-const SAME_SOUND: Record<string, string> = { わ: 'は', え: 'へ', お: 'を', ず: 'づ', じ: 'ぢ' };
+/** Kana that sound alike, which learners type for each other: ウィルス for ウイルス, uo for ウォ. */
+const SAME_SOUND: Record<string, string> = Object.fromEntries(
+  'あぁ いぃ うぅ えぇ おぉを ぁあ ぃい ぅう ぇえ ぉお ずづ じぢ'
+    .split(' ')
+    .map((kana) => [kana.charAt(0), kana]),
+);
+/** は and へ sound so only as particles, which start no word: わか is not 墓. */
+const PARTICLES: Record<string, string> = { わ: 'は', え: 'へ' };
+/** Most loanwords spell ヴ and its small vowel with one of these. */
+const V_AS_B: Record<string, string> = { ぁ: 'バ', ぃ: 'ビ', ぇ: 'ベ', ぉ: 'ボ' };
 
 const eitherScript = (kana: string): string => `[${kana}${inKatakana(kana)}]`;
 
@@ -61,7 +69,11 @@ const looseKana = (letters: readonly string[]): string[] =>
     const lengtheners = lengthenersOf(letters[index - 1]);
     if (letter === 'ー') return eitherScript(letter + lengtheners);
     const mark = lengtheners.includes(letter) ? 'ー' : '';
-    return eitherScript(letter + (SAME_SOUND[letter] ?? '') + mark);
+    if (letter === 'ゔ') return eitherScript(letter + (V_AS_B[letters[index + 1] ?? ''] ?? 'ブ'));
+    const [alike, particle = ''] = [SAME_SOUND[letter] ?? letter, PARTICLES[letter]];
+    if (particle && !index) return `(?:${eitherScript(alike)}|${GAP} ?${particle})`;
+    const source = eitherScript(alike + particle + mark);
+    return letters[index - 1] === 'ゔ' && letter in V_AS_B ? `${source}?` : source;
   });
 
 /** Matches Japanese text in either kana script, with a long vowel spelt either way. */
@@ -78,21 +90,31 @@ const ROMAJI_LETTER = /[aeiou][\u0304\u0302-]|[a-z']/g;
 export function romajiMatcher(query: string): Matcher | undefined {
   const decomposed = query.normalize('NFD');
   if (!/^[a-z][a-z' \u0304\u0302-]*$/.test(decomposed)) return undefined;
-  const hepburn = decomposed.replace(/m(?=[bpm])/g, 'n').replace(/cch/g, 'tch');
+  const hepburn = decomposed.replace(/m(?=[bpm])|nn(?![aeiouy])/g, 'n').replace(/cch/g, 'tch');
   const letters: string[] = hepburn.match(ROMAJI_LETTER) ?? [];
   const exact = letters.map((letter) => (letter[1] && LONG_VOWELS[letter.charAt(0)]) || letter);
-  // Learners leave long vowels short (seiyu), and mix up oo and ou.
+  // Learners leave long vowels short (seiyu), mix up oo and ou, and are taught ee for ei.
   const loose = exact.map((letter, index) => {
     if (letters[index - 1] === 'o' && /^[ou]$/.test(letter)) return '[ou]';
+    if (letters[index - 1] === 'e' && letter === 'e') return '[ei]';
     return letter in LONG_VOWELS ? `${LONG_VOWELS[letter]}?` : letter;
   });
   return spellingMatcher(exact, loose);
 }
 
-/** Romaji as a Japanese keyboard takes it (si, tuduku, konnichiha), and any half syllable left. */
-export function typedKana(query: string): { kana: string; consonants: string } | undefined {
-  // Alone, it starts な or に, and is not ん.
-  if (query === 'n') return undefined;
+interface TypedKana {
+  kana: string;
+  /** A half syllable that is left. */
+  consonants: string;
+}
+
+/**
+ * Romaji as a Japanese keyboard takes it (si, tuduku, konnichiha). Many type ん as nn, so kinnen
+ * has a second reading, きんえん.
+ */
+export function keyboardReadings(query: string): TypedKana[] {
+  // Alone, n starts な or に, and is not ん. A last ly is English, and not half of a small ゃ.
+  if (query === 'n' || query.endsWith('ly')) return [];
   const keys = query
     .normalize('NFD')
     .replace(/[\u0304\u0302]/g, '-')
@@ -100,15 +122,17 @@ export function typedKana(query: string): { kana: string; consonants: string } |
     .replace(/n (?=[aeiouy])|m(?=[bp])/g, "n'")
     .replace(/tch/g, 'cch')
     .replace(/[ /,]/g, '');
-  const [, kana, consonants = ''] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(keys)) ?? [];
-  return kana ? { kana, consonants } : undefined;
+  return [...new Set([keys, keys.replace(/nn'?/g, "n'")])].flatMap((each) => {
+    const [, kana, consonants = ''] = /^([ぁ-ゔー]+)([a-z]{0,2})$/.exec(toHiragana(each)) ?? [];
+    return kana && !kana.includes('んん') ? { kana, consonants } : [];
+  });
 }
 
-/** Matches kana with what `typedKana` made of romaji. */
-export function keyboardMatcher(kana: string, consonants: string): Matcher {
+/** Matches kana with what a keyboard made of romaji, whose long vowels may be left short. */
+export function keyboardMatcher({ kana, consonants }: TypedKana): Matcher {
   const letters = [...kana];
-  const loose = looseKana(letters).map((source, index) =>
-    lengthenersOf(letters[index]).includes('う') ? `${source}う?` : source,
+  const loose = looseKana(letters).map(
+    (source, index) => source + (lengthenersOf(letters[index]).includes('う') ? '[うー]?' : 'ー?'),
   );
   if (!consonants) return spellingMatcher(exactKana(letters), loose);
 

@@ -67,8 +67,9 @@ const OF_VERB: Rule[] = [
   ['te', [/で$/, 'じゃう'], ['teshimau'], 'godan-verb'],
   ['te', [/て$/, 'とく'], ['teoku'], 'godan-verb'],
   ['te', [/で$/, 'どく'], ['teoku'], 'godan-verb'],
-  ['te', 'いる', PHRASE, 'ichidan-verb'],
-  ['te', 'しまう', PHRASE, 'godan-verb'],
+  ...['いる', 'みる', 'あげる', 'くれる'].map((verb): Rule => ['te', verb, PHRASE, 'ichidan-verb']),
+  ...['しまう', 'おく', 'もらう'].map((verb): Rule => ['te', verb, PHRASE, 'godan-verb']),
+  ...['やすい', 'にくい'].map((tail): Rule => ['stem', tail, PHRASE, 'i-adjective', UNLIKELY]),
   ['te', 'ください', PHRASE],
 ];
 const OF_ADJECTIVE: Partial<Record<InflectingLabel, Rule[]>> = {

@@ -56,6 +56,11 @@ const ITEMS = [
     '大きい おおきい',
     'こんにちは',
     'パーティー',
+    'ウォーキング',
+    'ウイルス',
+    'サービス',
+    '女 おんな',
+    '墓 はか',
     'Tシャツ ティーシャツ',
     '〜枚 〜まい',
     '気をつける きをつける',
@@ -64,6 +69,10 @@ const ITEMS = [
   pattern('〜に違いない', '〜に ちがいない', 'surely'),
   pattern('〜に端を発する', '〜に たん を はっする', 'to stem from'),
   pattern('〜ましょう', '〜ましょう', "let's"),
+  pattern('〜はともかく', '〜 は ともかく', 'leaving aside'),
+  pattern('〜なければならない', '〜なければ ならない', 'have to'),
+  word('色 いろ', { meaning: 'color' }),
+  word('メール', { meaning: 'email' }),
   kana('か', 'ka'),
 ];
 const search = createSearch(ITEMS);
@@ -84,39 +93,65 @@ describe.each(
       '食べませんでした',
       'tabete imasu',
       '食べさせられたくない',
+      '食べちゃった',
+      '食べなきゃ',
+      '食べずに',
+      '食べてみます',
+      '食べやすかった',
+      'たべmasu',
       'eating',
       'ate',
     ],
     コーヒー: ['こーひー', 'ｺｰﾋｰ', 'koohii', 'kōhī', 'kohi', 'ko-hi-', 'こおひい', 'kouhii'],
-    声優: ['seiyu', 'seiyuu', 'seiyū', 'seiyû', 'せーゆー'],
-    新聞: ['shimbun', 'shinbun', 'sinbun'],
-    金曜日: ['kinyoubi', "kin'youbi", 'kin’yōbi', 'kinyobi', '曜'],
+    声優: ['seiyu', 'seiyuu', 'seiyū', 'seiyû', 'せーゆー', 'seeyuu'],
+    新聞: ['shimbun', 'shinbun', 'sinbun', 'sinnbunn'],
+    金曜日: ['kinyoubi', "kin'youbi", 'kin’yōbi', 'kinyobi', 'kinnyoubi', '曜'],
     抹茶: ['matcha', 'maccha', 'mattya'],
     続く: ['tsuzuku', 'tuduku', 'tsuz'],
     記念: ['kinen'],
-    禁煙: ["kin'en"],
+    禁煙: ["kin'en", 'kinnenn', 'kinnen'],
     おばさん: ['obasan'],
     おばあさん: ['obaasan'],
     大きい: ['ookii', 'ōkii', 'oki'],
     こんにちは: ['konnichiwa', 'konnichiha', 'こんにちわ'],
-    パーティー: ['paatii', 'ぱーてぃー'],
+    パーティー: ['paatii', 'ぱーてぃー', 'pa-thi-', 'pa-texi-', 'paateii', 'pathi'],
+    ウォーキング: ['wo-kingu', 'wookingu', 'uookingu', 'wōkingu', 'whookingu', 'wo-kinngu'],
+    ウイルス: ['ウィルス', 'whirusu'],
+    サービス: ['サーヴィス', 'saavisu'],
+    女: ['onna', 'onnna'],
+    色: ['colour', 'colours'],
+    メール: ['e-mail'],
+    '〜はともかく': ['wa tomokaku', '~ wa tomokaku'],
+    '〜なければならない': ['なければなりません', 'nakereba narimasen'],
     Tシャツ: ['tシャツ', 'Ｔシャツ'],
     '〜枚': ['枚', '～枚', 'mai'],
     気をつける: ['ki o tsukeru', 'kiwotsukeru'],
     起こす: ['wake up', 'wake someone up', 'to wake (someone) up', 'cause'],
+    車: ['お車'],
     駅: ['station', 'train station', '(train) station'],
     '〜秒': ['second', 'seconds', 'second(s)'],
     '〜性': ['-ness'],
     勉強: ['勉強する', 'benkyou suru', 'benkyo shimasu', '勉強できません'],
-    新しい: ['新しかった', 'あたらしくない', '新しく', 'atarashikunakatta desu'],
+    新しい: ['新しかった', 'あたらしくない', '新しく', 'atarashikunakatta desu', 'newer', 'newly'],
     おいしい: ['美味しい', '美味しかった'],
     静か: ['静かな', 'shizuka ni', '静かではありません'],
     来る: ['来た', 'konai', 'きません', 'came', 'coming'],
     北: ['きた', 'kita'],
     走る: ['hashitte', 'running', 'ran', 'runs'],
     一つ: ['1つ', '１つ'],
-    '〜本': ['さんぼん', 'ippon'],
-    犬: ['犬。', '「犬」', '（いぬ）', 'dogs', 'a dog', 'The dog.', '"dog"', 'inu?'],
+    '〜本': ['さんぼん', 'ippon', '3本'],
+    犬: [
+      '犬。',
+      '「犬」',
+      '（いぬ）',
+      'dogs',
+      'a dog',
+      'The dog.',
+      '"dog"',
+      'inu?',
+      '犬が',
+      '犬たちは',
+    ],
     出張: ['shutchou shimasu'],
     '〜へ': ['e'],
     'これ・それ': ['kore/sore'],
@@ -137,6 +172,17 @@ describe.each(
 it('tells voiced kana from unvoiced', () => {
   expect(found('かき')).toEqual(['柿']);
   expect(found('kaki')).toEqual(['柿']);
+});
+
+it('takes は for わ only where it can be a particle', () => {
+  expect(found('waka')).toEqual([]);
+});
+
+it('puts a word before an unlikely form of an easier one', () => {
+  const verb = (name: string, level: 'N5' | 'N2') =>
+    word(name, { level, partOfSpeech: ['ichidan-verb'] });
+  const [tire, amaze] = [verb('飽きる あきる', 'N5'), verb('呆れる あきれる', 'N2')];
+  expect(createSearch([tire, amaze])('あきれた')).toEqual([amaze, tire]);
 });
 
 it('puts whole senses first, then easier levels, and never matches inside an English word', () => {
