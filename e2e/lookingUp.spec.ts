@@ -4,7 +4,7 @@ import { meaningOf } from '@/domain/content/items';
 import { itemsOf } from '@/domain/content/readDeck';
 import { createSearch } from '@/domain/japanese/search';
 
-import { n5Word } from './support/decks';
+import { FIRST_WORD, n5Word } from './support/decks';
 import type { Device } from './support/device';
 import { aLog, expect, test } from './support/fixtures';
 import { NOON } from './support/server';
@@ -99,6 +99,36 @@ test('Browse keeps downloads to one line, and its place after an item', async ({
   await expect(app.heading('Your memory')).toBeVisible();
   await app.button('Back').click();
   await expect.poll(rowInView).toBe(before);
+});
+
+test('a list follows rows that went or came while it was covered', async ({ app }) => {
+  const firstWord = app.page.getByRole('link', { name: new RegExp(`^${FIRST_WORD.kana}`) });
+  const press = async (name: string) => {
+    await app.pause();
+    await app.button(name).click();
+  };
+  await app.openTab('Browse');
+  await firstWord.click();
+  await press('Add bookmark');
+  await press('Back');
+  await press('Bookmarks');
+  await firstWord.click();
+  await press('Remove bookmark');
+  await press('Back');
+  await expect(app.text('No bookmarks yet')).toBeVisible();
+
+  await press('Back');
+  await app.openTab('Settings');
+  await press('Remove N5');
+  await app.openTab('Browse');
+  await expect(app.button('Download N5')).toBeVisible();
+  await expect(firstWord).toHaveCount(0);
+
+  await app.openTab('Settings');
+  await press('Download N5');
+  await expect(app.group('N5 download').filter({ visible: true })).toContainText('On this device');
+  await app.openTab('Browse');
+  await expect(firstWord).toBeVisible();
 });
 
 test('a new device does not say that there are no bookmarks before it has synced', async ({
