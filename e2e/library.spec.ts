@@ -15,6 +15,15 @@ test('a failed download offers Retry', async ({ app }) => {
   await expect(app.group('N4 download')).toContainText('On this device');
 });
 
+test('a level that is partly downloaded says so after a restart', async ({ app }) => {
+  await app.openTab('Settings');
+  await app.page.route('**/api/decks/n4-grammar/file*', (route) => route.abort());
+  await app.button('Download N4').click();
+  await expect(app.button('Remove N4')).toBeVisible();
+  await app.page.reload();
+  await expect(app.group('N4 download')).toContainText('Partly downloaded');
+});
+
 test('a new device offers Start once its decks have arrived, or one has failed', async ({
   learner,
   openDevice,

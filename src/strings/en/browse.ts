@@ -9,7 +9,7 @@ export const browse = {
   clearSearch: 'Clear search',
   noMatches: 'No matches',
   noMatchesIn: (place: string): string => `No matches in ${place}`,
-  noMatchesDetail: 'Try another spelling, or fewer words.',
+  noMatchesDetail: 'Try another spelling, or fewer words. Only downloaded levels are searched.',
   matchesIn: (matches: number, place: string): string =>
     `${matches.toLocaleString('en-US')} ${matches === 1 ? 'match' : 'matches'} in ${place}`,
   otherLevels: 'other levels',
@@ -26,6 +26,7 @@ export const browse = {
 export const downloads = {
   title: 'Downloads',
   prompt: 'Download this level to study offline',
+  partial: 'Partly downloaded',
   download: 'Download',
   update: 'Update',
   size: (bytes: number): string =>

@@ -5,7 +5,7 @@ export const home = {
   start: 'Start',
   waiting: (due: number, fresh: number): string =>
     [due && `${number(due)} due`, fresh && `${number(fresh)} new`].filter(Boolean).join(' · '),
-  arriving: 'Getting ready',
+  arriving: 'Preparing…',
   waitingFor: (levels: string): string => `Waiting for ${levels}`,
   studyMeanwhile: 'Study what is here',
   nothingDue: (countdown: string): string => `Nothing due — next review ${countdown}`,

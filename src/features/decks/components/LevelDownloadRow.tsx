@@ -19,11 +19,13 @@ const ACTIONS: Partial<Record<string, string>> = {
   failed: strings.common.retry,
 };
 
-function describe({ state, isInstalled, needsNewerApp }: LevelDownload, reason: string): string {
+function describe(download: LevelDownload, reason?: string): string {
+  const { state, isInstalled, hasFiles, needsNewerApp } = download;
   if (state === 'failed' && isInstalled) return text.updateFailed;
   if (state === 'stale' && needsNewerApp) return text.updateAppForVersion;
-  if (state === 'none') return needsNewerApp ? text.updateApp : reason;
-  return text.states[state];
+  if (state !== 'none') return text.states[state];
+  if (needsNewerApp) return text.updateApp;
+  return reason ?? (hasFiles ? text.partial : text.prompt);
 }
 
 interface Props {
@@ -33,7 +35,7 @@ interface Props {
   removable?: boolean;
 }
 
-export function LevelDownloadRow({ level, reason = text.prompt, removable }: Props) {
+export function LevelDownloadRow({ level, reason, removable }: Props) {
   const downloads = useDownloads();
   const shelf = useLearner((data) => data.shelf);
   const download = levelDownload(shelf, useStore(downloads.transfers), level);
@@ -47,23 +49,25 @@ export function LevelDownloadRow({ level, reason = text.prompt, removable }: Pro
         label={sizeBytes ? `${name} · ${text.size(sizeBytes)}` : name}
         detail={describe(download, reason)}
       >
-        {action && sizeBytes > 0 && (
-          <Button
-            compact
-            look="tinted"
-            accent={state === 'failed' ? 'red' : 'primary'}
-            label={action}
-            spokenLabel={`${action} ${name}`}
-            onPress={() => downloads.downloadLevel(level)}
-          />
-        )}
-        {removable && hasFiles && state !== 'downloading' && (
-          <GlyphButton
-            glyph="remove"
-            label={text.remove(name)}
-            onPress={() => downloads.removeLevel(level).catch(reportFailure)}
-          />
-        )}
+        <View className="flex-row items-center gap-1">
+          {action && sizeBytes > 0 && (
+            <Button
+              compact
+              look="tinted"
+              accent={state === 'failed' ? 'red' : 'primary'}
+              label={action}
+              spokenLabel={`${action} ${name}`}
+              onPress={() => downloads.downloadLevel(level)}
+            />
+          )}
+          {removable && hasFiles && state !== 'downloading' && (
+            <GlyphButton
+              glyph="remove"
+              label={text.remove(name)}
+              onPress={() => downloads.removeLevel(level).catch(reportFailure)}
+            />
+          )}
+        </View>
       </Row>
       {state === 'downloading' && <Meter label={text.progress(name)} share={progress} />}
     </View>
