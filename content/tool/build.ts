@@ -2,6 +2,7 @@ import { mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 
 import type { DeckFile } from '@/domain/content/decks';
+import { deckFileSchema } from '@/domain/content/schemas';
 
 import { DECKS } from './catalog';
 import { compile } from './compile';
@@ -23,7 +24,8 @@ export function buildDecks(contentDir: string, outDir: string): DeckFile[] {
   for (const { id } of DECKS) {
     const deck = decks.find((built) => built.id === id);
     const path = join(outDir, `${id}.json`);
-    if (deck) replaceFile(path, JSON.stringify(deck));
+    // With its keys in the schema's order, a server knows a published file by its hash alone.
+    if (deck) replaceFile(path, JSON.stringify(deckFileSchema.parse(deck)));
     else rmSync(path, { force: true });
   }
   return decks;

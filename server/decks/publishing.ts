@@ -15,20 +15,20 @@ import { decksToAdd } from './publishingRules';
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 export interface Candidate extends PublishedDeck {
-  json: string;
+  json: Buffer;
 }
 
 /** `file` has been through its schema, which fixes the order of its keys and so its hash. */
 export function candidateOf(file: DeckFile): Candidate {
   const { id, level, kind, version, items } = file;
-  const json = JSON.stringify(file);
+  const json = Buffer.from(JSON.stringify(file));
   return {
     id,
     level,
     kind,
     version,
     itemCount: items.length,
-    sizeBytes: Buffer.byteLength(json),
+    sizeBytes: json.length,
     itemIds: items.map((item) => item.id),
     contentHash: hashOf(json),
     json,

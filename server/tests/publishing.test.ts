@@ -109,4 +109,22 @@ describe.each(DATABASES)('publishing on %s', (kind) => {
     expect(server.log).toContain('torn.json');
     expect(server.log).toContain('clash version 1 is already published');
   });
+
+  it.each([1, 2])(
+    "names the editor's deck that keeps out all shipped ones, at version %i, and the way out",
+    async (version) => {
+      const decksDir = path.join(server.storage.dataDir, `moved-${version}`);
+      await mkdir(decksDir);
+      for (const deck of [aDeck('one', ['a'], version), aDeck('two', ['c', 'b'], 2)]) {
+        await writeFile(path.join(decksDir, `${deck.id}.json`), JSON.stringify(deck));
+      }
+
+      server.log = '';
+      await server.start({ decksDir });
+      expect(await published()).toEqual([one, two]);
+      expect(server.log).toMatch(
+        /Item b is in two decks: one and two.*your published one version 2.*decks:publish/,
+      );
+    },
+  );
 });
