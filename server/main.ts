@@ -30,11 +30,17 @@ async function main(): Promise<void> {
   const { dir, ext } = path.parse(fileURLToPath(import.meta.url));
   const packageRoot = findPackageRoot(dir);
   const fitWorkerFile = path.join(dir, `tuning/fitWorker${ext}`);
+  const emptyDatabaseFile = ext === '.ts' ? undefined : path.join(dir, 'emptyDatabase.tar.gz');
   const flags = readFlags();
   if (flags.help) return console.log(USAGE);
   if (flags.version) return console.log(packageVersion(packageRoot));
 
-  const server = await startServer({ ...readEnvironment(process.env), packageRoot, fitWorkerFile });
+  const server = await startServer({
+    ...readEnvironment(process.env),
+    packageRoot,
+    fitWorkerFile,
+    emptyDatabaseFile,
+  });
   // Ctrl-C under npm arrives twice, so the handler stays in place.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop(server));
   console.log(`JLPT Flashcard is ready at ${server.url}`);

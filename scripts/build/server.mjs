@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 
 import { build } from 'esbuild';
@@ -19,4 +20,9 @@ export async function buildServer(outdir) {
     external: Object.keys(readJson('package.json').dependencies),
     logLevel: 'warning',
   });
+  // In a process of its own, since `npm start` goes on to serve from this one.
+  execFileSync(process.execPath, [
+    'scripts/build/emptyDatabase.mjs',
+    `${outdir}/emptyDatabase.tar.gz`,
+  ]);
 }
