@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
@@ -74,7 +74,7 @@ export function BrowseScreen() {
   const opening = useItems(openingIds(shelf));
   const isOpening = !isSearching && kind === 'vocab' && filter === 'all';
   // Reading every deck would hold up the first rows.
-  const [hasRows, setHasRows] = useState(false);
+  const hasRows = useDeferredValue(opening !== undefined, false);
   const found =
     useSearch(useItems(undefined, hasRows || !isOpening), query) ??
     (isOpening ? opening : undefined);
@@ -119,7 +119,6 @@ export function BrowseScreen() {
       <ItemList
         ref={list}
         data={rows}
-        onLoad={() => setHasRows(true)}
         onEndReached={showMore}
         renderItem={renderRow}
         ListHeaderComponent={isSearching ? null : downloads}
