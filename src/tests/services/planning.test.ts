@@ -31,8 +31,10 @@ async function wait(ms: number) {
   await settle();
 }
 
+const inView = () => true;
+
 async function planOf({ account: { planner } } = phone) {
-  await Promise.all([planner.refresh(), jest.advanceTimersByTimeAsync(SECOND)]);
+  await Promise.all([planner.refresh(inView), jest.advanceTimersByTimeAsync(SECOND)]);
   return planner.store.getState()!;
 }
 
@@ -101,10 +103,21 @@ describe('the plan', () => {
     const shown: number[] = [];
     phone.account.planner.store.subscribe((plan) => shown.push(plan!.current.pace));
     await change({ dailyNewLimit: 11 });
-    phone.account.planner.refresh();
+    phone.account.planner.refresh(inView);
     await change({ dailyNewLimit: 12 });
     await planOf();
     expect(shown).toEqual([12]);
+  });
+
+  it('is not worked out for a screen that has been left, until one asks again', async () => {
+    const { planner } = phone.account;
+    let isInView = true;
+    planner.refresh(() => isInView);
+    isInView = false;
+    await jest.advanceTimersByTimeAsync(SECOND);
+    expect(planner.store.getState()).toBeNull();
+
+    expect((await planOf()).current.pace).toBe(10);
   });
 
   it('moves by the days that were missed', async () => {

@@ -20,7 +20,7 @@ export function usePlan(): Plan | null {
   const moment = useLiveView(momentOf);
   const hasHistory = useLearner(({ profile }) => profile.hasHistory);
   useEffect(() => {
-    const refresh = (): void => void planner.refresh();
+    const refresh = (): void => void planner.refresh(navigation.isFocused);
     if (navigation.isFocused()) refresh();
     return navigation.addListener('focus', refresh);
   }, [planner, navigation, moment, hasHistory]);

@@ -28,18 +28,26 @@ const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout
 export class Planner {
   readonly store = createStore<Plan | null>(() => null);
   private latest: Request | null = null;
+  private isInView?: () => boolean;
 
   constructor(
     private readonly learner: Learner,
     private readonly clock: Clock,
   ) {}
 
-  /** Does nothing unless the learner's data or the day has changed. */
-  async refresh(): Promise<void> {
+  /**
+   * Does nothing unless the learner's data or the day has changed. The work is dropped once the
+   * last screen to ask is out of view, so that it slows no other.
+   */
+  async refresh(isInView: () => boolean): Promise<void> {
+    this.isInView = isInView;
     const request = { data: this.learner.data, now: this.clock.now() };
     if (!hasArrived(request.data) || (this.latest && isSameRequest(this.latest, request))) return;
     this.latest = request;
-    const isWanted = (): boolean => this.latest === request;
+    const isWanted = (): boolean => {
+      if (this.latest === request && !this.isInView?.()) this.stop();
+      return this.latest === request;
+    };
 
     await pause(SETTLING_MS);
     if (!isWanted()) return;
