@@ -66,6 +66,8 @@ export function beginRound(serial: number, deal: Deal): Round {
   };
 }
 
+export const isOnScreen = ({ pauses }: Round): boolean => !pauses.includes('offScreen');
+
 export const isFinished = (round: Round): boolean => !turnInHand(round);
 
 /** The last answer, while it can still be undone or corrected. */

@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 
 import { View } from '@/components/primitives';
 import { isMiss } from '@/domain/round/result';
-import type { Round } from '@/domain/round/round';
+import { isOnScreen, type Round } from '@/domain/round/round';
 import { isNewIn, momentOf, positionOf, type Turn, turnsOf } from '@/domain/round/turns';
 import { isTricky } from '@/domain/study/tricky';
 import type { ReadingAids } from '@/features/study/hooks/useReadingAids';
@@ -24,8 +24,8 @@ function standingOf(round: Round, turn: Turn): { mark?: Mark; misses: number } {
 export function CardStack({ aids }: { aids: ReadingAids }) {
   const { round, items } = useRound((state) => state);
   const position = round ? positionOf(round) : 0;
-  // Its neighbours come and go just after the card in hand has shown, so they never delay it.
-  const settled = useDeferredValue(position, -Infinity);
+  // Its back and its neighbours come just after the card in hand has shown, so they never delay it.
+  const settled = useDeferredValue(round && isOnScreen(round) ? position : -Infinity, -Infinity);
   if (!round) return null;
   return turnsOf(round).map((turn, index, turns) => {
     const item = items.get(turn.itemId);
