@@ -4,34 +4,28 @@ import { Platform } from 'react-native';
 
 type Trigger =
   | { type: 'date'; timestamp: number; channelId?: string }
-  | { type: 'daily'; hour: number; minute: number }
   | { type: 'calendar'; year: number; month: number; day: number; hour: number; minute: number };
 
 interface Request {
   identifier: string;
   content: object;
   trigger: Trigger;
-  /** When it was scheduled, or last fired. */
-  since: number;
 }
 
 const IOS_PENDING_CAP = 64;
-const REPEATS_FORESEEN = 90;
 const isAndroid = Platform.OS === 'android';
 
-/** Calendar and daily triggers name no time zone, so they are read in the phone's current one. */
-function fireTimes({ trigger, since }: Request): number[] {
-  if (trigger.type === 'date') return [trigger.timestamp];
-  const { hour, minute } = trigger;
-  if (trigger.type === 'calendar')
-    return [new Date(trigger.year, trigger.month - 1, trigger.day, hour, minute).getTime()];
-  const start = new Date(since);
-  return Array.from({ length: REPEATS_FORESEEN }, (_, days) =>
-    new Date(start.getFullYear(), start.getMonth(), start.getDate() + days, hour, minute).getTime(),
-  ).filter((time) => time > since);
+/** A calendar trigger names no time zone, so it is read in the phone's current one. */
+function fireTime({ trigger }: Request): number {
+  if (trigger.type === 'date') return trigger.timestamp;
+  return new Date(
+    trigger.year,
+    trigger.month - 1,
+    trigger.day,
+    trigger.hour,
+    trigger.minute,
+  ).getTime();
 }
-
-const fireTime = (request: Request): number => fireTimes(request)[0]!;
 
 const untouchedPhone = () => ({
   permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
@@ -40,8 +34,8 @@ const untouchedPhone = () => ({
   channels: new Map<string, { name: string; importance: number }>(),
   pending: [] as Request[],
   delivered: [] as number[],
-  /** A notification replaces one with the same id. */
-  tray: new Set<string>(),
+  /** How many of those have been taken out of the tray. */
+  dismissed: 0,
 });
 
 /** The phone's notification centre. It runs on `Date.now()`. */
@@ -53,13 +47,13 @@ export const notificationCenter = {
   /** When notifications have fired, and will fire if the app stays closed, soonest first. */
   firings(): Date[] {
     const { delivered, pending } = notificationCenter;
-    return [...delivered, ...pending.flatMap(fireTimes)]
+    return [...delivered, ...pending.map(fireTime)]
       .sort((a, b) => a - b)
       .map((time) => new Date(time));
   },
   inTray(): number {
     settle();
-    return notificationCenter.tray.size;
+    return notificationCenter.delivered.length - notificationCenter.dismissed;
   },
   /** The hours at which they fire on the local date of `day`. */
   hoursOn(day: Date | number): number[] {
@@ -73,14 +67,10 @@ export const notificationCenter = {
 
 /** Delivers what has come due, then leaves pending the requests that pass `keeps`. */
 function settle(keeps: (request: Request) => boolean = () => true): Request[] {
-  const now = Date.now();
-  const { pending, delivered, tray } = notificationCenter;
-  for (const request of pending.filter((each) => fireTime(each) <= now)) {
-    delivered.push(...fireTimes(request).filter((time) => time <= now));
-    tray.add(request.identifier);
-    request.since = now;
-  }
-  notificationCenter.pending = pending.filter((each) => fireTime(each) > now && keeps(each));
+  const isDue = (request: Request) => fireTime(request) <= Date.now();
+  const { pending, delivered } = notificationCenter;
+  delivered.push(...pending.filter(isDue).map(fireTime));
+  notificationCenter.pending = pending.filter((request) => !isDue(request) && keeps(request));
   return notificationCenter.pending;
 }
 
@@ -92,7 +82,7 @@ const scheduler = {
   async scheduleNotificationAsync(identifier: string, content: object, trigger: Trigger) {
     if (isAndroid && trigger.type === 'calendar')
       throw new Error('Android has no calendar trigger');
-    const request = { identifier, content, trigger, since: Date.now() };
+    const request = { identifier, content, trigger };
     const pending = settle((other) => other.identifier !== identifier);
     if (fireTime(request) > Date.now()) pending.push(request);
     if (!isAndroid) pending.sort((a, b) => fireTime(a) - fireTime(b)).splice(IOS_PENDING_CAP);
@@ -101,10 +91,8 @@ const scheduler = {
 };
 
 const presenter = {
-  async dismissAllNotificationsAsync() {
-    settle();
-    notificationCenter.tray.clear();
-  },
+  dismissAllNotificationsAsync: async () =>
+    void (notificationCenter.dismissed += notificationCenter.inTray()),
 };
 
 const permissions = {
