@@ -54,7 +54,7 @@ export class Learner {
     return this.withHistory(() => this.archive.historyOf(itemId));
   }
 
-  syncedHistorySample(share: number): Promise<ReviewLog[][]> {
+  syncedHistorySample(share: number): Promise<Iterable<ReviewLog[]>> {
     return this.withHistory(() => this.archive.historySample(share));
   }
 

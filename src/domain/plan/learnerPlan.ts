@@ -20,7 +20,7 @@ export function historyShareOf({ days }: Pick<LearnerData, 'days'>): number {
 /** The plan of an account, given that share of its synced history. */
 export function* planOf(
   data: LearnerData,
-  sample: readonly ReviewLog[][],
+  sample: Iterable<readonly ReviewLog[]>,
   now: number,
 ): Work<Plan> {
   const { cards, days } = scheduleOf(data);
@@ -28,7 +28,12 @@ export function* planOf(
     settings,
     tuning: { weights },
   } = data.profile;
-  const byItem = groupBy([...sample.flat(), ...data.unsynced], itemIdOf);
+  const byItem = groupBy(data.unsynced, itemIdOf);
+  for (const synced of sample) {
+    const itemId = synced[0]?.itemId;
+    if (itemId) byItem.set(itemId, [...synced, ...(byItem.get(itemId) ?? [])]);
+    yield;
+  }
   const histories: ReviewLog[][] = [];
   for (const itemId of [...byItem.keys()].sort()) {
     const history = inReplayOrder(byItem.get(itemId)!);

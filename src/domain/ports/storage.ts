@@ -12,7 +12,7 @@ export interface LearnerArchive {
   addHistory(logs: readonly ReviewLog[]): Promise<void>;
   historyOf(itemId: string): Promise<ReviewLog[]>;
   /** The logs of about this share of the items, a list for each. Every device picks the same. */
-  historySample(share: number): Promise<ReviewLog[][]>;
+  historySample(share: number): Promise<Iterable<ReviewLog[]>>;
   /** One of the parts that the history is kept in, from 0. Null after the last. */
   historyPart(part: number): Promise<ReviewLog[] | null>;
   wipe(): Promise<void>;

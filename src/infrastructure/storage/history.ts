@@ -12,7 +12,6 @@ type HistoryShard = Map<string, string>;
 
 /** Keeps each write, and so each pause of the screen, short. */
 const SHARDS_PER_WRITE = 16;
-const READS_PER_SAMPLE = 16;
 
 /** A part has about 31,000 logs when the account is at its cap. */
 const PARTS = inChunks(shardNumbers(HISTORY_SHARDS), 4);
@@ -72,24 +71,26 @@ export async function historyOfItem(store: KeyValueStore, itemId: string): Promi
   return decodeLogs(shard?.get(itemId)?.split('\n') ?? []);
 }
 
+function* decodeHistories(shards: readonly HistoryShard[]): Generator<ReviewLog[]> {
+  for (const shard of shards)
+    for (const lines of shard.values()) yield decodeLogs(lines.split('\n'));
+}
+
 /** The logs of every item in these shards, a list for each item. */
 export async function historiesInShards(
   store: KeyValueStore,
   shards: number[],
 ): Promise<ReviewLog[][]> {
-  return (await readShards(store, shards)).flatMap((shard) =>
-    [...shard.values()].map((lines) => decodeLogs(lines.split('\n'))),
-  );
+  return [...decodeHistories(await readShards(store, shards))];
 }
 
-/** The first shards, in several reads so that decoding never holds the screen for long. */
-export async function sampleOfHistory(store: KeyValueStore, share: number): Promise<ReviewLog[][]> {
+/** The first shards. An item's logs are decoded when they are reached, so the reader can pause. */
+export async function sampleOfHistory(
+  store: KeyValueStore,
+  share: number,
+): Promise<Iterable<ReviewLog[]>> {
   const shards = shardNumbers(Math.ceil(HISTORY_SHARDS * Math.min(share, 1)));
-  const shardsPerRead = Math.ceil(shards.length / READS_PER_SAMPLE);
-  const histories: ReviewLog[][] = [];
-  while (shards.length)
-    histories.push(...(await historiesInShards(store, shards.splice(0, shardsPerRead))));
-  return histories;
+  return decodeHistories(await readShards(store, shards));
 }
 
 export async function historyPart(store: KeyValueStore, part: number): Promise<ReviewLog[] | null> {
