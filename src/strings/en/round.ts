@@ -96,7 +96,7 @@ export const tricky = {
   mark: 'Tricky',
   missed: (times: number): string => `Missed ${count(times, 'time')}`,
   misses: (times: number): string => `${number(times)} misses`,
-  title: 'Tricky words',
+  title: 'Tricky cards',
   detail: (misses: number): string =>
     `Missed ${misses} times or more, and not yet mastered. A round teaches each again when you miss it.`,
   showMore: (cards: number): string => `Show ${number(cards)} more`,

@@ -14,7 +14,7 @@ import { poolOf } from '@/domain/study/selection';
 import { ExamOutlook } from '@/features/plan/components/ExamOutlook';
 import { ForecastChart } from '@/features/progress/components/ForecastChart';
 import { Mastery } from '@/features/progress/components/Mastery';
-import { TrickyWords } from '@/features/study/components/TrickyWords';
+import { TrickyCards } from '@/features/study/components/TrickyCards';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
@@ -72,7 +72,7 @@ function Report({
       <DrawnLater>
         <Mastery />
         <ExamOutlook />
-        <TrickyWords />
+        <TrickyCards />
       </DrawnLater>
     </>
   );

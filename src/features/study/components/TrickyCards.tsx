@@ -25,7 +25,7 @@ function trickyIn(data: LearnerData) {
   return { here, elsewhere: all.length - here.length };
 }
 
-export function TrickyWords() {
+export function TrickyCards() {
   const { here, elsewhere } = useLiveView(trickyIn);
   const [limit, setLimit] = useState(AT_FIRST);
   const misses = useMemo(
