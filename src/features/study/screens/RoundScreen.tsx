@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Copy } from '@/components/Copy';
@@ -24,8 +24,11 @@ import { strings } from '@/strings';
 
 const { guide } = strings.round;
 
-/** The round and its Summary are one route, so that Undo can go from one back to the other. */
-export function RoundScreen() {
+/**
+ * The round and its Summary are one route, so that Undo can go from one back to the other. Without
+ * `memo`, the router would draw the prefetched screen again at Start.
+ */
+export const RoundScreen = memo(function RoundScreen() {
   const rounds = useRounds();
   const serial = useRound(({ round }) => round?.serial);
   const finished = useRound(({ round }) => round !== null && isFinished(round));
@@ -100,4 +103,4 @@ export function RoundScreen() {
       )}
     </>
   );
-}
+});
