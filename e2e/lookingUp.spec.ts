@@ -9,6 +9,9 @@ import type { Device } from './support/device';
 import { aLog, expect, test } from './support/fixtures';
 import { NOON } from './support/server';
 
+const rowInView = ({ page }: Device) =>
+  page.evaluate(() => document.elementFromPoint(150, 500)?.closest('[role="link"]')?.textContent);
+
 const link = (app: Device, start: string) =>
   app.page.getByRole('link', { name: new RegExp(`^${start}`) }).first();
 
@@ -83,22 +86,40 @@ test('Browse keeps downloads to one line, and its place after an item', async ({
   await app.button('Not downloaded: N4, N3, N2, N1').click();
   await expect(app.button('Download N4')).toBeVisible();
 
-  const rowInView = () =>
-    app.page.evaluate(
-      () => document.elementFromPoint(150, 500)?.closest('[role="link"]')?.textContent,
-    );
   await app.page.mouse.move(150, 500);
   await expect(async () => {
     await app.page.mouse.wheel(0, 2000);
     await expect(app.button('Download N4')).not.toBeInViewport({ timeout: 500 });
     await app.pause();
-    expect(await rowInView()).toBeTruthy();
+    expect(await rowInView(app)).toBeTruthy();
   }).toPass();
-  const before = await rowInView();
+  const before = await rowInView(app);
   await app.page.mouse.click(150, 500);
   await expect(app.heading('Your memory')).toBeVisible();
   await app.button('Back').click();
-  await expect.poll(rowInView).toBe(before);
+  await expect.poll(() => rowInView(app)).toBe(before);
+});
+
+test('Browse keeps its place, far down the list, when a level arrives', async ({ app }) => {
+  await app.openTab('Browse');
+  await app.page.mouse.move(150, 500);
+  for (let page = 0; page < 4; page++) {
+    await app.pause();
+    await app.page.mouse.wheel(0, 4000);
+  }
+  await expect(async () => {
+    const row = await rowInView(app);
+    await app.pause();
+    expect([Boolean(row), await rowInView(app)]).toEqual([true, row]);
+  }).toPass();
+  const before = await rowInView(app);
+
+  await app.openTab('Settings');
+  await app.button('Download N4').click();
+  await expect(app.group('N4 download').filter({ visible: true })).toContainText('On this device');
+  await app.openTab('Browse');
+  await app.pause();
+  await expect.poll(() => rowInView(app)).toBe(before);
 });
 
 test('a list follows rows that went or came while it was covered', async ({ app }) => {

@@ -91,13 +91,11 @@ export function BrowseScreen() {
       ),
     [found, kind, filter],
   );
-  const { rows, showMore } = usePages(listed, ROWS_AT_A_TIME);
+  const listName = `${kind} ${filter} ${query}`;
+  const { rows, showMore } = usePages(listed, ROWS_AT_A_TIME, listName);
 
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [query, kind, filter],
-  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listName]);
 
   const showAllOf = (other: DeckKind): void => {
     setKind(other);
