@@ -1,4 +1,4 @@
-import { n5Word } from './support/decks';
+import { N1_PATTERNS, n5Word } from './support/decks';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import { answeredBefore, startWithDue } from './support/history';
@@ -60,3 +60,15 @@ for (const viewport of [
     await expectClear(app, controls);
   });
 }
+
+test('the strip of a small screen shows the meaning of a long pattern', async ({
+  learner,
+  openDevice,
+}) => {
+  const long = N1_PATTERNS.find(({ pattern }) => pattern === '〜といっても過言ではない')!;
+  await answeredBefore(learner, [[long, 3, 40]]);
+  const app = await openDevice({ as: learner, viewport: { width: 320, height: 568 } });
+  await startWithDue(app, 1);
+  await app.answerByKey('ArrowRight');
+  await expect(app.strip.getByText(long.meaning, { exact: true })).toBeInViewport({ ratio: 0.99 });
+});

@@ -7,6 +7,7 @@ const itemsOf = (deckId: string) =>
 
 export const N5_WORDS: VocabRecord[] = itemsOf('n5-vocab');
 export const N5_PATTERNS: GrammarRecord[] = itemsOf('n5-grammar');
+export const N1_PATTERNS: GrammarRecord[] = itemsOf('n1-grammar');
 export const KANA: KanaRecord[] = itemsOf('kana');
 
 export function n5Word(written: string): VocabRecord {

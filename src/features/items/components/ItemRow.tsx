@@ -10,17 +10,20 @@ interface SpellingProps {
   reading: string;
   /** A level or a label, in small print. */
   aside?: string;
+  /** Cuts the word and its reading to a line each. */
+  brief?: boolean;
 }
 
 /** A word, and beside it any reading. */
-export function Spelling({ written, reading, aside }: SpellingProps) {
+export function Spelling({ written, reading, aside, brief }: SpellingProps) {
+  const clamp = brief ? 'line-clamp-1' : '';
   return (
     <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
-      <Copy japanese variant="large">
+      <Copy japanese variant="large" className={clamp}>
         {written}
       </Copy>
       {reading !== '' && (
-        <Copy japanese variant="secondary" tone="muted">
+        <Copy japanese variant="secondary" tone="muted" className={clamp}>
           {reading}
         </Copy>
       )}
@@ -33,8 +36,8 @@ export function Spelling({ written, reading, aside }: SpellingProps) {
   );
 }
 
-export function WordWithReading({ item }: { item: Item }) {
-  return <Spelling written={writtenForm(item)} reading={kanaBeside(item)} />;
+export function WordWithReading({ item, brief }: { item: Item; brief?: boolean }) {
+  return <Spelling written={writtenForm(item)} reading={kanaBeside(item)} brief={brief} />;
 }
 
 /** Opens the item. `children` are shown at the end of the row. */

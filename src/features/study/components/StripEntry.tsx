@@ -25,7 +25,7 @@ function detailOf(item: Item): string | undefined {
   return item.partOfSpeech.map((label) => strings.partsOfSpeech[label].name).join(' · ');
 }
 
-/** A card in brief, as blocks of full width, the most needed first. */
+/** A card in brief, as blocks of full width, the most needed first. No word crowds out its meaning. */
 export function StripEntry({ item, exampleTurn, aids, children }: Props) {
   const detail = detailOf(item);
   return (
@@ -33,9 +33,9 @@ export function StripEntry({ item, exampleTurn, aids, children }: Props) {
       <View className="w-full">
         <View className="flex-row items-start justify-between gap-x-2">
           <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-            <WordWithReading item={item} />
+            <WordWithReading brief item={item} />
             {aids.showsRomaji && item.kind !== 'kana' && (
-              <Copy variant="secondary" tone="muted" className="italic">
+              <Copy variant="secondary" tone="muted" className="line-clamp-1 italic">
                 {itemRomaji(item)}
               </Copy>
             )}
