@@ -18,11 +18,11 @@ export const when = {
   weekdayLetter: (time: number): string => format(time, 'EEEEE'),
   dayOfMonth: (time: number): string => format(time, 'd'),
 
-  /** "in 25 min", "in 9 h", "in 6 days" */
+  /** "in 25 min", "in 9 h", "in 6 days". A short unit never starts a line. */
   countdown(time: number, now: number): string {
     const minutes = minutesUntil(time, now);
-    if (minutes < 60) return `in ${minutes} min`;
-    if (minutes < 48 * 60) return `in ${Math.round(minutes / 60)} h`;
+    if (minutes < 60) return `in ${minutes}\u00a0min`;
+    if (minutes < 48 * 60) return `in ${Math.round(minutes / 60)}\u00a0h`;
     return `in ${differenceInCalendarDays(time, now)} days`;
   },
 

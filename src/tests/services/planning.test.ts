@@ -240,8 +240,8 @@ describe('when nothing is due', () => {
   });
 
   it.each([
-    [59 * MINUTE, 'in 59 min'],
-    [47 * HOUR, 'in 47 h'],
+    [59 * MINUTE, 'in 59\u00a0min'],
+    [47 * HOUR, 'in 47\u00a0h'],
     [48 * HOUR, 'in 2 days'],
     [136 * HOUR, 'in 6 days'],
     [1563 * HOUR, 'in 65 days'],
