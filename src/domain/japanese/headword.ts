@@ -41,15 +41,6 @@ export function headwordUnits(item: Item): RubySegment[][] {
 type Lines = RubySegment[][];
 type Measure = (line: readonly RubySegment[]) => number;
 
-/** Every way to join neighbouring units. A headword has only a few. */
-function arrangements([first, ...rest]: Lines): Lines[] {
-  if (!rest.length) return [[first!]];
-  return arrangements(rest).flatMap(([next, ...others]) => [
-    [[...first!, ...next!], ...others],
-    [first!, next!, ...others],
-  ]);
-}
-
 /** A line that starts so is the end of the line before: 過言では／ない, 〜になって／いる. */
 const HELPER = /^(?:ない|ある|いる|いた|する|なる|される|させる)(?![ぁ-ん])/;
 
@@ -67,8 +58,19 @@ export function headwordLines(units: Lines, widthOf: Measure, room: number): Lin
       .slice(1)
       .reduce((sum, line, at) => sum + costOfBreak(textOf(lines[at]!), textOf(line)), 0);
   const widest = (lines: Lines): number => Math.max(...lines.map(widthOf));
-  const [best = units] = arrangements(units)
-    .filter((lines) => widest(lines) <= room)
-    .sort((a, b) => a.length - b.length || cost(a) - cost(b) || widest(a) - widest(b));
-  return best;
+  const bestFirst = (a: Lines, b: Lines): number =>
+    a.length - b.length || cost(a) - cost(b) || widest(a) - widest(b);
+
+  // The best lines from each unit on, worked out from the last unit back.
+  const bestFrom: Lines[] = [...units.map(() => []), []];
+  for (let start = units.length - 1; start >= 0; start--) {
+    const options: Lines[] = [];
+    for (let end = start + 1; end <= units.length; end++) {
+      const line = units.slice(start, end).flat();
+      if (options.length && widthOf(line) > room) break;
+      options.push([line, ...bestFrom[end]!]);
+    }
+    bestFrom[start] = options.sort(bestFirst)[0]!;
+  }
+  return bestFrom[0]!;
 }

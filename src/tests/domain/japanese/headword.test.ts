@@ -45,6 +45,13 @@ it.each([
   expect(set.map(textOf).join('/')).toBe(expected);
 });
 
+it('sets a pattern of forty words in the fewest lines', () => {
+  const words = Array(40).fill('こと');
+  const units = headwordUnits(pattern(words.join(''), words.join(' ')));
+  const set = headwordLines(units, (line) => textOf(line).length, 10);
+  expect(set.map(textOf)).toEqual(Array(8).fill('こと'.repeat(5)));
+});
+
 it('lists the other words with each kanji, and takes 々 for none', () => {
   const [sometimes, clock, people] = ['時々 ときどき', '時計 とけい', '人々 ひとびと'].map((each) =>
     word(each),
