@@ -16,13 +16,15 @@ export function StripPanel(strip: Omit<StripProps, 'room'>) {
   const showsBack = useRound(({ round }) => round?.showsBack === true);
   const hasAnswer = useRound(({ round }) => Boolean(round?.answers.length));
   const showsAnswer = useDeferredValue(hasAnswer);
+  // The strip opens with the new answer. Opening at once would draw the one before it.
+  const wasLine = useDeferredValue(showsBack);
   if (showsBack && !hasAnswer) return null;
   const size = showsBack ? 'min-h-[46px]' : 'max-h-[15rem] min-h-[46px] grow-[4] basis-0';
   return (
     <Panel flush className={`overflow-hidden ${size}`}>
       <DrawnLater>
         {showsAnswer ? (
-          <AnswerStrip {...strip} room={showsBack ? 'line' : 'share'} />
+          <AnswerStrip {...strip} room={showsBack || wasLine ? 'line' : 'share'} />
         ) : (
           !showsBack && (
             <View className="my-auto px-3">

@@ -19,7 +19,7 @@ import { shadows } from '@/theme/sizes';
 const TILT_DEGREES = 12;
 const TURN_MS = 160;
 
-function Stamp({
+const Stamp = memo(function Stamp({
   side,
   label,
   offset,
@@ -50,7 +50,7 @@ function Stamp({
       </View>
     </Animated.View>
   );
-}
+});
 
 function Side({ isUp, children }: { isUp: boolean; children: ReactNode }) {
   return (
