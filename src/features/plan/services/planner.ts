@@ -22,8 +22,6 @@ const isSameRequest = (one: Request, other: Request): boolean =>
   one.data.profile.hasHistory === other.data.profile.hasHistory &&
   dayNumberAt(one.now) === dayNumberAt(other.now);
 
-const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
-
 /** Works the plan out between frames. The last one stays until the next is ready. */
 export class Planner {
   readonly store = createStore<Plan | null>(() => null);
@@ -44,19 +42,14 @@ export class Planner {
     const request = { data: this.learner.data, now: this.clock.now() };
     if (!hasArrived(request.data) || (this.latest && isSameRequest(this.latest, request))) return;
     this.latest = request;
-    const isWanted = (): boolean => {
-      if (this.latest === request && !this.isInView?.()) this.stop();
-      return this.latest === request;
-    };
 
-    await pause(SETTLING_MS);
-    if (!isWanted()) return;
+    if (!(await this.resumes(request, SETTLING_MS))) return;
     // A damaged history is fetched again, and until then the plan goes by its assumptions.
     const sample = await this.learner
       .syncedHistorySample(historyShareOf(request.data))
       .catch(() => []);
     const work = planOf(request.data, sample, request.now);
-    for (await pause(0); isWanted(); await pause(0)) {
+    while (await this.resumes(request, 0)) {
       const sliceEnd = this.clock.monotonic() + SLICE_MS;
       do {
         const step = work.next();
@@ -68,5 +61,12 @@ export class Planner {
   /** Drops the work under way. */
   stop(): void {
     this.latest = null;
+  }
+
+  /** Pauses, and then drops the work if its screen has gone. True if the work should go on. */
+  private async resumes(request: Request, afterMs: number): Promise<boolean> {
+    await new Promise((resolve) => setTimeout(resolve, afterMs));
+    if (this.latest === request && !this.isInView?.()) this.stop();
+    return this.latest === request;
   }
 }
