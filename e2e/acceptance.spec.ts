@@ -125,7 +125,7 @@ test('acceptance 9: 30 cards due tomorrow read 30 on the second bar', async ({
   );
   const app = await openDevice({ as: learner });
   await app.openTab('Progress');
-  await expect(app.page.getByTestId('forecast-day-2').locator('text').first()).toHaveText('30');
+  await expect(app.page.getByTestId('forecast-counts').locator('> *').nth(1)).toHaveText('30');
   await expect(app.page.getByRole('img', { name: 'Today: 0; Tuesday 2 March: 30;' })).toBeVisible();
 });
 

@@ -48,7 +48,7 @@ export interface ViewProps
 export interface TextProps
   extends SharedProps, Pick<NativeTextProps, 'accessibilityLanguage' | 'allowFontScaling'> {
   'aria-level'?: number;
-  style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>;
+  style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight' | 'marginBottom'>;
 }
 
 export interface PressableProps

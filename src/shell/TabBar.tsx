@@ -1,11 +1,15 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { memo } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
 import { View, Pressable } from '@/components/primitives';
 import { strings } from '@/strings';
+
+// Hides the other tabs, as phones do. Merely covered, they would stay in the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 const TABS = [
   { name: 'index', title: strings.home.title, glyph: 'study' },

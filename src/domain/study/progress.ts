@@ -66,14 +66,15 @@ export function forecastAt({ cards, shelf }: ShelvedCards, now: number): Forecas
   const midnight = (offset: number): number => addDays(startOfDay(now), offset).getTime();
   const days = Array.from({ length: FORECAST_DAYS }, (_, offset) => ({
     start: midnight(offset),
-    end: midnight(offset + 1),
     count: 0,
   }));
   const decks = deckByItem(shelf);
   const horizon = midnight(FORECAST_DAYS);
   cards.forEach(({ itemId, due }) => {
-    const day = due < horizon && decks.has(itemId) && days.find(({ end }) => due < end);
-    if (day) day.count++;
+    if (due >= horizon || !decks.has(itemId)) return;
+    let day = 0;
+    while (day + 1 < FORECAST_DAYS && days[day + 1]!.start <= due) day++;
+    days[day]!.count++;
   });
   return days;
 }

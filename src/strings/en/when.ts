@@ -15,8 +15,8 @@ export const when = {
   isoDate: (text: string): string => date(parseISO(text).getTime()),
   moment: (time: number): string => `${date(time)}, ${clock(time)}`,
   weekday: (time: number): string => format(time, 'EEEE d MMMM'),
-  weekdayLetter: (time: number): string => format(time, 'EEEEE'),
-  dayOfMonth: (time: number): string => format(time, 'd'),
+  /** "M" above "11" */
+  letterOverDay: (time: number): string => format(time, 'EEEEE\nd'),
 
   /** "in 25 min", "in 9 h", "in 6 days". A short unit never starts a line. */
   countdown(time: number, now: number): string {

@@ -1,16 +1,18 @@
+import { differenceInCalendarDays, startOfDay } from 'date-fns';
 import fc from 'fast-check';
 
 import { type Level, LEVELS } from '@/domain/content/levels';
 import type { ShelfEntry } from '@/domain/content/shelf';
 import { replay, retrievability } from '@/domain/scheduling';
 import { RATINGS } from '@/domain/scheduling/records';
+import { unseenCard } from '@/domain/scheduling/replay';
 import { dateOfDayNumber, emptyDay } from '@/domain/scheduling/studyDays';
 import { pickCheck } from '@/domain/study/check';
 import { NEW_PROFILE } from '@/domain/study/learnerData';
-import { dayNumberAt, streakAt } from '@/domain/study/progress';
+import { dayNumberAt, forecastAt, streakAt } from '@/domain/study/progress';
 import { pickRound, ROUND_SIZE, workloadAt } from '@/domain/study/selection';
 import { BASIC_HIRAGANA, levelQueue, nextNewItems } from '@/domain/study/teachingOrder';
-import { DAY, MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { aLog, START } from '../../../server/tests/support/fixtures';
 
@@ -61,6 +63,32 @@ it('counts a streak as a walk back through the days would', () => {
       );
       const run = [...reviews.slice(reviews[1] ? 1 : 2), 0];
       expect(streakAt(days, START)).toBe(run.indexOf(0));
+    }),
+    SEEDED,
+  );
+});
+
+it('forecasts each card of a deck on the local day that it is due, and overdue ones today', () => {
+  const anyDue = fc.tuple(
+    fc.constantFrom('removed', ...itemIds),
+    fc.integer({ min: -48, max: 384 }),
+  );
+  fc.assert(
+    fc.property(fc.array(anyDue, { maxLength: 60 }), fc.nat(365), (dues, daysOn) => {
+      const now = START + daysOn * DAY;
+      const midnight = startOfDay(now).getTime();
+      const cards = new Map(
+        dues.map(([itemId, hours]) => [
+          itemId,
+          { ...unseenCard(itemId), due: midnight + hours * HOUR },
+        ]),
+      );
+      const days = [...cards.values()]
+        .filter(({ itemId }) => itemId !== 'removed')
+        .map(({ due }) => Math.max(0, differenceInCalendarDays(due, now)));
+      expect(forecastAt({ cards, shelf }, now).map(({ count }) => count)).toEqual(
+        Array.from({ length: 14 }, (_, day) => days.filter((each) => each === day).length),
+      );
     }),
     SEEDED,
   );

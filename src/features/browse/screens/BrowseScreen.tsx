@@ -20,6 +20,7 @@ import { SearchField } from '@/features/browse/components/SearchField';
 import { usePages } from '@/features/browse/hooks/usePages';
 import { useSearch } from '@/features/browse/hooks/useSearch';
 import { useItems } from '@/features/decks/hooks/useItems';
+import { ItemPrefetch } from '@/features/items/components/ItemPrefetch';
 import { ItemRow } from '@/features/items/components/ItemRow';
 import { useLearner } from '@/hooks/useLearner';
 import { strings } from '@/strings';
@@ -75,9 +76,8 @@ export function BrowseScreen() {
   const isOpening = !isSearching && kind === 'vocab' && filter === 'all';
   // Reading every deck would hold up the first rows.
   const hasRows = useDeferredValue(opening !== undefined, false);
-  const found =
-    useSearch(useItems(undefined, hasRows || !isOpening), query) ??
-    (isOpening ? opening : undefined);
+  const all = useItems(undefined, hasRows || !isOpening);
+  const found = useSearch(all, query) ?? (isOpening ? opening : undefined);
 
   const levels = useMemo<readonly Level[]>(
     () => (kind === 'kana' ? KANA_LEVELS : filter === 'all' ? JLPT_LEVELS : [filter]),
@@ -106,6 +106,7 @@ export function BrowseScreen() {
     <Screen
       inTabs
       fixed
+      takesTyping
       header={
         <View className="gap-2 py-2">
           <Title />
@@ -129,6 +130,7 @@ export function BrowseScreen() {
         }
         ListFooterComponent={isSearching ? <View className="pt-3">{downloads}</View> : null}
       />
+      {all && opening?.[0] && <ItemPrefetch id={opening[0].id} />}
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { DrawnLater } from '@/components/DrawnLater';
 import { Figures } from '@/components/Figures';
 import { Heading } from '@/components/Heading';
@@ -6,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { Level } from '@/domain/content/levels';
 import { MissingLevels } from '@/features/decks/components/MissingLevels';
+import { HomePrefetch } from '@/features/home/components/HomePrefetch';
 import { HomeSuggestion } from '@/features/home/components/HomeSuggestion';
 import { LevelsStarted } from '@/features/home/components/LevelsStarted';
 import { NewCardSource } from '@/features/home/components/NewCardSource';
@@ -13,13 +16,28 @@ import { StartHero } from '@/features/home/components/StartHero';
 import { type HomeOverview, homeOverview } from '@/features/home/services/homeOverview';
 import { PlanPanel } from '@/features/plan/components/PlanPanel';
 import { ActiveLevels } from '@/features/settings/components/ActiveLevels';
-import { RoundPrefetch } from '@/features/study/components/RoundPrefetch';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
 import { ClockNotice } from '@/features/sync/components/ClockNotice';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
 const { home, common } = strings;
+
+/** Each part follows its own figures, so a new count of what is due need not draw them again. */
+const PlanAndLevels = memo(function PlanAndLevels() {
+  return (
+    <>
+      <Section title={strings.plan.title}>
+        <PlanPanel />
+      </Section>
+      <Section title={home.levels}>
+        <ActiveLevels />
+        <NewCardSource />
+        <LevelsStarted />
+      </Section>
+    </>
+  );
+});
 
 function Overview({ overview }: { overview: HomeOverview }) {
   const { due, dueElsewhere, fresh, doneToday, streak, neededLevels } = overview;
@@ -47,14 +65,7 @@ function Overview({ overview }: { overview: HomeOverview }) {
         />
       </View>
       <DrawnLater>
-        <Section title={strings.plan.title}>
-          <PlanPanel />
-        </Section>
-        <Section title={home.levels}>
-          <ActiveLevels />
-          <NewCardSource />
-          <LevelsStarted />
-        </Section>
+        <PlanAndLevels />
       </DrawnLater>
     </>
   );
@@ -67,7 +78,7 @@ export function TodayScreen() {
       <Heading title={home.title} />
       <ClockNotice />
       {overview ? <Overview overview={overview} /> : <AwaitingSchedule />}
-      <RoundPrefetch />
+      <HomePrefetch />
     </Screen>
   );
 }

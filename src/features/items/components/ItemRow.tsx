@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { View, Pressable } from '@/components/primitives';
 import { type Item, kanaBeside, meaningOf, writtenForm } from '@/domain/content/items';
-import { openItem } from '@/hooks/navigation';
+import { useScreens } from '@/hooks/navigation';
 
 interface SpellingProps {
   written: string;
@@ -42,10 +42,11 @@ export function WordWithReading({ item, brief }: { item: Item; brief?: boolean }
 
 /** Opens the item. `children` are shown at the end of the row. */
 export function ItemRow({ item, children }: { item: Item; children?: ReactNode }) {
+  const screens = useScreens();
   return (
     <Pressable
       role="link"
-      onPress={() => openItem(item.id)}
+      onPress={() => screens.push('item/[id]', { id: item.id })}
       className="min-h-14 shrink grow flex-row items-center gap-3 py-2 active:opacity-60"
     >
       <View className="flex-1">

@@ -5,6 +5,7 @@ import { Panel } from '@/components/Panel';
 import { Section } from '@/components/Section';
 import type { Item } from '@/domain/content/items';
 import { useAnswerHistory } from '@/features/items/hooks/useAnswerHistory';
+import { useHasBeenInFront } from '@/hooks/useHasBeenInFront';
 import { strings } from '@/strings';
 
 import { ComparisonRows } from './Comparisons';
@@ -38,7 +39,12 @@ const Sections = memo(function Sections({ item }: { item: Item }) {
   );
 });
 
-/** All that is under an item's entry. It waits for the item's answers, and so is laid out once. */
-export function ItemSections({ item }: { item: Item }) {
+/** They wait for the item's answers, and so are laid out once. */
+function SectionsWithHistory({ item }: { item: Item }) {
   return useAnswerHistory(item.id) ? <Sections item={item} /> : null;
+}
+
+/** All that is under an item's entry, which shows first. */
+export function ItemSections({ item }: { item: Item }) {
+  return useHasBeenInFront() ? <SectionsWithHistory item={item} /> : null;
 }

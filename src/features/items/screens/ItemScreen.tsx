@@ -17,7 +17,8 @@ import { strings } from '@/strings';
 export function ItemScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const found = useItems([id]);
-  const item = found?.[0];
+  // Until its deck is read, what is found is still the item that the screen was drawn ahead with.
+  const item = found?.find((each) => each.id === id);
   const level = useLevelOfItem(id);
 
   return (
@@ -28,9 +29,8 @@ export function ItemScreen() {
         </Heading>
       }
     >
-      {!found && <Waiting />}
-      {found &&
-        !item &&
+      {!item && found?.length !== 0 && <Waiting />}
+      {found?.length === 0 &&
         (level ? (
           <MissingLevels levels={[level]} reasonFor={() => strings.item.elsewhere} />
         ) : (

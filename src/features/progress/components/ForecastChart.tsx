@@ -1,55 +1,109 @@
-import { G, Rect } from 'react-native-svg';
+import { useWindowDimensions } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { Chart, ChartText } from '@/components/Chart';
+import { Copy } from '@/components/Copy';
+import { View } from '@/components/primitives';
 import type { ForecastDay } from '@/domain/study/progress';
 import { strings } from '@/strings';
 import { usePalette } from '@/theme/usePalette';
 
 const { progress, when } = strings;
-const BOX = { width: 336, height: 172, top: 18, bottom: 136 };
-const BAR_WIDTH = 16;
+/** In px. Only the width is stretched to the room at hand. */
+const PLOT = { height: 136, tallestBar: 118, lowestBar: 3, dayWidth: 24, barWidth: 16, corner: 4 };
+/** Under this width, three digits fit over a bar only in a smaller size. */
+const NARROW_SCREEN = 375;
+
+interface Bar extends ForecastDay {
+  index: number;
+  height: number;
+}
 
 /** Four digits would not fit over a bar. */
 const shortCount = (count: number): string =>
   count < 1000 ? String(count) : `${Math.round(count / 1000)}k`;
 
+/** The stroke rounds the corners, and the lower two fall outside the picture. */
+function outlineOf({ index, height }: Bar): string {
+  const width = PLOT.barWidth - 2 * PLOT.corner;
+  const left = (index + 0.5) * PLOT.dayWidth - width / 2;
+  return `M${left} ${PLOT.height - height + PLOT.corner}h${width}v${height}h${-width}z`;
+}
+
+function Bars({ bars, color }: { bars: readonly Bar[]; color: string }) {
+  return (
+    <Path
+      d={bars.map(outlineOf).join('')}
+      fill={color}
+      stroke={color}
+      strokeWidth={2 * PLOT.corner}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+interface LabelProps {
+  isStrong: boolean;
+  fontSize?: number;
+  /** How far above its row's foot it stands. */
+  lift?: number;
+  children: string;
+}
+
+/** Plain text, which costs far less to draw than an SVG's. */
+function Label({ isStrong, fontSize = 11, lift, children }: LabelProps) {
+  return (
+    <Copy
+      tone={isStrong ? 'text' : 'muted'}
+      className={`flex-1 text-center web:whitespace-pre ${isStrong ? 'font-bold' : ''}`}
+      style={{ fontSize, lineHeight: 15, marginBottom: lift }}
+      allowFontScaling={false}
+    >
+      {children}
+    </Copy>
+  );
+}
+
 export function ForecastChart({ days }: { days: readonly ForecastDay[] }) {
-  const palette = usePalette();
-  const tallest = Math.max(1, ...days.map(({ count }) => count));
+  const { primary, border } = usePalette();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
+  const most = Math.max(1, ...days.map(({ count }) => count));
+  const bars = days.map((day, index) => ({
+    ...day,
+    index,
+    height: Math.max(PLOT.lowestBar, (PLOT.tallestBar * day.count) / most),
+  }));
   const spoken = days.map(({ start, count }, index) =>
     progress.forecastDay(index ? when.weekday(start) : progress.today, count),
   );
   return (
-    <Chart label={`${progress.forecast}. ${spoken.join('; ')}`} size={BOX}>
-      {days.map(({ start, count }, index) => {
-        const centre = ((index + 0.5) * BOX.width) / days.length;
-        const height = Math.max(3, ((BOX.bottom - BOX.top) * count) / tallest);
-        return (
-          <G key={start} testID={`forecast-day-${index + 1}`}>
-            <Rect
-              x={centre - BAR_WIDTH / 2}
-              y={BOX.bottom - height}
-              width={BAR_WIDTH}
-              height={height}
-              rx={Math.min(4, height / 2)}
-              fill={count ? palette.primary : palette.border}
-            />
-            <ChartText
-              emphasis={count ? palette.text : undefined}
-              x={centre}
-              y={BOX.bottom - height - 5}
-            >
-              {shortCount(count)}
-            </ChartText>
-            <ChartText emphasis={index ? undefined : palette.text} x={centre} y={BOX.bottom + 16}>
-              {when.weekdayLetter(start)}
-            </ChartText>
-            <ChartText emphasis={index ? undefined : palette.text} x={centre} y={BOX.bottom + 31}>
-              {when.dayOfMonth(start)}
-            </ChartText>
-          </G>
-        );
-      })}
-    </Chart>
+    <View accessible role="img" aria-label={`${progress.forecast}. ${spoken.join('; ')}`}>
+      <Svg
+        width="100%"
+        height={PLOT.height}
+        viewBox={`0 0 ${days.length * PLOT.dayWidth} ${PLOT.height}`}
+        preserveAspectRatio="none"
+      >
+        <Bars bars={bars.filter(({ count }) => count)} color={primary} />
+        <Bars bars={bars.filter(({ count }) => !count)} color={border} />
+      </Svg>
+      <View
+        testID="forecast-counts"
+        className="absolute inset-x-0 top-0 flex-row items-end"
+        style={{ height: PLOT.height }}
+      >
+        {bars.map(({ start, count, height }) => (
+          <Label key={start} isStrong={count > 0} fontSize={isNarrow ? 9 : 11} lift={height + 1}>
+            {shortCount(count)}
+          </Label>
+        ))}
+      </View>
+      <View className="flex-row pt-1">
+        {bars.map(({ start, index }) => (
+          <Label key={start} isStrong={index === 0}>
+            {when.letterOverDay(start)}
+          </Label>
+        ))}
+      </View>
+    </View>
   );
 }

@@ -1,89 +1,49 @@
-import { Copy } from '@/components/Copy';
-import { DrawnLater } from '@/components/DrawnLater';
-import { Figures } from '@/components/Figures';
+import { useIsFocused } from 'expo-router';
+import { memo, useDeferredValue } from 'react';
+
 import { Heading } from '@/components/Heading';
-import { Panel } from '@/components/Panel';
-import { View } from '@/components/primitives';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { TARGET_RETENTION } from '@/domain/scheduling/memoryModel';
-import { hasArrived, type LearnerData } from '@/domain/study/learnerData';
-import { forecastAt, recallRecord, streakAt } from '@/domain/study/progress';
-import { scheduleOf } from '@/domain/study/schedule';
-import { poolOf } from '@/domain/study/selection';
 import { ExamOutlook } from '@/features/plan/components/ExamOutlook';
-import { ForecastChart } from '@/features/progress/components/ForecastChart';
 import { Mastery } from '@/features/progress/components/Mastery';
+import { Report, reportAt } from '@/features/progress/components/Report';
 import { TrickyCards } from '@/features/study/components/TrickyCards';
 import { AwaitingSchedule } from '@/features/sync/components/AwaitingSchedule';
+import { useHasBeenInFront } from '@/hooks/useHasBeenInFront';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
 
-const { progress, common } = strings;
-const RECALL_DAYS = 30;
-
-function figuresAt(data: LearnerData, now: number) {
-  if (!hasArrived(data)) return null;
-  const { days } = scheduleOf(data);
-  return {
-    forecast: forecastAt(poolOf(data), now),
-    streak: streakAt(days, now),
-    ...recallRecord(days, now, RECALL_DAYS),
-  };
-}
-
-function Report({
-  forecast,
-  streak,
-  recallTests,
-  recalled,
-}: NonNullable<ReturnType<typeof figuresAt>>) {
+const Details = memo(function Details() {
   return (
     <>
-      <Section title={progress.forecast}>
-        <Panel>
-          <ForecastChart days={forecast} />
-          <Copy variant="secondary" tone="muted">
-            {progress.forecastTotal(forecast.reduce((sum, { count }) => sum + count, 0))}
-          </Copy>
-        </Panel>
-      </Section>
-      <View className="gap-3">
-        <Figures
-          figures={[
-            {
-              glyph: 'streak',
-              accent: 'amber',
-              label: progress.streak,
-              value: common.number(streak),
-            },
-            {
-              glyph: 'accuracy',
-              accent: 'teal',
-              label: progress.recall(RECALL_DAYS),
-              value: recallTests ? common.percent(recalled / recallTests) : progress.noRecall,
-            },
-          ]}
-        />
-        <Copy variant="secondary" tone="muted">
-          {progress.recallDetail(recalled, recallTests, TARGET_RETENTION)}
-        </Copy>
-      </View>
-      <DrawnLater>
-        <Mastery />
-        <ExamOutlook />
-        <TrickyCards />
-      </DrawnLater>
+      <Mastery />
+      <ExamOutlook />
+      <TrickyCards />
+    </>
+  );
+});
+
+function Sections() {
+  const report = useLiveView(reportAt);
+  const hasBeenInFront = useHasBeenInFront();
+  if (!report) return <AwaitingSchedule />;
+  return (
+    <>
+      <Report {...report} />
+      {hasBeenInFront && <Details />}
     </>
   );
 }
 
+/** When drawn ahead, it gives way to taps. Coming to the front draws it again, with fresh figures. */
+function Body() {
+  return useDeferredValue(true, useIsFocused()) ? <Sections /> : null;
+}
+
 export function ProgressScreen() {
-  const figures = useLiveView(figuresAt);
   return (
     <Screen inTabs>
-      <Heading title={progress.title} />
-      {figures ? <Report {...figures} /> : <AwaitingSchedule />}
+      <Heading title={strings.progress.title} />
+      <Body />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function SettingsTab() {
   // An edit made before the account's settings arrive would overwrite them with the defaults.
   const hasSettings = useLearner(({ profile }) => profile.hasSchedule);
   return (
-    <Screen inTabs>
+    <Screen inTabs takesTyping>
       <Heading title={text.title} />
       {hasSettings ? (
         <>

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import type { Item } from '@/domain/content/items';
 import { isMiss, needsSecondTry, resultOf } from '@/domain/round/result';
 import type { RoundAnswer } from '@/domain/round/round';
+import { ItemPrefetch } from '@/features/items/components/ItemPrefetch';
 import { useWhatIsNext } from '@/features/study/hooks/useWhatIsNext';
 import { strings } from '@/strings';
 
@@ -27,6 +28,7 @@ interface Props {
 
 export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
   const { now, nextReview, hasRound } = useWhatIsNext();
+  const last = answers.at(-1);
   const result = resultOf(answers);
   const { accuracy, recalled, reviews, met } = result;
   const kindsMet = met.map(({ log }) => (items.get(log.itemId) as Item).kind);
@@ -84,6 +86,7 @@ export function RoundSummary({ answers, items, strip, onNextRound }: Props) {
       <DrawnLater>
         <AnswerLists result={result} items={items} now={now} />
       </DrawnLater>
+      {last && <ItemPrefetch id={last.log.itemId} />}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import type { Level } from '@/domain/content/levels';
 import { isFinished } from '@/domain/round/round';
 import { captionOf } from '@/features/items/caption';
 import { ItemAnswer } from '@/features/items/components/ItemAnswer';
-import { OpenItemContext } from '@/features/items/hooks/useOpenItem';
+import { FollowsLinksContext } from '@/features/items/components/ItemLink';
 import { answerWithHaptic } from '@/features/study/answerWithHaptic';
 import { CheckGuide } from '@/features/study/components/CheckGuide';
 import { Guide } from '@/features/study/components/Guide';
@@ -69,7 +69,7 @@ export const RoundScreen = memo(function RoundScreen() {
       {finished ? (
         <RoundEnd aids={aids} onExpand={setSheet} onStart={start} />
       ) : (
-        <OpenItemContext value={null}>
+        <FollowsLinksContext value={false}>
           <RoundPlay
             key={serial}
             aids={aids}
@@ -77,7 +77,7 @@ export const RoundScreen = memo(function RoundScreen() {
             onExpand={setSheet}
             onHelp={() => setSheet('guide')}
           />
-        </OpenItemContext>
+        </FollowsLinksContext>
       )}
       {sheet === 'guide' && (
         <Sheet title={guide.title} onClose={() => setSheet(null)}>
@@ -91,14 +91,14 @@ export const RoundScreen = memo(function RoundScreen() {
       )}
       {sheet && sheet !== 'guide' && (
         <Sheet title={captionOf(sheet)} onClose={() => setSheet(null)}>
-          <OpenItemContext value={null}>
+          <FollowsLinksContext value={false}>
             <ItemAnswer
               whole
               item={sheet}
               showsFurigana={aids.showsFurigana}
               showsRomaji={aids.showsRomaji}
             />
-          </OpenItemContext>
+          </FollowsLinksContext>
         </Sheet>
       )}
     </>
