@@ -16,7 +16,7 @@ export const when = {
   moment: (time: number): string => `${date(time)}, ${clock(time)}`,
   weekday: (time: number): string => format(time, 'EEEE d MMMM'),
   /** "M" above "11" */
-  letterOverDay: (time: number): string => format(time, 'EEEEE\nd'),
+  letterOverDay: (time: number): string => `${format(time, 'EEEEE')}\n${lightFormat(time, 'd')}`,
 
   /** "in 25 min", "in 9 h", "in 6 days". A short unit never starts a line. */
   countdown(time: number, now: number): string {

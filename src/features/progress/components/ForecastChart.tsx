@@ -49,12 +49,12 @@ interface LabelProps {
   children: string;
 }
 
-/** Plain text, which costs far less to draw than an SVG's. */
+/** Plain text, which costs far less to draw than an SVG's. It overhangs its day, so never wraps. */
 function Label({ isStrong, fontSize = 11, lift, children }: LabelProps) {
   return (
     <Copy
       tone={isStrong ? 'text' : 'muted'}
-      className={`flex-1 text-center web:whitespace-pre ${isStrong ? 'font-bold' : ''}`}
+      className={`-mx-1 flex-1 text-center ${isStrong ? 'font-bold' : ''}`}
       style={{ fontSize, lineHeight: 15, marginBottom: lift }}
       allowFontScaling={false}
     >

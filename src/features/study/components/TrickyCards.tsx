@@ -10,6 +10,7 @@ import type { LearnerData } from '@/domain/study/learnerData';
 import { poolOf } from '@/domain/study/selection';
 import { TRICKY_MISSES, trickyCards } from '@/domain/study/tricky';
 import { useItems } from '@/features/decks/hooks/useItems';
+import { ItemPrefetch } from '@/features/items/components/ItemPrefetch';
 import { ItemRow } from '@/features/items/components/ItemRow';
 import { useLiveView } from '@/hooks/useLiveView';
 import { strings } from '@/strings';
@@ -69,6 +70,7 @@ export function TrickyCards() {
           </Copy>
         )}
       </Panel>
+      {items[0] && <ItemPrefetch id={items[0].id} />}
     </Section>
   );
 }
