@@ -43,7 +43,7 @@ export function useLiveView<View>(compute: Compute<View>): View {
   // Not useFocusEffect, which draws every screen twice as it opens.
   const navigation = useNavigation();
   const [shown, setShown] = useState(() => look(compute, learner.data, clock.now()));
-  // Whatever is drawn in front is drawn with today's figures, and not corrected a frame later.
+  // Whatever is drawn in front is drawn with fresh figures, and not corrected a frame later.
   if (navigation.isFocused() && isStale(shown, compute, learner.data, clock.now()))
     setShown(look(compute, learner.data, clock.now()));
 

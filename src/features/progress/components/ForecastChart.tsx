@@ -30,6 +30,7 @@ function outlineOf({ index, height }: Bar): string {
 }
 
 function Bars({ bars, color }: { bars: readonly Bar[]; color: string }) {
+  if (!bars.length) return null;
   return (
     <Path
       d={bars.map(outlineOf).join('')}
