@@ -23,16 +23,6 @@ function look<View>(compute: Compute<View>, data: LearnerData, now: number) {
   };
 }
 
-function isStale<View>(
-  shown: ReturnType<typeof look<View>>,
-  compute: Compute<View>,
-  data: LearnerData,
-  now: number,
-): boolean {
-  const isCurrent = compute === shown.compute && now >= shown.since && now < shown.until;
-  return !isCurrent || !isSameForStudy(data, shown.data);
-}
-
 /**
  * Figures that stay true as the schedule changes and time passes. A covered screen rests, so that
  * it adds nothing to the cost of an answer. `compute` must keep its identity between renders.
@@ -43,16 +33,16 @@ export function useLiveView<View>(compute: Compute<View>): View {
   // Not useFocusEffect, which draws every screen twice as it opens.
   const navigation = useNavigation();
   const [shown, setShown] = useState(() => look(compute, learner.data, clock.now()));
-  // Whatever is drawn in front is drawn with fresh figures, and not corrected a frame later.
-  if (navigation.isFocused() && isStale(shown, compute, learner.data, clock.now()))
-    setShown(look(compute, learner.data, clock.now()));
 
   useEffect(() => {
     const refresh = (): void => {
       if (navigation.isFocused()) setShown(look(compute, learner.data, clock.now()));
     };
     const refreshIfStale = (): void => {
-      if (navigation.isFocused() && isStale(shown, compute, learner.data, clock.now())) refresh();
+      if (!navigation.isFocused()) return;
+      const now = clock.now();
+      const isCurrent = compute === shown.compute && now >= shown.since && now < shown.until;
+      if (!isCurrent || !isSameForStudy(learner.data, shown.data)) refresh();
     };
     refreshIfStale();
     const timer = setTimeout(refresh, shown.until - clock.now());

@@ -34,7 +34,7 @@ function Sections() {
   );
 }
 
-/** When drawn ahead, it gives way to taps. Coming to the front draws it again, with fresh figures. */
+/** When it is only drawn ahead, it gives way to taps. */
 function Body() {
   return useDeferredValue(true, useIsFocused()) ? <Sections /> : null;
 }
