@@ -127,6 +127,7 @@ test('acceptance 9: 30 cards due tomorrow read 30 on the second bar', async ({
   await app.openTab('Progress');
   await expect(app.page.getByTestId('forecast-counts').locator('> *').nth(1)).toHaveText('30');
   const chart = app.page.getByRole('img', { name: 'Today: 0; Tuesday 2 March: 30;' });
+  await expect(chart).toBeVisible();
   await expect(chart).toContainText(/M\n1T\n2W\n3/);
 });
 
